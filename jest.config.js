@@ -1,0 +1,26 @@
+const nodeBabelOptions = require('./scripts/nodeBabelOptions');
+
+const UNTRANSPILED_PACKAGES =
+  '@?react-native|@react-navigation|expo|@expo|standard-navigation|immer|@reduxjs|react-redux';
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['<rootDir>/js', '<rootDir>/scripts'],
+      testMatch: ['<rootDir>/js/__test__/{core,catalog,state}/**/*.test.js', '<rootDir>/scripts/__test__/**/*.test.js'],
+      transform: {'\\.js$': ['babel-jest', nodeBabelOptions]},
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo/ios',
+      roots: ['<rootDir>/js'],
+      testMatch: ['<rootDir>/js/__test__/{components,screens,services,navigation}/**/*.test.js'],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/js/__test__/support/setUpNativeTests.js'],
+      transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`],
+    },
+  ],
+};
