@@ -18,7 +18,7 @@ function restrictImports(layer, forbiddenDirectories, extraPatterns = []) {
   };
 }
 
-const INTERFACE_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'theme'];
+const INTERFACE_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'theme', 'i18n'];
 
 module.exports = [
   {ignores: ['android/', 'ios/', 'dist/', '.expo/', 'screenshots/']},

@@ -1,0 +1,33 @@
+import {Dimensions} from 'react-native';
+
+/** Returns the maxFontSizeMultiplier of the Text that rendered `element`. The browser has no such attribute. */
+function getMaxFontScale(element) {
+  const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+  const textProps = element[fiberKey]?.return?.return?.memoizedProps ?? {};
+  const directProps = element[fiberKey]?.return?.memoizedProps ?? {};
+  const props = {...textProps, ...directProps};
+  return props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? Infinity);
+}
+
+function scaleText(element, fontScale) {
+  const scale = Math.min(fontScale, getMaxFontScale(element));
+  const {fontSize, lineHeight} = getComputedStyle(element);
+  element.dataset.fontScale = scale;
+  element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+  if (lineHeight !== 'normal') {
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+}
+
+/** Enlarges all text by `fontScale`, as a phone's text size setting does. Call it before the app mounts. */
+export function emulateFontScale(fontScale) {
+  if (fontScale === 1) {
+    return;
+  }
+  Dimensions.get('window').fontScale = fontScale;
+  const scaleNewText = () =>
+    [...document.querySelectorAll(':is([dir="auto"], [dir="ltr"]):not(html, [data-font-scale])')]
+      .reverse()
+      .forEach((element) => scaleText(element, fontScale));
+  new MutationObserver(scaleNewText).observe(document.body, {childList: true, subtree: true});
+}
