@@ -62,7 +62,7 @@ module.exports = [
   restrictImports('screens', ['navigation']),
   restrictImports('navigation', []),
   restrictImports('services', ['navigation', 'screens', 'state', 'catalog']),
-  {files: ['dev/**/*.js', 'e2e/**/*.js', 'scripts/benchmarks/**/*.js'], languageOptions: {globals: globals.browser}},
+  {files: ['dev/**/*.js', 'e2e/**/*.js', 'scripts/benchmark*/**/*.js'], languageOptions: {globals: globals.browser}},
   {
     files: ['*.config.js', '.prettierrc.js', 'scripts/**/*.js', 'e2e/**/*.js'],
     languageOptions: {globals: globals.node},

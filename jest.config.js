@@ -1,7 +1,7 @@
 const nodeBabelOptions = require('./scripts/nodeBabelOptions');
 
 const UNTRANSPILED_PACKAGES =
-  '@?react-native|@react-navigation|expo|@expo|standard-navigation|immer|@reduxjs|react-redux';
+  '@?react-native|@react-navigation|expo|@expo|standard-navigation|immer|@reduxjs|react-redux|image-dimensions';
 
 module.exports = {
   testTimeout: 60000,
@@ -11,6 +11,7 @@ module.exports = {
       roots: ['<rootDir>/js', '<rootDir>/scripts'],
       testMatch: ['<rootDir>/js/__test__/{core,catalog,state}/**/*.test.js', '<rootDir>/scripts/__test__/**/*.test.js'],
       transform: {'\\.js$': ['babel-jest', nodeBabelOptions]},
+      transformIgnorePatterns: ['/node_modules/(?!image-dimensions)'],
     },
     {
       displayName: 'native',

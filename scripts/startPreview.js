@@ -1,0 +1,3 @@
+import {runExpo} from './expoCommand';
+
+runExpo(['start', '--web', '--localhost', ...process.argv.slice(2)]);
