@@ -1,0 +1,42 @@
+import archial from '../../json/measurements/archial.json';
+import cranialBase from '../../json/measurements/cranialBase.json';
+import incisors from '../../json/measurements/incisors.json';
+import jawRelation from '../../json/measurements/jawRelation.json';
+import mandible from '../../json/measurements/mandible.json';
+import maturation from '../../json/measurements/maturation.json';
+import maxilla from '../../json/measurements/maxilla.json';
+import occlusion from '../../json/measurements/occlusion.json';
+import posture from '../../json/measurements/posture.json';
+import softTissue from '../../json/measurements/softTissue.json';
+import vertical from '../../json/measurements/vertical.json';
+import constructions from '../../json/measurements/geometry/constructions.json';
+import meanShape from '../../json/measurements/geometry/meanShape.json';
+import {createMeasurementEngine} from '../core/measurements/createMeasurementEngine';
+
+const definitions = [
+  cranialBase,
+  maxilla,
+  mandible,
+  jawRelation,
+  vertical,
+  archial,
+  incisors,
+  occlusion,
+  softTissue,
+  posture,
+  maturation,
+].flat();
+
+export const {
+  measurements: MEASUREMENTS,
+  hasMeasurement,
+  getMeasurement,
+  measureCase,
+  getUnavailableReason,
+  getMeasurementGeometry,
+  getConstruction,
+  getConstructedPoints,
+  getConstructedLines,
+  isFacingLeft,
+  createFrame,
+} = createMeasurementEngine({definitions, constructions, meanShape});

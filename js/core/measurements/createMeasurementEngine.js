@@ -1,0 +1,89 @@
+import {createAnatomicalFrame, toImagePoint} from './anatomicalFrame';
+import {createFormulaCompiler} from './compileFormula';
+import {drawMeasurement, isDrawable, toImageLine} from './drawMeasurement';
+import {evaluateMeasurement, findUnavailableReason} from './evaluateMeasurement';
+import {fitMeanShape} from './fitMeanShape';
+
+/** Adds what the formula implies to `definition`. The fields are getters, so that only formulas in use are compiled. */
+function describeMeasurement(definition, compile) {
+  return {
+    ...definition,
+    get landmarkCodes() {
+      return compile(definition.id).landmarkCodes;
+    },
+    get typedValueNames() {
+      return compile(definition.id).typedValueNames;
+    },
+    get needsCalibration() {
+      return compile(definition.id).needsCalibration;
+    },
+    get needsNaturalHeadPosition() {
+      return compile(definition.id).needsNaturalHeadPosition;
+    },
+  };
+}
+
+/** Returns the engine's functions, bound to the measurement `definitions`, `constructions` and `meanShape`. */
+export function createMeasurementEngine({definitions, constructions, meanShape}) {
+  const compile = createFormulaCompiler(
+    new Map([
+      ...definitions.map(({id, formula}) => [id, formula]),
+      ...constructions.map(({code, formula}) => [code, formula]),
+    ]),
+  );
+  const measurements = definitions.map((definition) => describeMeasurement(definition, compile));
+  const measurementsById = new Map(measurements.map((measurement) => [measurement.id, measurement]));
+  const allIds = [...measurementsById.keys()];
+  const createFrame = (tracedCase) => createAnatomicalFrame(tracedCase, meanShape);
+
+  function getMeasurement(id) {
+    const measurement = measurementsById.get(id);
+    if (!measurement) {
+      throw new Error(`Unknown measurement id "${id}"`);
+    }
+    return measurement;
+  }
+
+  const compileMeasurement = (id) => compile(getMeasurement(id).id);
+
+  function measureCase(tracedCase, ids = allIds) {
+    const frame = createFrame(tracedCase);
+    const values = {};
+    for (const id of ids) {
+      values[id] = evaluateMeasurement(compileMeasurement(id), frame);
+    }
+    return values;
+  }
+
+  function getMeasurementGeometry(id, tracedCase) {
+    // The drawing uses the estimated scale, so that its proportions do not depend on the calibration.
+    const frame = createFrame({...tracedCase, mmPerPx: null});
+    const node = compileMeasurement(id);
+    const {drawing} = getMeasurement(id);
+    return isDrawable(node, frame) ? drawMeasurement(drawing ? compile(drawing) : node, frame) : null;
+  }
+
+  function evaluateConstructions(tracedCase, yields, toImage) {
+    const frame = createFrame(tracedCase);
+    const entries = constructions
+      .filter(({code}) => compile(code).yields === yields)
+      .map(({code}) => [code, compile(code).evaluate(frame)])
+      .filter(([, value]) => value !== null);
+    return Object.fromEntries(entries.map(([code, value]) => [code, toImage(value, frame)]));
+  }
+
+  return {
+    measurements,
+    getMeasurement,
+    measureCase,
+    getMeasurementGeometry,
+    createFrame,
+    hasMeasurement: (id) => measurementsById.has(id),
+    getConstruction: (code) => constructions.find((construction) => construction.code === code),
+    getConstructedPoints: (tracedCase) => evaluateConstructions(tracedCase, 'point', toImagePoint),
+    getConstructedLines: (tracedCase) => evaluateConstructions(tracedCase, 'line', toImageLine),
+    getUnavailableReason: (id, tracedCase) =>
+      findUnavailableReason(compileMeasurement(id), createFrame(tracedCase), tracedCase.notSimulatedCodes),
+    isFacingLeft: (points) => fitMeanShape(points, meanShape).facingSign < 0,
+  };
+}

@@ -1,0 +1,61 @@
+// Landmarks differ from the mean shape by about 4 mm, so a set whose spread across its main axis is below three times
+// that could match its own mirror image. The unit is mm², summed over the landmarks.
+const MIN_TRANSVERSE_SCATTER = 150;
+
+/** Returns the centred sums of products of the mean shape's coordinates (u, v) and the image's (x, y). */
+function computeScatter(points, meanShape) {
+  const sum = {u: 0, v: 0, x: 0, y: 0, uu: 0, uv: 0, vv: 0, ux: 0, uy: 0, vx: 0, vy: 0, squares: 0};
+  let count = 0;
+  for (const code in points) {
+    const meanPoint = meanShape[code];
+    if (meanPoint && points[code]) {
+      const {x: u, y: v} = meanPoint;
+      const {x, y} = points[code];
+      count += 1;
+      sum.u += u;
+      sum.v += v;
+      sum.x += x;
+      sum.y += y;
+      sum.uu += u * u;
+      sum.uv += u * v;
+      sum.vv += v * v;
+      sum.ux += u * x;
+      sum.uy += u * y;
+      sum.vx += v * x;
+      sum.vy += v * y;
+      sum.squares += x * x + y * y;
+    }
+  }
+  const center = (productSum, firstSum, secondSum) => (count < 2 ? 0 : productSum - (firstSum * secondSum) / count);
+  return {
+    uu: center(sum.uu, sum.u, sum.u),
+    uv: center(sum.uv, sum.u, sum.v),
+    vv: center(sum.vv, sum.v, sum.v),
+    ux: center(sum.ux, sum.u, sum.x),
+    uy: center(sum.uy, sum.u, sum.y),
+    vx: center(sum.vx, sum.v, sum.x),
+    vy: center(sum.vy, sum.v, sum.y),
+    imageTotal: center(sum.squares, sum.x, sum.x) + center(0, sum.y, sum.y),
+  };
+}
+
+function findFacingSign({uu, uv, vv, ux, uy, vx, vy}) {
+  const transverseScatter = (uu + vv) / 2 - Math.hypot((uu - vv) / 2, uv);
+  if (transverseScatter >= MIN_TRANSVERSE_SCATTER) {
+    // The determinant gives the handedness at any rotation. Image y points down, which negates it.
+    return -Math.sign(ux * vy - uy * vx);
+  }
+  // Landmarks along one line have no handedness. If that line runs front to back, the image is taken as upright.
+  return uu > vv ? Math.sign(ux) : 0;
+}
+
+/**
+ * Compares image `points` with `meanShape` (mm, x anterior, y superior) and returns:
+ * - `facingSign`: 1 for a profile that faces right, −1 for its mirror image, 0 when `points` cannot tell
+ * - `estimatedMmPerPx`: the scale at which the head has average size; for drawing, never for a measured value
+ */
+export function fitMeanShape(points, meanShape) {
+  const scatter = computeScatter(points, meanShape);
+  const scale = Math.sqrt((scatter.uu + scatter.vv) / scatter.imageTotal);
+  return {facingSign: findFacingSign(scatter) || 0, estimatedMmPerPx: Number.isFinite(scale) && scale > 0 ? scale : 1};
+}
