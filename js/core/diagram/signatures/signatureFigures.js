@@ -1,0 +1,29 @@
+import {chevron} from './chevron';
+import {maturation} from './maturation';
+
+// Each entry has `buildFigure`, `buildOverlay` or both. The key is the signature's `type`.
+const SIGNATURES = {
+  chevron,
+  maturation,
+};
+
+/** Returns whether `signature` has a figure of its own, apart from anything that it adds to the tracing. */
+export function hasSignatureFigure(signature) {
+  return Boolean(SIGNATURES[signature.type]?.buildFigure);
+}
+
+/**
+ * Returns `{shapes, height, description, caption?}` for a `signature` of an analysis that has a figure. `options` are
+ * `{width, palette, decimalSeparator}`. `description` is the text equivalent, and `caption` says how to read it.
+ */
+export function buildSignatureFigure(signature, options) {
+  return SIGNATURES[signature.type].buildFigure(signature, options);
+}
+
+/**
+ * Returns the shapes that `signature` adds to the tracing, in view units. `options` are `{toView, scale, palette}`:
+ * `toView` maps a point from image pixels, and `scale` is view units per image pixel.
+ */
+export function buildSignatureOverlay(signature, options) {
+  return SIGNATURES[signature.type]?.buildOverlay?.(signature, options) ?? [];
+}
