@@ -1,0 +1,57 @@
+import {isMobile} from './createAtlas';
+import {applySimilarity, fitSimilarity} from './similarity';
+
+const NEIGHBOUR_COUNT = 12;
+const SOFTENING_MM = 3;
+const STIFFNESS_RADIUS_MM = 20;
+const OTHER_GROUP_WEIGHT = 0.4;
+const MOBILE_WEIGHT = 0.02;
+const IDENTITY = {cosine: 1, sine: 0, x: 0, y: 0};
+
+const neighboursByAnchor = new WeakMap();
+
+function getGroupWeight(anchor, neighbour) {
+  if (anchor.group === neighbour.group) {
+    return 1;
+  }
+  return isMobile(neighbour) ? MOBILE_WEIGHT : OTHER_GROUP_WEIGHT;
+}
+
+/** Returns the other landmarks as `{code, source, weight}`, those that say most about `anchor` first. */
+function getNeighbours(atlas, anchor) {
+  if (!neighboursByAnchor.has(anchor)) {
+    const neighbours = atlas.codes
+      .filter((code) => atlas.anchors[code] !== anchor)
+      .map((code) => {
+        const source = atlas.anchors[code];
+        const squaredDistance = (source.x - anchor.x) ** 2 + (source.y - anchor.y) ** 2;
+        return {code, source, weight: getGroupWeight(anchor, source) / (squaredDistance + SOFTENING_MM ** 2)};
+      });
+    neighbours.sort((first, second) => second.weight - first.weight);
+    neighboursByAnchor.set(anchor, neighbours);
+  }
+  return neighboursByAnchor.get(anchor);
+}
+
+/**
+ * Returns the similarity that carries the atlas around `anchor`, an `{x, y, group}`, onto the aligned `positions`.
+ * The anchor's own position is left out.
+ */
+function fitLocalSimilarity(atlas, anchor, positions) {
+  const pairs = [];
+  for (const {code, source, weight} of getNeighbours(atlas, anchor)) {
+    if (positions[code]) {
+      pairs.push({source, target: positions[code], weight});
+    }
+    if (pairs.length === NEIGHBOUR_COUNT) {
+      break;
+    }
+  }
+  return pairs.length > 0 ? fitSimilarity(pairs, STIFFNESS_RADIUS_MM) : IDENTITY;
+}
+
+/** Returns where the other aligned `positions` put the landmark or junction `code`. */
+export function estimatePosition(atlas, code, positions) {
+  const anchor = atlas.anchors[code];
+  return applySimilarity(fitLocalSimilarity(atlas, anchor, positions), anchor);
+}

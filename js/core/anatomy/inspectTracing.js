@@ -1,0 +1,58 @@
+import {computeDotProduct, measureDistance, subtractVectors} from '../geometry/vectors';
+import {alignTracing} from './alignTracing';
+import {isMobile} from './createAtlas';
+import {estimatePosition} from './estimatePosition';
+
+// Limits in atlas millimetres: from the landmark's position in the atlas, and from where its neighbours put it.
+const SKULL_LIMITS = {atlasMm: 20, neighbourMm: 16};
+const MOBILE_LIMITS = {atlasMm: 40, neighbourMm: 26};
+const REVERSAL_LIMIT_MM = 1.5;
+
+function getLimits(atlas, code) {
+  return isMobile(atlas.anchors[code]) ? MOBILE_LIMITS : SKULL_LIMITS;
+}
+
+function omitCodes(positions, codes) {
+  return Object.fromEntries(Object.entries(positions).filter(([code]) => !codes.includes(code)));
+}
+
+function findDistantCodes(atlas, positions) {
+  const codes = Object.keys(positions);
+  const isFarFromAtlas = (code) =>
+    measureDistance(positions[code], atlas.points[code]) > getLimits(atlas, code).atlasMm;
+  const isFarFrom = (neighbours) => (code) =>
+    measureDistance(positions[code], estimatePosition(atlas, code, neighbours)) > getLimits(atlas, code).neighbourMm;
+  const candidateCodes = codes.filter(isFarFrom(omitCodes(positions, codes.filter(isFarFromAtlas))));
+  // A misplaced point also spoils the estimates of its neighbours, so judge the candidates again without each other.
+  return candidateCodes.filter(isFarFrom(omitCodes(positions, candidateCodes)));
+}
+
+/** Returns the landmarks that follow each other along an outline in the opposite direction to the atlas. */
+function findReversedCodes(atlas, positions) {
+  const isReversed = (first, second) => {
+    const expected = subtractVectors(second, first);
+    const actual = subtractVectors(positions[second.code], positions[first.code]);
+    return computeDotProduct(actual, expected) < -REVERSAL_LIMIT_MM * measureDistance(first, second);
+  };
+  return atlas.structures.flatMap((structure) => {
+    const nodes = structure.nodes.filter(({code}) => code && positions[code] && !atlas.slidingCodes.has(code));
+    return nodes
+      .slice(1)
+      .flatMap((node, index) => (isReversed(nodes[index], node) ? [nodes[index].code, node.code] : []));
+  });
+}
+
+/**
+ * Returns the result of `alignTracing` with `suspectCodes`, the implausible landmarks in prompt order. They are left
+ * out of its `positions`. Returns null when `points` cannot be aligned.
+ */
+export function inspectTracing(atlas, points) {
+  const alignment = alignTracing(atlas, points);
+  if (!alignment) {
+    return null;
+  }
+  const distantCodes = findDistantCodes(atlas, alignment.positions);
+  const reversedCodes = findReversedCodes(atlas, omitCodes(alignment.positions, distantCodes));
+  const suspectCodes = atlas.codes.filter((code) => distantCodes.includes(code) || reversedCodes.includes(code));
+  return {...alignment, suspectCodes, positions: omitCodes(alignment.positions, suspectCodes)};
+}
