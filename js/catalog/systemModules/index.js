@@ -1,0 +1,2 @@
+export {postureGrowthClass} from './postureGrowthClass';
+export {steiner} from './steiner';

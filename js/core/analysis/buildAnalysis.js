@@ -1,0 +1,57 @@
+import {buildConclusion, NOT_ENOUGH_DATA} from '../conclusions/buildConclusion';
+import {writeParagraph, writePassage} from '../conclusions/rules';
+import {buildNotes} from './buildNotes';
+import {readInputs} from './derivedValues';
+
+function indexByKey(items, key) {
+  const itemsByKey = {};
+  for (const item of items) {
+    itemsByKey[item[key]] = item;
+  }
+  return itemsByKey;
+}
+
+function buildSummary({summary}, rows, conclusions, facts) {
+  const countFlag = (flag) => rows.filter((row) => row.flag === flag).length;
+  const flagCounts = {normal: countFlag('normal'), above: countFlag('above'), below: countFlag('below')};
+  const title = writePassage(summary.title, facts);
+  if (title) {
+    return {title, detail: writePassage(summary.detail, facts), flagCounts};
+  }
+  const reason = conclusions.find((conclusion) => !conclusion.isAvailable)?.text ?? '';
+  return {title: NOT_ENOUGH_DATA, detail: reason.replace(/\.$/, ''), flagCounts};
+}
+
+function buildAuthorAnalysis({authorAnalysis}, facts) {
+  const paragraphs = authorAnalysis.paragraphs.map((passages) => writeParagraph(passages, facts)).filter(Boolean);
+  return {heading: authorAnalysis.heading, paragraphs: paragraphs.length > 0 ? paragraphs : [`${NOT_ENOUGH_DATA}.`]};
+}
+
+function buildSignature({type, title, inputs = [], parameters, build}, facts) {
+  const values = readInputs(inputs, facts);
+  const data = values === null ? null : build(values, facts, parameters);
+  return data === null ? null : {type, title, ...data};
+}
+
+/** Returns the results model that the screens and the report show, from the `facts` of one case. */
+export function buildAnalysis(system, facts) {
+  const groups = system.groups.map(({id, name, isOptional, rows}) => ({
+    id,
+    name,
+    isOptional,
+    rows: rows.map((row) => facts.getRow(row.measurementId)),
+  }));
+  const rows = groups.flatMap((group) => group.rows);
+  const conclusions = system.criteria.map((criterion) => buildConclusion(criterion, facts));
+  return {
+    systemId: system.id,
+    summary: buildSummary(system, rows, conclusions, facts),
+    notes: buildNotes(system, rows, facts),
+    groups,
+    rowsById: indexByKey(rows, 'measurementId'),
+    conclusions,
+    conclusionsById: indexByKey(conclusions, 'id'),
+    authorAnalysis: buildAuthorAnalysis(system, facts),
+    signatures: system.signatures.map((signature) => buildSignature(signature, facts)).filter(Boolean),
+  };
+}

@@ -1,0 +1,90 @@
+import {formatNumber, getUnitSuffix} from '../format/formatNumber';
+import {formatFigure, formatNorm} from '../norms/formatNorm';
+import {isFloatingNorm, scaleToTrueSize} from '../norms/normFigures';
+import {formatEnlargement} from '../norms/resolveNorm';
+
+const SECTION_HEADINGS = {
+  history: 'History',
+  purpose: 'What it is for',
+  interpretation: 'How it is read',
+  limits: 'Limits',
+};
+
+function buildTable(variant, system, decimalSeparator) {
+  const entries = variant.byAge ?? variant.table?.rows;
+  if (!entries) {
+    return null;
+  }
+  const keyName = variant.byAge ? 'Age' : system.factsById.get(variant.table.input).definition.name;
+  const isScaled = variant.enlargement !== 1;
+  const formatEntry = (entry) => {
+    const figures = {...variant, ...entry};
+    const cells = [
+      formatFigure(entry.age ?? entry.at, decimalSeparator),
+      formatNorm(figures, variant.unit, decimalSeparator),
+    ];
+    return isScaled ? [...cells, formatNorm(scaleToTrueSize(figures, variant), variant.unit, decimalSeparator)] : cells;
+  };
+  return {columns: isScaled ? [keyName, 'Published', 'True size'] : [keyName, 'Norm'], rows: entries.map(formatEntry)};
+}
+
+function describeYearlyChange({perYear, growth, sex, unit}, decimalSeparator) {
+  const options = {fractionDigits: 2, trimsZeros: true, hasPlusSign: true, decimalSeparator};
+  const change = formatNumber(perYear, options) + getUnitSuffix(unit);
+  const {F, M} = growth.stopAge;
+  const stopAges = sex === undefined && F !== M ? `${F} in girls and ${M} in boys` : growth.stopAge[sex ?? 'F'];
+  return `At age ${growth.baseAge}; changes by ${change} a year until ${stopAges}.`;
+}
+
+function describeVariant(variant, system, decimalSeparator) {
+  const table = buildTable(variant, system, decimalSeparator);
+  const text = table || isFloatingNorm(variant) ? null : formatNorm(variant, variant.unit, decimalSeparator);
+  const isScaled = variant.enlargement !== 1 && (text !== null || table !== null);
+  const sentences = [
+    variant.perYear !== undefined && describeYearlyChange(variant, decimalSeparator),
+    isScaled && `Published at ${formatEnlargement(variant, decimalSeparator)} film enlargement.`,
+    variant.note,
+  ];
+  return {
+    label: variant.label ?? 'All patients',
+    text,
+    scaledText: isScaled && text ? formatNorm(scaleToTrueSize(variant, variant), variant.unit, decimalSeparator) : null,
+    isIndicative: variant.isIndicative === true,
+    sourceText: variant.sourceText,
+    note: sentences.filter(Boolean).join(' ') || null,
+    table,
+  };
+}
+
+/** Returns the reference document of `system`. Its figures come from the norms that the results use. */
+export function buildReferenceDocument(system, {decimalSeparator = '.'} = {}) {
+  const {reference} = system;
+  const describeRow = ({norms, meaning, ...row}) => ({
+    ...row,
+    norms: norms.map((variant) => describeVariant(variant, system, decimalSeparator)),
+  });
+  return {
+    systemId: system.id,
+    name: system.name,
+    author: system.author,
+    year: system.year,
+    pointCount: system.requiredLandmarkCodes.length,
+    intro: reference.intro,
+    population: reference.population,
+    sections: Object.entries(SECTION_HEADINGS)
+      .filter(([id]) => reference[id])
+      .map(([id, heading]) => ({id, heading, paragraphs: reference[id]})),
+    groups: system.groups.map(({id, name, isOptional, rows}) => ({
+      id,
+      name,
+      isOptional,
+      measurements: rows.map(describeRow),
+    })),
+    sources: Object.entries(reference.sources).map(([id, {label, citation, url = null}]) => ({
+      id,
+      label,
+      citation,
+      url,
+    })),
+  };
+}

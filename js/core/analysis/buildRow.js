@@ -1,0 +1,50 @@
+import {writePassage} from '../conclusions/rules';
+import {formatQuantity} from '../format/formatNumber';
+import {compareWithNorm} from '../norms/compareWithNorm';
+import {resolveNorm} from '../norms/resolveNorm';
+import {getFractionDigits} from '../norms/rounding';
+
+const UNAVAILABLE_COMPARISON = {flag: 'n/a', deviationSd: null, gaugePosition: null, deviationText: ''};
+
+function describeMeaning(row, flag, facts) {
+  if (row.meaning && flag !== 'n/a') {
+    return writePassage(row.meaning, facts) || null;
+  }
+  return {above: row.high, below: row.low, normal: 'Within the norm'}[flag] ?? null;
+}
+
+function formatValue(shownValue, unit, unavailable, decimalSeparator) {
+  if (shownValue === null) {
+    return unavailable?.reason === 'uncalibrated' ? 'uncalibrated' : 'n/a';
+  }
+  return formatQuantity(shownValue, unit, {fractionDigits: getFractionDigits(unit), decimalSeparator});
+}
+
+/** Returns the results row of a compiled `row`. The flag judges the value as it is shown, not the unrounded `value`. */
+export function buildRow(row, {value, unavailable}, facts) {
+  const {measurementId, unit} = row;
+  const {decimalSeparator} = facts;
+  const shownValue = facts.getValue(measurementId);
+  const {norm, note} = resolveNorm(row.norms, facts);
+  const {flag, deviationSd, gaugePosition, deviationText} =
+    shownValue === null ? UNAVAILABLE_COMPARISON : compareWithNorm(shownValue, norm, unit, decimalSeparator);
+  return {
+    measurementId,
+    name: row.name,
+    shortName: row.shortName,
+    unit,
+    definition: row.definition,
+    high: row.high,
+    low: row.low,
+    value,
+    valueText: formatValue(shownValue, unit, unavailable, decimalSeparator),
+    flag,
+    deviationSd,
+    gaugePosition,
+    deviationText,
+    meaning: describeMeaning(row, flag, facts),
+    norm,
+    note: note ?? row.note,
+    unavailable,
+  };
+}

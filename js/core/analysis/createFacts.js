@@ -1,0 +1,111 @@
+import {decideCriterion} from '../conclusions/buildConclusion';
+import {countVotes} from '../conclusions/countVotes';
+import {ADULT_AGE_YEARS} from '../norms/compileNorms';
+import {roundForUnit} from '../norms/rounding';
+import {buildRow} from './buildRow';
+import {calculateDerivedValue, roundDerivedValue} from './derivedValues';
+import {formatFact} from './formatFact';
+
+function memoizeById(calculate) {
+  const results = new Map();
+  return (id) => {
+    let result = results.get(id);
+    if (result === undefined) {
+      result = calculate(id);
+      results.set(id, result);
+    }
+    return result;
+  };
+}
+
+const INPUT_READERS = {
+  measurement: () => [],
+  derived: (derived) => derived.inputs,
+  vote: (vote) => vote.families.flatMap((family) => family.members),
+  criterion: (criterion) => criterion.requiredFactIds,
+};
+
+/** Returns the ids of the facts from which an entry of `system.factsById` is calculated. */
+export function getInputFactIds({kind, definition}) {
+  return INPUT_READERS[kind](definition);
+}
+
+/**
+ * Returns the facts of one case that rules, norms and named functions read: measurements, derived values, votes,
+ * criteria and the patient's details. Each is calculated on first use, so definitions can refer to each other in any
+ * order. `measured` is `{values, getUnavailable(measurementId)}`.
+ */
+export function createFacts(system, tracedCase, measured, {decimalSeparator = '.'} = {}) {
+  const {sex = 'U', ageYears = null, isNaturalHeadPosition = false, mmPerPx = null} = tracedCase;
+  const isAdult = ageYears === null || ageYears >= ADULT_AGE_YEARS;
+  const caseValues = {sex, ageYears, isAdult, isNaturalHeadPosition, isCalibrated: mmPerPx !== null};
+  const getKind = (factId) => system.factsById.get(factId)?.kind;
+
+  function getDefinition(factId) {
+    const [rootId, field] = factId.split('.');
+    const definition = system.factsById.get(rootId)?.definition;
+    return field === undefined ? definition : definition?.outputs?.[field];
+  }
+
+  function calculateValue(factId) {
+    const {kind, definition} = system.factsById.get(factId) ?? {};
+    switch (kind) {
+      case 'measurement':
+        return measured.values[factId] === null ? null : roundForUnit(measured.values[factId], definition.unit);
+      case 'derived':
+        return calculateDerivedValue(definition, facts);
+      case 'vote':
+        return countVotes(definition, facts.getRow);
+      case 'criterion': {
+        const rule = facts.getDecidingRule(factId);
+        return rule === null ? null : (rule.definition.category ?? rule.definition.title);
+      }
+      default:
+        return factId in caseValues ? caseValues[factId] : readField(factId);
+    }
+  }
+
+  function readField(factId) {
+    const [rootId, field] = factId.split('.');
+    if (field === undefined) {
+      throw new Error(`System "${system.id}" has no fact "${factId}".`);
+    }
+    return roundDerivedValue(facts.getValue(rootId)?.[field] ?? null, getDefinition(factId));
+  }
+
+  function calculateRow(measurementId) {
+    const value = measured.values[measurementId];
+    const unavailable = value === null ? measured.getUnavailable(measurementId) : null;
+    return buildRow(system.factsById.get(measurementId).definition, {value, unavailable}, facts);
+  }
+
+  /** Returns the n/a rows that make `factId` n/a. */
+  function getBlockingRows(factId) {
+    const [rootId] = factId.split('.');
+    if (facts.isAvailable(factId) || !system.factsById.has(rootId)) {
+      return [];
+    }
+    return facts.isMeasurement(rootId)
+      ? [facts.getRow(rootId)]
+      : getInputFactIds(system.factsById.get(rootId)).flatMap(getBlockingRows);
+  }
+
+  const facts = {
+    sex,
+    ageYears,
+    tracedCase,
+    decimalSeparator,
+    getDefinition,
+    getBlockingRows,
+    getValue: memoizeById(calculateValue),
+    getRow: memoizeById(calculateRow),
+    getDecidingRule: memoizeById((criterionId) => decideCriterion(getDefinition(criterionId), facts)),
+    getState: (factId) => (facts.isMeasurement(factId) ? facts.getRow(factId).flag : facts.getValue(factId)),
+    getName: (factId) => getDefinition(factId).name,
+    formatFact: (factId, format) => formatFact(factId, format, facts),
+    isAvailable: (factId) => facts.getValue(factId) !== null,
+    isMeasurement: (factId) => getKind(factId) === 'measurement',
+    isCriterion: (factId) => getKind(factId) === 'criterion',
+  };
+  return facts;
+}

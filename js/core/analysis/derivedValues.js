@@ -1,0 +1,49 @@
+import {removeFloatError, roundToDigits, getFractionDigits} from '../norms/rounding';
+
+/** Returns the function of the system's module that `definition.function` names. */
+export function getNamedFunction(definition, functions) {
+  const namedFunction = functions[definition.function];
+  if (!namedFunction) {
+    throw new Error(`Function "${definition.function}" is not exported by the system's module.`);
+  }
+  return namedFunction;
+}
+
+function compileLinearEquation({constant = 0, ...coefficients}) {
+  const inputs = Object.keys(coefficients);
+  const calculate = (values) => inputs.reduce((sum, factId) => sum + coefficients[factId] * values[factId], constant);
+  return {inputs, calculate};
+}
+
+/** Compiles a value that is calculated from other facts, by a `linear` equation or a named `function`. */
+export function compileDerivedValue(definition, functions) {
+  if (definition.linear) {
+    return {...definition, ...compileLinearEquation(definition.linear)};
+  }
+  return {inputs: [], ...definition, calculate: getNamedFunction(definition, functions)};
+}
+
+/** Returns the values of `factIds` by id, or null when one is n/a. */
+export function readInputs(factIds, facts) {
+  const values = {};
+  for (const factId of factIds) {
+    values[factId] = facts.getValue(factId);
+    if (values[factId] === null) {
+      return null;
+    }
+  }
+  return values;
+}
+
+/** Rounds a number that has a unit as it is shown, so that rules judge what the user reads. */
+export function roundDerivedValue(value, {unit, fractionDigits = getFractionDigits(unit)} = {}) {
+  return typeof value === 'number' && unit !== undefined
+    ? roundToDigits(removeFloatError(value), fractionDigits)
+    : value;
+}
+
+/** Returns the value of a compiled derived value, or null when an input is n/a. */
+export function calculateDerivedValue(derived, facts) {
+  const values = readInputs(derived.inputs, facts);
+  return values === null ? null : roundDerivedValue(derived.calculate(values, facts, derived.parameters), derived);
+}

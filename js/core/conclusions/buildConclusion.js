@@ -1,0 +1,85 @@
+import {VOTE_SIDES} from './countVotes';
+import {explainUnavailable} from './explainUnavailable';
+import {compilePassage, compileRule, findMatchingRule, getRequiredFactIds, writeParagraph} from './rules';
+
+export const NOT_ENOUGH_DATA = 'Not enough data';
+
+/** Compiles a verbal criterion. Its inputs are the facts that its rules name. */
+export function compileCriterion(definition) {
+  const rules = definition.rules.map(compileRule);
+  return {
+    ...definition,
+    rules,
+    requiredFactIds: getRequiredFactIds(rules, definition.optionalInputs),
+    evidence: definition.evidence ?? [],
+    remarks: (definition.remarks ?? []).map(compilePassage),
+  };
+}
+
+/** Returns the rule that decides `criterion`, or null when an input is n/a. */
+export function decideCriterion(criterion, facts) {
+  return criterion.requiredFactIds.every(facts.isAvailable) ? findMatchingRule(criterion.rules, facts) : null;
+}
+
+function describeRow({measurementId, shortName, valueText, flag, norm}) {
+  return {id: measurementId, measurementId, label: shortName, valueText, flag, normText: norm?.text ?? null};
+}
+
+function describeFact(factId, facts) {
+  if (facts.isMeasurement(factId)) {
+    return describeRow(facts.getRow(factId));
+  }
+  const valueText = facts.formatFact(factId);
+  return {id: factId, measurementId: null, label: facts.getName(factId), valueText, flag: 'none', normText: null};
+}
+
+function describeBallot({row, side, familyWeight, familySize}, labels) {
+  const weight = familyWeight / familySize;
+  const weightText = Number.isInteger(weight) ? String(weight) : `${familyWeight}/${familySize}`;
+  return {...describeRow(row), vote: side, voteLabel: labels[side], weightText};
+}
+
+function describeVote(voteId, facts) {
+  const result = facts.getValue(voteId);
+  const {labels} = facts.getDefinition(voteId);
+  const tally = VOTE_SIDES.map((side) => ({vote: side, label: labels[side], count: result[`${side}Count`]}));
+  return {
+    evidence: result.ballots.map((ballot) => describeBallot(ballot, labels)),
+    tally: tally.filter((entry) => entry.count > 0).sort((first, second) => second.count - first.count),
+  };
+}
+
+function buildUnavailableConclusion(criterion, facts) {
+  const explanation = explainUnavailable(facts.getBlockingRows(criterion.id));
+  return {
+    id: criterion.id,
+    topic: criterion.topic,
+    isAvailable: false,
+    category: null,
+    title: NOT_ENOUGH_DATA,
+    text: explanation?.text ?? criterion.unavailableText ?? '',
+    evidence: [],
+    unavailable: explanation?.unavailable ?? null,
+  };
+}
+
+/** Returns the conclusion of `criterion` with the values behind it. */
+export function buildConclusion(criterion, facts) {
+  const rule = facts.getDecidingRule(criterion.id);
+  if (rule === null) {
+    return buildUnavailableConclusion(criterion, facts);
+  }
+  const vote = criterion.vote ? describeVote(criterion.vote, facts) : null;
+  const evidence = criterion.evidence.filter(facts.isAvailable).map((factId) => describeFact(factId, facts));
+  return {
+    id: criterion.id,
+    topic: criterion.topic,
+    isAvailable: true,
+    category: rule.definition.category ?? null,
+    title: rule.title.fill(facts),
+    text: `${rule.text.fill(facts)} ${writeParagraph(criterion.remarks, facts)}`.trim(),
+    evidence,
+    unavailable: null,
+    ...(vote && {evidence: [...vote.evidence, ...evidence], tally: vote.tally}),
+  };
+}

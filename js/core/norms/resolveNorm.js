@@ -1,0 +1,112 @@
+import {formatFigure, formatNorm} from './formatNorm';
+import {averageFigures, getGrowthAge, getPublishedFigures, scaleToTrueSize} from './normFigures';
+import {removeFloatError, roundToDigits} from './rounding';
+
+const POOLED_LABEL = 'Midpoint of the female and male norms';
+
+function matchesPatient(variant, {sex, ageYears}) {
+  return (
+    (variant.sex === undefined || variant.sex === sex) &&
+    (variant.fromAge === undefined || ageYears >= variant.fromAge) &&
+    (variant.belowAge === undefined || ageYears < variant.belowAge)
+  );
+}
+
+function selectVariant(variants, patient, facts) {
+  for (const variant of variants) {
+    if (matchesPatient(variant, patient) && (variant.condition === null || variant.condition.test(facts))) {
+      const figures = getPublishedFigures(variant, patient, facts.getValue);
+      if (figures) {
+        return {variant, figures, isPooled: false};
+      }
+    }
+  }
+  return null;
+}
+
+function selectPooledVariant(variants, patient, facts) {
+  const female = selectVariant(variants, {...patient, sex: 'F'}, facts);
+  const male = selectVariant(variants, {...patient, sex: 'M'}, facts);
+  if (!female || !male) {
+    return null;
+  }
+  const {variant} = female;
+  return {variant, figures: averageFigures(female.figures, male.figures, variant.unit), isPooled: true};
+}
+
+function getLimits({mean, sd, tolerance, min, max}) {
+  if (min !== undefined) {
+    return {spreadType: 'range', mean: mean ?? removeFloatError((min + max) / 2), sd: null, min, max};
+  }
+  const spread = sd ?? tolerance;
+  if (spread === undefined) {
+    return {spreadType: 'none', mean, sd: null, min: null, max: null};
+  }
+  const spreadType = sd === undefined ? 'tolerance' : 'sd';
+  return {spreadType, mean, sd: spread, min: removeFloatError(mean - spread), max: removeFloatError(mean + spread)};
+}
+
+function getEffectiveAge({variant, isPooled}, patient) {
+  if (variant.byAge) {
+    return Math.max(variant.byAge[0].age, Math.min(patient.ageYears, variant.byAge[variant.byAge.length - 1].age));
+  }
+  return variant.perYear === undefined || isPooled ? null : getGrowthAge(variant, patient);
+}
+
+function describeAdjustments(selection, patient, publishedText, decimalSeparator) {
+  const {variant, isPooled} = selection;
+  const age = getEffectiveAge(selection, patient);
+  const sentences = [
+    isPooled && `${POOLED_LABEL}, because the sex is not recorded.`,
+    age !== null && `Norm for age ${formatFigure(roundToDigits(age, 1), decimalSeparator)}.`,
+    publishedText &&
+      `Scaled to true size from ${publishedText} at ${formatEnlargement(variant, decimalSeparator)} film enlargement.`,
+    variant.note,
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
+}
+
+/** Formats the film enlargement of `variant` as a percentage, such as "8%". */
+export function formatEnlargement({enlargement}, decimalSeparator) {
+  return `${formatFigure(roundToDigits((enlargement - 1) * 100, 1), decimalSeparator)}%`;
+}
+
+/**
+ * Returns `{norm, note}` for the first of `variants` that applies. `norm` is at true size, and null when no variant
+ * applies or the variant has no figure; `note` then gives the variant's reason. An unknown age counts as adult.
+ * An unknown sex that no variant covers takes the midpoint of the female and male norms.
+ */
+export function resolveNorm(variants, facts) {
+  const {decimalSeparator} = facts;
+  const patient = {sex: facts.sex, ageYears: facts.ageYears ?? Infinity};
+  const selection =
+    selectVariant(variants, patient, facts) ??
+    (patient.sex === 'U' ? selectPooledVariant(variants, patient, facts) : null);
+  if (!selection) {
+    return {norm: null, note: null};
+  }
+  const {variant, figures, isPooled} = selection;
+  const trueSizeFigures = scaleToTrueSize(figures, variant);
+  const text = formatNorm(trueSizeFigures, variant.unit, decimalSeparator);
+  if (text === null) {
+    return {norm: null, note: variant.note ?? null};
+  }
+  const publishedText = variant.enlargement === 1 ? null : formatNorm(figures, variant.unit, decimalSeparator);
+  const norm = {
+    text,
+    ...getLimits(trueSizeFigures),
+    isIndicative: variant.isIndicative === true,
+    isPooled,
+    label: isPooled ? POOLED_LABEL : variant.label,
+    publishedText,
+    sourceText: variant.sourceText,
+    note: describeAdjustments(selection, patient, publishedText, decimalSeparator),
+  };
+  return {norm, note: null};
+}
+
+/** Returns the adult norm among `variants` that depends on none of the patient's values, or null. */
+export function resolveAdultNorm(variants, {sex = 'U', decimalSeparator = '.'} = {}) {
+  const fixedVariants = variants.filter((variant) => variant.condition === null);
+  return resolveNorm(fixedVariants, {sex, ageYears: null, decimalSeparator, getValue: () => null}).norm;
+}
