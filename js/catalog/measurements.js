@@ -34,9 +34,7 @@ export const {
   measureCase,
   getUnavailableReason,
   getMeasurementGeometry,
-  getConstruction,
   getConstructedPoints,
   getConstructedLines,
   isFacingLeft,
-  createFrame,
 } = createMeasurementEngine({definitions, constructions, meanShape});

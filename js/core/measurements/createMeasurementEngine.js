@@ -77,9 +77,7 @@ export function createMeasurementEngine({definitions, constructions, meanShape})
     getMeasurement,
     measureCase,
     getMeasurementGeometry,
-    createFrame,
     hasMeasurement: (id) => measurementsById.has(id),
-    getConstruction: (code) => constructions.find((construction) => construction.code === code),
     getConstructedPoints: (tracedCase) => evaluateConstructions(tracedCase, 'point', toImagePoint),
     getConstructedLines: (tracedCase) => evaluateConstructions(tracedCase, 'line', toImageLine),
     getUnavailableReason: (id, tracedCase) =>

@@ -1,0 +1,63 @@
+import {findAxis} from './findAxis';
+import {findPivot} from './findPivot';
+import {SEGMENT_IDS} from './moves';
+
+// Placing these always gives an axis, or the segment's pivot.
+const AXIS_CODES = ['S', 'N'];
+const PIVOT_CODES = {
+  mandible: ['CoC'],
+  upperIncisor: ['U1T', 'U1A'],
+  lowerIncisor: ['L1T', 'L1A'],
+  upperMolar: ['U6C'],
+  lowerMolar: ['L6C'],
+};
+// The first of these that is placed stands for the segment when its displacement is measured.
+const REFERENCE_CODES = {
+  mandible: ['B', 'Pog', 'Me', 'Gn'],
+  upperIncisor: ['U1T', 'U1L'],
+  lowerIncisor: ['L1T', 'L1L'],
+  upperMolar: ['U6C', 'U6M', 'U6D'],
+  lowerMolar: ['L6C', 'L6DC', 'L6M', 'L6D'],
+};
+const NOT_SIMULATED_GROUPS = ['airway', 'spine'];
+
+function describeSegment(id, context, landmarks) {
+  const {points, axis, mmPerPx} = context;
+  const referencePoint = REFERENCE_CODES[id].map((code) => points[code]).find(Boolean) ?? null;
+  const pivot = findPivot(id, context);
+  // A molar's pivot also depends on the scale, which no further landmark supplies.
+  const hasPivotLandmarks = findPivot(id, {...context, mmPerPx: 1}) !== null;
+  const neededCodes = [
+    ...(axis ? [] : AXIS_CODES),
+    ...(referencePoint ? [] : [REFERENCE_CODES[id][0]]),
+    ...(hasPivotLandmarks ? [] : PIVOT_CODES[id]),
+  ];
+  return {
+    id,
+    pivot,
+    referencePoint,
+    placedCodes: landmarks.filter(({code, segment}) => segment === id && points[code]).map(({code}) => code),
+    missingCodes: [...new Set(neededCodes)].filter((code) => !points[code]),
+    canTranslate: Boolean(axis && referencePoint && mmPerPx),
+    canRotate: Boolean(axis && referencePoint && pivot),
+  };
+}
+
+/**
+ * Returns everything about `originalCase` that does not depend on the moves: the axis and, for each segment, its pivot,
+ * what it can do and which landmarks it lacks. `landmarks` are the catalog's definitions.
+ */
+export function createSetup(originalCase, {landmarks, constructedPoints, isFacingLeft}) {
+  const points = {...originalCase.points, ...constructedPoints};
+  const mmPerPx = originalCase.mmPerPx ?? null;
+  const axis = findAxis(points, isFacingLeft);
+  const context = {points, axis, mmPerPx};
+  return {
+    originalCase,
+    constructedPoints,
+    axis,
+    mmPerPx,
+    segments: Object.fromEntries(SEGMENT_IDS.map((id) => [id, describeSegment(id, context, landmarks)])),
+    notSimulatedCodes: landmarks.filter(({group}) => NOT_SIMULATED_GROUPS.includes(group)).map(({code}) => code),
+  };
+}
