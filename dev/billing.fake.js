@@ -1,0 +1,61 @@
+const PRICE = '£19.99';
+
+/**
+ * Fakes the app store. `switches.purchaseOutcome`, `billingDelayMs` and `isOffline` script its replies, and
+ * `completePendingPurchase` and `revokePurchase` send the notifications that a store sends by itself.
+ */
+export function createFakeBilling({switches, purchases}) {
+  const purchaseListeners = new Set();
+  const revocationListeners = new Set();
+
+  const findProductIds = (state) => purchases.getKeys().filter((productId) => purchases.get(productId) === state);
+
+  async function contactStore() {
+    if (switches.billingDelayMs > 0) {
+      await new Promise((resolve) => setTimeout(resolve, switches.billingDelayMs));
+    }
+    if (switches.isOffline) {
+      throw new Error('The store is unreachable (switches.isOffline).');
+    }
+  }
+
+  async function getOwnedProductIds() {
+    await contactStore();
+    return findProductIds('purchased');
+  }
+
+  function subscribe(listeners, listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  async function changePurchases(previousState, nextState, listeners) {
+    for (const productId of findProductIds(previousState)) {
+      await purchases.setMany([[productId, nextState]]);
+      if (!switches.isOffline) {
+        listeners.forEach((listener) => listener(productId));
+      }
+    }
+  }
+
+  return {
+    async getProduct() {
+      await contactStore();
+      return PRICE;
+    },
+    async buy(productId) {
+      await contactStore();
+      const outcome = switches.purchaseOutcome;
+      if (outcome === 'purchased' || outcome === 'pending') {
+        await purchases.setMany([[productId, outcome]]);
+      }
+      return outcome;
+    },
+    restore: getOwnedProductIds,
+    getOwnedProductIds,
+    onPurchased: (listener) => subscribe(purchaseListeners, listener),
+    onRevoked: (listener) => subscribe(revocationListeners, listener),
+    completePendingPurchase: () => changePurchases('pending', 'purchased', purchaseListeners),
+    revokePurchase: () => changePurchases('purchased', 'revoked', revocationListeners),
+  };
+}
