@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLayout} from '../hooks/useLayout';
+import {colors} from '../theme/colors';
+import {radii, spacing} from '../theme/spacing';
+import {ToneProvider} from '../theme/ToneProvider';
+import {IconButton} from './IconButton';
+import {Screen} from './Screen';
+
+const LANDSCAPE_HERO_FRACTION = {phone: 0.42, tablet: 0.54};
+const PORTRAIT_HERO_FRACTION = {smallPhone: 0.28, phone: 0.37, tablet: 0.5};
+const SMALL_PHONE_MAX_HEIGHT = 700;
+
+function getHeroSize({width, height, isTablet, isLandscape, hasLargeText}, insets) {
+  const deviceClass = isTablet ? 'tablet' : 'phone';
+  if (isLandscape) {
+    return {width: Math.round(width * LANDSCAPE_HERO_FRACTION[deviceClass]), height: height - insets.top};
+  }
+  const isCramped = hasLargeText || height < SMALL_PHONE_MAX_HEIGHT;
+  return {width, height: Math.round(height * PORTRAIT_HERO_FRACTION[isCramped ? 'smallPhone' : deviceClass])};
+}
+
+/**
+ * A screen with a radiograph above a white scrolling sheet, or beside it in landscape. `renderHero({width, height})`
+ * draws the radiograph in the dark tone. `footer` follows the sheet and does not scroll.
+ */
+export function HeroLayout({
+  renderHero,
+  isModal,
+  bottomPadding = spacing.large,
+  contentStyle,
+  footer,
+  testID,
+  children,
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const layout = useLayout();
+  const insets = useSafeAreaInsets();
+  const {isLandscape, margin} = layout;
+  const heroSize = getHeroSize(layout, insets);
+  const hero = (
+    <ToneProvider tone="dark">
+      <View style={[styles.hero, heroSize]}>{renderHero(heroSize)}</View>
+    </ToneProvider>
+  );
+  const sheetPadding = {padding: margin, paddingBottom: bottomPadding};
+
+  return (
+    <Screen statusBarTone="dark" isEdgeToEdge testID={testID}>
+      <View style={[styles.frame, isLandscape && styles.landscapeFrame, {paddingTop: insets.top}]}>
+        {isLandscape && hero}
+        <View style={[styles.page, isLandscape && [styles.landscapePage, {paddingRight: insets.right}]]}>
+          <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+            {!isLandscape && hero}
+            <View style={[styles.sheet, !isLandscape && styles.portraitSheet, sheetPadding, contentStyle]}>
+              {children}
+            </View>
+          </ScrollView>
+          {footer}
+        </View>
+        <ToneProvider tone="dark">
+          <IconButton
+            icon={isModal ? 'close' : 'arrow-left'}
+            label={t(isModal ? 'common.close' : 'common.back')}
+            onPress={() => navigation.goBack()}
+            style={[styles.backButton, {top: insets.top + spacing.small, left: insets.left + spacing.medium}]}
+          />
+        </ToneProvider>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {flex: 1, backgroundColor: colors.darkBackground},
+  landscapeFrame: {flexDirection: 'row'},
+  hero: {overflow: 'hidden', backgroundColor: colors.darkBackground},
+  page: {flex: 1, backgroundColor: colors.background},
+  landscapePage: {marginLeft: -radii.panel, borderTopLeftRadius: radii.panel, overflow: 'hidden'},
+  scrollContent: {flexGrow: 1},
+  sheet: {flexGrow: 1, backgroundColor: colors.background},
+  portraitSheet: {marginTop: -radii.panel, borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel},
+  backButton: {position: 'absolute', backgroundColor: colors.darkSurface},
+});

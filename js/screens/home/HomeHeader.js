@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {BrandMark} from '../../components/BrandMark';
+import {IconButton} from '../../components/IconButton';
+import {SearchField} from '../../components/SearchField';
+import {useLayout} from '../../hooks/useLayout';
+import {spacing} from '../../theme/spacing';
+
+/** The brand, the library and settings buttons, and the search field, which shares their row on a wide window. */
+export function HomeHeader({query, onChangeQuery}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isTablet, isLandscape, margin} = useLayout();
+  const isSingleRow = isTablet || isLandscape;
+  const searchField = (
+    <SearchField
+      label={t('patients.home.search')}
+      value={query}
+      onChangeText={onChangeQuery}
+      style={isSingleRow && styles.inlineSearch}
+    />
+  );
+  return (
+    <View style={[styles.header, isTablet && styles.tabletHeader, {paddingHorizontal: margin}]}>
+      <View style={styles.row}>
+        <BrandMark size={isTablet ? 44 : 36} />
+        <AppText
+          variant={isTablet ? 'display' : 'title'}
+          weight={700}
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}>
+          {t('common.appName')}
+        </AppText>
+        {isSingleRow && searchField}
+        <IconButton
+          icon="book-open-outline"
+          label={t('library.title')}
+          onPress={() => navigation.navigate('library')}
+        />
+        <IconButton icon="cog-outline" label={t('settings.title')} onPress={() => navigation.navigate('settings')} />
+      </View>
+      {!isSingleRow && searchField}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: spacing.tiny, paddingBottom: spacing.tiny},
+  tabletHeader: {paddingTop: spacing.medium},
+  row: {flexDirection: 'row', alignItems: 'center', minHeight: 52, marginRight: -spacing.small},
+  title: {flex: 1, marginLeft: 10},
+  inlineSearch: {width: 284, marginRight: spacing.small},
+});

@@ -1,0 +1,14 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {HomeNotices} from './HomeNotices';
+import {SampleGallery} from './SampleGallery';
+
+/** Everything on Home but the user's own patients. `width` includes the page margins. */
+export const HomeOverview = memo(function HomeOverview({samples, isSearching, width, onOpen}) {
+  return (
+    <View>
+      {!isSearching && <HomeNotices />}
+      {samples.length > 0 && <SampleGallery samples={samples} width={width} onOpen={onOpen} />}
+    </View>
+  );
+});

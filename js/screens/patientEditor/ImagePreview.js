@@ -1,0 +1,61 @@
+import {Image} from 'expo-image';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {EmptyState} from '../../components/EmptyState';
+import {useLayout} from '../../hooks/useLayout';
+import {getImageSource} from '../../image/getImageSource';
+import {colors} from '../../theme/colors';
+import {radii, spacing} from '../../theme/spacing';
+
+const PREVIEW_HEIGHT = {phone: 200, tablet: 360};
+
+/** Shows the newly chosen image, else the saved image of `patient`, else what kind of file is needed. */
+export function ImagePreview({newImage, patient, isLoading}) {
+  const {t} = useTranslation();
+  const {isTablet} = useLayout();
+  const frameStyle = [styles.frame, {height: PREVIEW_HEIGHT[isTablet ? 'tablet' : 'phone']}];
+  const shownImage = newImage ?? patient;
+
+  if (isLoading) {
+    return (
+      <View accessible role="status" aria-label={t('patients.editor.preparing')} style={frameStyle}>
+        <ActivityIndicator size="large" color={colors.darkPrimary} />
+      </View>
+    );
+  }
+  if (!shownImage) {
+    return (
+      <EmptyState
+        icon="image-plus-outline"
+        title={t('patients.editor.noImageTitle')}
+        message={t('patients.editor.noImageMessage')}
+        style={styles.empty}
+      />
+    );
+  }
+  const sizeText = t(shownImage.isDownsized ? 'patients.editor.downsizedImageSize' : 'patients.editor.imageSize', {
+    width: shownImage.widthPx,
+    height: shownImage.heightPx,
+  });
+  return (
+    <View style={styles.preview}>
+      <Image
+        source={getImageSource(newImage ? {imageUri: newImage.uri} : patient)}
+        cachePolicy="none"
+        contentFit="contain"
+        alt={t('patients.editor.imagePreview')}
+        style={frameStyle}
+      />
+      <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        {[shownImage.fileName, sizeText].filter(Boolean).join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {gap: spacing.tiny},
+  frame: {justifyContent: 'center', borderRadius: radii.card, backgroundColor: colors.darkBackground},
+  empty: {flexGrow: 1, justifyContent: 'center'},
+});

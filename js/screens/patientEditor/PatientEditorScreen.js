@@ -1,0 +1,148 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {AppBar} from '../../components/AppBar';
+import {Banner} from '../../components/Banner';
+import {BottomBar} from '../../components/BottomBar';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {IconButton} from '../../components/IconButton';
+import {PillButton} from '../../components/PillButton';
+import {Screen} from '../../components/Screen';
+import {usePageStyle} from '../../components/ScrollContent';
+import {useLayout} from '../../hooks/useLayout';
+import {useServices} from '../../hooks/useServices';
+import {selectPatient} from '../../state/patientSelectors';
+import {createPatient, deletePatient, updatePatient} from '../../state/patientThunks';
+import {READING_WIDTH, spacing} from '../../theme/spacing';
+import {ImageField} from './ImageField';
+import {PatientFields} from './PatientFields';
+import {useLeaveGuard} from './useLeaveGuard';
+import {usePatientForm} from './usePatientForm';
+
+const TWO_COLUMN_WIDTH = 1040;
+
+export function PatientEditorScreen({navigation, route}) {
+  const patientId = route.params?.patientId;
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {KeyboardAwareScrollView} = useServices().components;
+  const {isLandscape, margin} = useLayout();
+  const pageStyle = usePageStyle({maxWidth: isLandscape ? TWO_COLUMN_WIDTH : READING_WIDTH, bottomPadding: 0});
+  const patient = useSelector((state) => patientId && selectPatient(state, patientId));
+  const form = usePatientForm(patient);
+  const guard = useLeaveGuard(form.isDirty);
+  const scrollRef = useRef(null);
+  const [isBusy, setIsBusy] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [failureCode, setFailureCode] = useState(null);
+
+  async function submit(thunk, leaveScreen) {
+    setIsBusy(true);
+    setFailureCode(null);
+    const {payload, error} = await dispatch(thunk);
+    if (error) {
+      setFailureCode(error.code);
+      setIsBusy(false);
+    } else if (navigation.isFocused()) {
+      guard.release();
+      leaveScreen(payload);
+    }
+  }
+
+  function savePatient() {
+    Keyboard.dismiss();
+    const [firstErrorCode] = form.validate();
+    if (firstErrorCode === 'imageRequired') {
+      scrollRef.current.scrollToEnd();
+      return;
+    }
+    if (firstErrorCode) {
+      scrollRef.current.scrollTo({y: 0});
+      return;
+    }
+    const values = {...form.fields, image: form.image};
+    submit(patientId ? updatePatient({patientId, ...values}) : createPatient(values), (createdId) => {
+      const params = {patientId: patientId ?? createdId};
+      navigation.popTo('patientDetail', params);
+      if (values.image) {
+        navigation.navigate('calibration', params);
+      }
+    });
+  }
+
+  function removePatient() {
+    setIsConfirmingDelete(false);
+    submit(deletePatient(patientId), () => navigation.popTo('home'));
+  }
+
+  return (
+    <Screen testID="patientEditorScreen">
+      <AppBar title={t(patientId ? 'patients.editor.editTitle' : 'patients.editor.newTitle')}>
+        {patient && (
+          <IconButton
+            icon="trash-can-outline"
+            color="error"
+            label={t('patients.editor.deletePatient')}
+            disabled={isBusy}
+            onPress={() => setIsConfirmingDelete(true)}
+          />
+        )}
+      </AppBar>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={2 * spacing.huge}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageStyle, styles.content, isLandscape && styles.columns]}>
+        <PatientFields form={form} style={isLandscape && styles.column} />
+        <ImageField
+          form={form}
+          patient={patient}
+          isPicking={isPicking}
+          onPickingChange={setIsPicking}
+          style={isLandscape && styles.column}
+        />
+      </KeyboardAwareScrollView>
+      {failureCode && (
+        <View style={[styles.failure, {paddingHorizontal: margin}]}>
+          <Banner variant="error" message={t(`errors.${failureCode}`)} />
+        </View>
+      )}
+      <BottomBar>
+        <PillButton
+          label={t(form.image ? 'patients.editor.saveAndCalibrate' : 'common.save')}
+          isBusy={isBusy}
+          disabled={isPicking}
+          onPress={savePatient}
+        />
+      </BottomBar>
+      <ConfirmDialog
+        isVisible={guard.isAsking}
+        isDestructive
+        title={t('patients.editor.discardTitle')}
+        message={t('patients.editor.discardMessage')}
+        confirmLabel={t('patients.editor.discard')}
+        cancelLabel={t('patients.editor.keepEditing')}
+        onConfirm={guard.confirmLeave}
+        onCancel={guard.cancelLeave}
+      />
+      <ConfirmDialog
+        isVisible={isConfirmingDelete}
+        isDestructive
+        title={t('patients.editor.deleteTitle', {label: patient?.label})}
+        message={t('patients.editor.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={removePatient}
+        onCancel={() => setIsConfirmingDelete(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.large, paddingBottom: spacing.large},
+  columns: {flexDirection: 'row'},
+  column: {flex: 1},
+  failure: {alignSelf: 'center', width: '100%', maxWidth: READING_WIDTH, paddingVertical: spacing.small},
+});

@@ -1,0 +1,46 @@
+import {useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {validatePatient} from '../../core/patients/validatePatient';
+import {discardImage} from '../../state/imageThunks';
+
+const NEW_PATIENT = {label: '', sex: 'U', birthDate: null, takenAt: null, isNaturalHeadPosition: false};
+
+function getInitialFields({label, sex, birthDate, takenAt, isNaturalHeadPosition} = NEW_PATIENT) {
+  return {label, sex, birthDate, takenAt, isNaturalHeadPosition};
+}
+
+/**
+ * Holds the editor's fields and newly chosen image; `patient` is undefined for a new one. `errorCodes` has an entry
+ * for each invalid field, but reports a missing label or image only after `validate()`.
+ */
+export function usePatientForm(patient) {
+  const dispatch = useDispatch();
+  const [isNew] = useState(!patient);
+  const [initialFields] = useState(() => getInitialFields(patient));
+  const [fields, setFields] = useState(initialFields);
+  const [image, setImage] = useState(null);
+  const [isValidated, setIsValidated] = useState(false);
+  useEffect(
+    () => () => {
+      if (image) {
+        dispatch(discardImage(image));
+      }
+    },
+    [dispatch, image],
+  );
+
+  const allErrorCodes = {...validatePatient(fields), ...(isNew && !image && {image: 'imageRequired'})};
+  const isShown = ([, code]) => isValidated || !['labelRequired', 'imageRequired'].includes(code);
+  return {
+    fields,
+    image,
+    errorCodes: Object.fromEntries(Object.entries(allErrorCodes).filter(isShown)),
+    isDirty: image !== null || Object.keys(fields).some((name) => fields[name] !== initialFields[name]),
+    setField: (name, value) => setFields((previous) => ({...previous, [name]: value})),
+    setImage,
+    validate() {
+      setIsValidated(true);
+      return Object.values(allErrorCodes);
+    },
+  };
+}
