@@ -1,7 +1,7 @@
 const nodeBabelOptions = require('./scripts/nodeBabelOptions');
 
 const UNTRANSPILED_PACKAGES =
-  '@?react-native|@react-navigation|expo|@expo|standard-navigation|immer|@reduxjs|react-redux|image-dimensions';
+  '@?react-native|@react-navigation|expo|@expo|standard-navigation|immer|@reduxjs|react-redux|image-dimensions|p-timeout';
 
 module.exports = {
   testTimeout: 60000,
