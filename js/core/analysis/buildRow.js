@@ -10,7 +10,7 @@ function describeMeaning(row, flag, facts) {
   if (row.meaning && flag !== 'n/a') {
     return writePassage(row.meaning, facts) || null;
   }
-  return {above: row.high, below: row.low, normal: 'Within the norm'}[flag] ?? null;
+  return {above: row.high, below: row.low, normal: 'Within the norm.'}[flag] ?? null;
 }
 
 function formatValue(shownValue, unit, unavailable, decimalSeparator) {

@@ -94,6 +94,7 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
     sex,
     ageYears,
     tracedCase,
+    landmarkCodes: system.landmarkCodes,
     decimalSeparator,
     getDefinition,
     getBlockingRows,

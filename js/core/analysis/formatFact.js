@@ -26,7 +26,7 @@ const FORMATTERS = {
   mean: (factId, facts) => formatNumericFact(facts.getRow(factId).norm.mean, factId, facts),
   excess: (factId, facts) =>
     formatNumericFact(Math.abs(measureExcess(facts.getValue(factId), facts.getRow(factId).norm)), factId, facts),
-  meaning: (factId, facts) => lowerFirstLetter(facts.getRow(factId).meaning),
+  meaning: (factId, facts) => lowerFirstLetter(facts.getRow(factId).meaning).replace(/\.$/, ''),
 };
 
 /** Returns the text of the placeholder `{factId:format}`. The fact must be available. */

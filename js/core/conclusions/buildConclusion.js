@@ -50,7 +50,7 @@ function describeVote(voteId, facts) {
 }
 
 function buildUnavailableConclusion(criterion, facts) {
-  const explanation = explainUnavailable(facts.getBlockingRows(criterion.id));
+  const explanation = explainUnavailable(facts.getBlockingRows(criterion.id), facts.landmarkCodes);
   return {
     id: criterion.id,
     topic: criterion.topic,

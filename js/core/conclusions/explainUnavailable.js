@@ -21,11 +21,12 @@ const EXPLANATIONS = {
 };
 
 /** Returns `{unavailable: {reason, landmarkCodes}, text}` for the n/a rows among `rows`, or null if there is none. */
-export function explainUnavailable(rows) {
+export function explainUnavailable(rows, orderedLandmarkCodes) {
   for (const reason of Object.keys(EXPLANATIONS)) {
     const affectedRows = rows.filter((row) => row.unavailable?.reason === reason);
     if (affectedRows.length > 0) {
-      const landmarkCodes = [...new Set(affectedRows.flatMap((row) => row.unavailable.landmarkCodes ?? []))];
+      const affectedCodes = affectedRows.flatMap((row) => row.unavailable.landmarkCodes ?? []);
+      const landmarkCodes = orderedLandmarkCodes.filter((code) => affectedCodes.includes(code));
       return {unavailable: {reason, landmarkCodes}, text: EXPLANATIONS[reason](landmarkCodes)};
     }
   }

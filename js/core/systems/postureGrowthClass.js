@@ -10,10 +10,10 @@ const SHAPE_LIMIT_OFFSETS = [-0.03, 0, 0.03];
 
 const PHASES = ['Prepubertal', 'Circumpubertal', 'Postpubertal'];
 const BODY_DESCRIPTIONS = {
-  trapezoid: 'Trapezoid body',
-  horizontal: 'Body wider than tall',
-  square: 'Square body',
-  vertical: 'Body taller than wide',
+  trapezoid: 'The body is a trapezoid.',
+  horizontal: 'The body is wider than it is tall.',
+  square: 'The body is square.',
+  vertical: 'The body is taller than it is wide.',
 };
 
 function classifyShape(shapeRatio, limitOffset = 0) {
@@ -86,7 +86,7 @@ export function describeVertebra(values, facts, {vertebraId}) {
     shape,
     shapeRatio,
     taperRatio,
-    border: `${borderName} lower border`,
+    border: `The lower border is ${borderName.toLowerCase()}.`,
     body: BODY_DESCRIPTIONS[shape] ?? null,
     description: shape === null ? borderName : `${borderName}, ${shape}`,
   };

@@ -1,0 +1,35 @@
+import {buildReference} from '../../catalog/analysis';
+import {buildTestSystem} from '../support/analyseValues';
+
+const describeNorms = (row) => buildReference(buildTestSystem([row])).groups[0].measurements[0].norms;
+
+it('names the patients whom each norm describes', () => {
+  const conditions = [{sex: 'F', fromAge: 18}, {sex: 'M', belowAge: 18}, {}];
+  const norms = conditions.map((condition) => ({...condition, mean: 0, sd: 2}));
+  expect(describeNorms({id: 'wits', norms}).map((norm) => norm.label)).toEqual([
+    'Women',
+    'Boys under 18',
+    'All patients',
+  ]);
+});
+
+it('shows an enlarged norm as published and at true size', () => {
+  expect(describeNorms({id: 'midfacialLength', norm: {mean: 91, sd: 4.3, enlargement: 1.08}})).toMatchObject([
+    {text: '91.0 ± 4.3\u00a0mm', scaledText: '84.3 ± 4.0\u00a0mm', sourceText: 'Paper'},
+  ]);
+});
+
+it('states a yearly change with its ages', () => {
+  const norm = {mean: 87, tolerance: 3, perYear: 0.33, growth: {baseAge: 9, stopAge: {F: 15, M: 18, U: 15}}};
+  expect(describeNorms({id: 'facialAngle', norm})[0].note).toBe(
+    'At age 9; changes by +0.33° a year until 15 in girls and 18 in boys.',
+  );
+});
+
+it('tabulates a norm by age', () => {
+  const norm = {byAge: [{age: 9, mean: 85, sd: 2.3}], enlargement: 1.08};
+  expect(describeNorms({id: 'midfacialLength', norm})[0].table).toEqual({
+    columns: ['Age', 'Published', 'True size'],
+    rows: [['9', '85.0 ± 2.3\u00a0mm', '78.7 ± 2.1\u00a0mm']],
+  });
+});
