@@ -1,0 +1,39 @@
+import {StyleSheet, View} from 'react-native';
+import {colors} from '../../theme/colors';
+
+export const MARKER_COLORS = {
+  placed: colors.darkPrimary,
+  reused: colors.darkTextSecondary,
+  suspect: colors.darkFlagAbove,
+  active: colors.highlight,
+};
+
+function createCircleStyle(radius) {
+  return {
+    position: 'absolute',
+    left: -radius,
+    top: -radius,
+    width: 2 * radius,
+    height: 2 * radius,
+    borderRadius: radius,
+  };
+}
+
+/** A hollow ring centred on its parent's top-left corner. The active ring is larger and has a halo. */
+export function MarkerRing({variant = 'placed', style}) {
+  const isActive = variant === 'active';
+  return (
+    <>
+      {isActive && <View style={styles.halo} />}
+      <View style={[isActive ? styles.activeRing : styles.ring, {borderColor: MARKER_COLORS[variant]}, style]} />
+    </>
+  );
+}
+
+const CASING = '0 0 0 1px rgba(0, 0, 0, 0.6), inset 0 0 0 1px rgba(0, 0, 0, 0.6)';
+
+const styles = StyleSheet.create({
+  ring: {...createCircleStyle(6), borderWidth: 1.5, boxShadow: CASING},
+  activeRing: {...createCircleStyle(8), borderWidth: 2, boxShadow: CASING},
+  halo: {...createCircleStyle(22), borderWidth: 14, borderColor: `${colors.highlight}38`},
+});
