@@ -42,9 +42,12 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
   const getKind = (factId) => system.factsById.get(factId)?.kind;
 
   function getDefinition(factId) {
+    const fact = system.factsById.get(factId);
+    if (fact) {
+      return fact.definition;
+    }
     const [rootId, field] = factId.split('.');
-    const definition = system.factsById.get(rootId)?.definition;
-    return field === undefined ? definition : definition?.outputs?.[field];
+    return system.factsById.get(rootId)?.definition.outputs?.[field];
   }
 
   function calculateValue(factId) {
@@ -70,7 +73,7 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
     if (field === undefined) {
       throw new Error(`System "${system.id}" has no fact "${factId}".`);
     }
-    return roundDerivedValue(facts.getValue(rootId)?.[field] ?? null, getDefinition(factId));
+    return roundDerivedValue(facts.getValue(rootId)?.[field] ?? null, getDefinition(rootId)?.outputs?.[field]);
   }
 
   function calculateRow(measurementId) {
@@ -101,7 +104,7 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
     getValue: memoizeById(calculateValue),
     getRow: memoizeById(calculateRow),
     getDecidingRule: memoizeById((criterionId) => decideCriterion(getDefinition(criterionId), facts)),
-    getState: (factId) => (facts.isMeasurement(factId) ? facts.getRow(factId).flag : facts.getValue(factId)),
+    getState: (factId) => (getKind(factId) === 'measurement' ? facts.getRow(factId).flag : facts.getValue(factId)),
     getName: (factId) => getDefinition(factId).name,
     formatFact: (factId, format) => formatFact(factId, format, facts),
     isAvailable: (factId) => facts.getValue(factId) !== null,

@@ -36,7 +36,7 @@ function describeFact(factId, facts) {
 function describeBallot({row, side, familyWeight, familySize}, labels) {
   const weight = familyWeight / familySize;
   const weightText = Number.isInteger(weight) ? String(weight) : `${familyWeight}/${familySize}`;
-  return {...describeRow(row), vote: side, voteLabel: labels[side], weightText};
+  return Object.assign(describeRow(row), {vote: side, voteLabel: labels[side], weightText});
 }
 
 function describeVote(voteId, facts) {

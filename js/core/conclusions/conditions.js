@@ -44,6 +44,6 @@ export function compileCondition(definition = {}) {
   return {
     factIds: clauses.flatMap((clause) => clause.factIds),
     clauses,
-    test: (facts) => clauses.every((clause) => clause.test(facts)),
+    test: clauses.length === 1 ? clauses[0].test : (facts) => clauses.every((clause) => clause.test(facts)),
   };
 }

@@ -1,4 +1,5 @@
 import {compileCondition} from '../conclusions/conditions';
+import {isConstantNorm} from './normFigures';
 
 export const ADULT_AGE_YEARS = 18;
 
@@ -47,6 +48,8 @@ export function compileNorms(row, {unit, normDefaults, sources}) {
       enlargement: unit === 'mm' ? (variant.enlargement ?? 1) : 1,
       label: variant.label ?? describePatients(variant),
       sourceText: describeSources(variant, sources),
+      isConstant: isConstantNorm(variant),
+      resultsBySeparator: {},
       condition: variant.when ? compileCondition(variant.when) : null,
     };
   });

@@ -82,3 +82,8 @@ export function scaleToTrueSize(figures, {enlargement, unit}) {
 export function isFloatingNorm(variant) {
   return POSITION_KEYS.some((key) => typeof variant[key] === 'string');
 }
+
+/** Returns whether `variant` gives the same figures to every patient to whom it applies. */
+export function isConstantNorm(variant) {
+  return !variant.table && !variant.byAge && variant.perYear === undefined && !isFloatingNorm(variant);
+}

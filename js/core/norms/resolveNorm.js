@@ -15,7 +15,7 @@ function matchesPatient(variant, {sex, ageYears}) {
 function selectVariant(variants, patient, facts) {
   for (const variant of variants) {
     if (matchesPatient(variant, patient) && (variant.condition === null || variant.condition.test(facts))) {
-      const figures = getPublishedFigures(variant, patient, facts.getValue);
+      const figures = variant.isConstant ? variant : getPublishedFigures(variant, patient, facts.getValue);
       if (figures) {
         return {variant, figures, isPooled: false};
       }
@@ -71,20 +71,7 @@ export function formatEnlargement({enlargement}, decimalSeparator) {
   return `${formatFigure(roundToDigits((enlargement - 1) * 100, 1), decimalSeparator)}%`;
 }
 
-/**
- * Returns `{norm, note}` for the first of `variants` that applies. `norm` is at true size, and null when no variant
- * applies or the variant has no figure; `note` then gives the variant's reason. An unknown age counts as adult.
- * An unknown sex that no variant covers takes the midpoint of the female and male norms.
- */
-export function resolveNorm(variants, facts) {
-  const {decimalSeparator} = facts;
-  const patient = {sex: facts.sex, ageYears: facts.ageYears ?? Infinity};
-  const selection =
-    selectVariant(variants, patient, facts) ??
-    (patient.sex === 'U' ? selectPooledVariant(variants, patient, facts) : null);
-  if (!selection) {
-    return {norm: null, note: null};
-  }
+function describeSelection(selection, patient, decimalSeparator) {
   const {variant, figures, isPooled} = selection;
   const trueSizeFigures = scaleToTrueSize(figures, variant);
   const text = formatNorm(trueSizeFigures, variant.unit, decimalSeparator);
@@ -103,6 +90,30 @@ export function resolveNorm(variants, facts) {
     note: describeAdjustments(selection, patient, publishedText, decimalSeparator),
   };
   return {norm, note: null};
+}
+
+/** A constant norm is the same for every patient, so it is described once for each decimal separator. */
+function describeConstantSelection(selection, patient, decimalSeparator) {
+  const {resultsBySeparator} = selection.variant;
+  resultsBySeparator[decimalSeparator] ??= describeSelection(selection, patient, decimalSeparator);
+  return resultsBySeparator[decimalSeparator];
+}
+
+/**
+ * Returns `{norm, note}` for the first of `variants` that applies. `norm` is at true size, and null when no variant
+ * applies or the variant has no figure; `note` then gives the variant's reason. An unknown age counts as adult.
+ * An unknown sex that no variant covers takes the midpoint of the female and male norms.
+ */
+export function resolveNorm(variants, facts) {
+  const patient = {sex: facts.sex, ageYears: facts.ageYears ?? Infinity};
+  const selection =
+    selectVariant(variants, patient, facts) ??
+    (patient.sex === 'U' ? selectPooledVariant(variants, patient, facts) : null);
+  if (!selection) {
+    return {norm: null, note: null};
+  }
+  const describe = selection.variant.isConstant && !selection.isPooled ? describeConstantSelection : describeSelection;
+  return describe(selection, patient, facts.decimalSeparator);
 }
 
 /** Returns the adult norm among `variants` that depends on none of the patient's values, or null. */
