@@ -1,0 +1,76 @@
+import {selectAutosaveError} from '../../state/appSlice';
+import {openPatient} from '../../state/casework';
+import {selectCanRedo, selectCanUndo, selectLandmarks, selectPoints} from '../../state/landmarkSelectors';
+import {markLandmarkNotVisible, placeLandmark, redoLandmark, undoLandmark} from '../../state/landmarkThunks';
+import {createTestApp} from '../support/createTestApp';
+
+const patientId = 'adam';
+const place = (code, x, systemId = 'steiner') => placeLandmark({patientId, systemId, code, point: {x, y: 0}});
+
+let app;
+
+beforeEach(async () => {
+  app = await createTestApp();
+  await app.run(openPatient(patientId));
+});
+
+it('shows a point before it is stored', () => {
+  app.store.dispatch(place('S', 1.5));
+  expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1.5, y: 0}});
+});
+
+it('keeps stored points when several are placed before the patient has been opened', async () => {
+  await app.run(place('S', 1));
+  const {run, select} = await app.restart();
+  await Promise.all([run(place('N', 2)), run(place('A', 3))]);
+  expect(Object.keys(select(selectPoints, patientId))).toEqual(['S', 'N', 'A']);
+});
+
+it('remembers the system that first placed a point', async () => {
+  await app.run(place('S', 1, 'steiner'));
+  await app.run(place('S', 2, 'downs'));
+  expect(app.select(selectLandmarks, patientId).S).toMatchObject({point: {x: 2}, systemId: 'steiner'});
+});
+
+it('undoes a move, then the placement', async () => {
+  await app.run(place('S', 1));
+  await app.run(place('S', 2));
+  await app.run(undoLandmark(patientId));
+  expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1, y: 0}});
+  await app.run(undoLandmark(patientId));
+  expect([app.select(selectPoints, patientId), app.select(selectCanUndo, patientId)]).toEqual([{}, false]);
+});
+
+it('redoes an undone step and names its landmark', async () => {
+  await app.run(place('S', 1));
+  await app.run(undoLandmark(patientId));
+  expect(await app.run(redoLandmark(patientId))).toBe('S');
+  expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1, y: 0}});
+});
+
+it('cannot redo after a new edit', async () => {
+  await app.run(place('S', 1));
+  await app.run(undoLandmark(patientId));
+  await app.run(place('N', 2));
+  expect(app.select(selectCanRedo, patientId)).toBe(false);
+});
+
+it('restores a point when "not visible" is undone', async () => {
+  await app.run(place('S', 1));
+  await app.run(markLandmarkNotVisible({patientId, systemId: 'steiner', code: 'S'}));
+  expect(app.select(selectPoints, patientId)).toEqual({});
+  await app.run(undoLandmark(patientId));
+  expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1, y: 0}});
+});
+
+it('rolls back every unsaved point and its undo step when storage is full', async () => {
+  app.services.setSwitches({isStorageFull: true});
+  await Promise.all([app.store.dispatch(place('S', 1)), app.store.dispatch(place('N', 2))]);
+  expect(app.select(selectPoints, patientId)).toEqual({});
+  expect(app.select(selectCanUndo, patientId)).toBe(false);
+  expect(app.select(selectAutosaveError)).toBe('storageFull');
+});
+
+it('refuses a coordinate that JSON cannot hold', async () => {
+  await expect(app.run(place('S', NaN))).rejects.toMatchObject({code: 'valueInvalid'});
+});
