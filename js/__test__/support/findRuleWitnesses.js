@@ -5,8 +5,8 @@ import {findMatchingRule} from '../../core/conclusions/rules';
 import {omitLandmarks, shiftLandmark, SYNTHETIC_CASES} from '../fixtures/syntheticCases';
 import {createRandom, sampleSymmetric} from '../../../scripts/samples/raster/random';
 
-const MAX_ATTEMPTS_PER_RULE = 12000;
-const ATTEMPTS_PER_RESTART = 600;
+const MAX_ATTEMPTS_PER_RULE = 30000;
+const ATTEMPTS_PER_RESTART = 100;
 const STEP_SIZES_MM = [0.5, 2, 5, 10];
 
 const CASE_VARIATIONS = [
