@@ -1,9 +1,13 @@
 import {HomeScreen} from '../../screens/home/HomeScreen';
 import {PatientDetailScreen} from '../../screens/patientDetail/PatientDetailScreen';
 import {PatientEditorScreen} from '../../screens/patientEditor/PatientEditorScreen';
+import {SystemPickerScreen} from '../../screens/systemPicker/SystemPickerScreen';
+import {UnlockScreen} from '../../screens/unlock/UnlockScreen';
 
 export const patientRoutes = {
   home: {component: HomeScreen},
+  unlock: {component: UnlockScreen},
   patientEditor: {component: PatientEditorScreen},
   patientDetail: {component: PatientDetailScreen},
+  systemPicker: {component: SystemPickerScreen},
 };

@@ -1,0 +1,43 @@
+import {
+  buildArcData,
+  buildCircleData,
+  buildPolygonData,
+  buildPolylineData,
+  buildSectorData,
+  mergePaths,
+} from '../diagram/shapes';
+
+const POINT_RADIUS = 2.4;
+const MAX_ANGLE_RADIUS = 15;
+const FILL_OPACITY = 0.24;
+
+/**
+ * Returns the shapes of a small drawing of `{lines, arcs, points, polygons}`, given in atlas millimetres in the form of
+ * a measurement's geometry. `view` is `{toView, scale}` and must not mirror.
+ */
+export function buildGeometryShapes({lines = [], arcs = [], points = [], polygons = []}, {toView, scale}, palette) {
+  const stroke = {stroke: palette.primary, strokeWidth: 1.5, strokeLinecap: 'round', strokeLinejoin: 'round'};
+  const fill = {fill: palette.brand, fillOpacity: FILL_OPACITY};
+  const getLineData = ({start, end}) => buildPolylineData([toView(start), toView(end)]);
+  const toViewArc = (arc, maxRadius) => ({
+    ...arc,
+    center: toView(arc.center),
+    radius: Math.min(arc.radius * scale, maxRadius),
+  });
+  const angles = arcs.filter(({kind}) => kind === 'angle').map((arc) => toViewArc(arc, MAX_ANGLE_RADIUS));
+  const curves = arcs.filter(({kind}) => kind === 'curve').map((arc) => toViewArc(arc, Infinity));
+  const polygonData = polygons.map((corners) => buildPolygonData(corners.map(toView)));
+  const solidLineData = lines.filter(({kind}) => kind !== 'extension').map(getLineData);
+  const dashedLineData = lines.filter(({kind}) => kind === 'extension').map(getLineData);
+
+  return [
+    ...mergePaths(polygonData, fill),
+    ...mergePaths(angles.map(buildSectorData), {...fill, ...stroke, strokeWidth: 0.8}),
+    ...mergePaths(dashedLineData, {...stroke, strokeWidth: 1.1, strokeDasharray: '2 2.5'}),
+    ...mergePaths([...polygonData, ...solidLineData, ...curves.map(buildArcData)], stroke),
+    ...mergePaths(
+      points.map((point) => buildCircleData(toView(point), POINT_RADIUS)),
+      {...stroke, strokeWidth: 1.3, fill: palette.background},
+    ),
+  ];
+}

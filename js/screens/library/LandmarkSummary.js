@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Badge} from '../../components/Badge';
+import {LandmarkLinks} from '../../components/LandmarkLinks';
+import {LinkChips} from '../../components/LinkChips';
+import {SectionHeading} from '../../components/SectionHeading';
+import {useLayout} from '../../hooks/useLayout';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {spacing} from '../../theme/spacing';
+import {PointSketch} from './PointSketch';
+
+const SKETCH_HEIGHT_FRACTION = 0.3;
+
+/** The sketch, name and definition of a glossary `entry`, with links to the `systems` that use it. */
+export function LandmarkSummary({entry, systems}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const sketchHeight = Math.round(useLayout().height * SKETCH_HEIGHT_FRACTION);
+  const [size, onLayout] = useMeasuredSize();
+  const isOptionalIn = (system) => !entry.isConstructed && !system.requiredLandmarkCodes.includes(entry.code);
+  const systemLinks = systems.map((system) => ({
+    id: system.id,
+    label: system.name,
+    detail: isOptionalIn(system) && t('library.reference.optional'),
+  }));
+
+  return (
+    <>
+      <View onLayout={onLayout} style={{height: sketchHeight}}>
+        {size && (
+          <PointSketch
+            entry={entry}
+            width={size.width}
+            height={sketchHeight}
+            label={t('library.landmark.sketch', {name: entry.name})}
+          />
+        )}
+      </View>
+      <View style={styles.titleRow}>
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.name}>
+          {entry.name}
+        </AppText>
+        <Badge label={entry.code} color="textPrimary" backgroundColor="highlight" />
+      </View>
+      <AppText style={styles.description}>{entry.description}</AppText>
+      {entry.isConstructed && (
+        <>
+          <AppText variant="small" color="textSecondary" style={styles.hint}>
+            {t('library.landmark.constructedHint')}
+          </AppText>
+          <SectionHeading title={t('library.landmark.builtFrom')} />
+          <LandmarkLinks codes={entry.landmarkCodes} />
+        </>
+      )}
+      {systems.length > 0 && (
+        <>
+          <SectionHeading title={t('library.landmark.systems')} />
+          <LinkChips links={systemLinks} onOpen={(systemId) => navigation.push('systemReference', {systemId})} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.small,
+    marginTop: spacing.large,
+  },
+  name: {flexShrink: 1},
+  description: {marginTop: spacing.tiny, lineHeight: 22},
+  hint: {marginTop: spacing.tiny},
+});

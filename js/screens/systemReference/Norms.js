@@ -1,0 +1,112 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {useLayout} from '../../hooks/useLayout';
+import {colors} from '../../theme/colors';
+import {radii, spacing} from '../../theme/spacing';
+
+const TABLE_MIN_WIDTH = 240;
+
+/** Says whom a norm describes, and marks one that no source confirms. */
+function NormLabel({norm}) {
+  const {t} = useTranslation();
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {norm.label}
+      {norm.isIndicative && (
+        <AppText variant="caption" weight={500} color="warning">{` · ${t('library.reference.indicative')}`}</AppText>
+      )}
+    </AppText>
+  );
+}
+
+/** The `norms` that are not tables, side by side. */
+export function NormFigures({norms}) {
+  const {t} = useTranslation();
+  const renderFigure = (norm, index) => (
+    <View key={index} style={styles.figure}>
+      <NormLabel norm={norm} />
+      <AppText variant="label" color="primary" isTabular>
+        {norm.text ?? t('library.reference.individualNorm')}
+      </AppText>
+      {norm.scaledText && (
+        <AppText variant="caption" color="textSecondary" isTabular>
+          {t('library.reference.trueSize', {norm: norm.scaledText})}
+        </AppText>
+      )}
+    </View>
+  );
+  return (
+    <View style={styles.figures}>
+      {norms.filter(({table}) => !table).map(renderFigure)}
+      {norms.length === 0 && (
+        <AppText variant="small" weight={500} color="textSecondary">
+          {t('library.reference.noNorm')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function TableRow({cells, isHeader}) {
+  const renderCell = (cell, index) => (
+    <AppText
+      key={index}
+      variant={isHeader ? 'caption' : 'small'}
+      color={isHeader || index === 0 ? 'textSecondary' : 'primary'}
+      weight={isHeader ? 500 : 600}
+      isTabular
+      maxFontSizeMultiplier={1.4}
+      style={index === 0 ? styles.keyCell : styles.valueCell}>
+      {cell}
+    </AppText>
+  );
+  return <View style={styles.tableRow}>{cells.map(renderCell)}</View>;
+}
+
+/** The `norms` that vary with age or with another measurement. */
+export function NormTables({norms}) {
+  const {fontScale} = useLayout();
+  const tableNorms = norms.filter(({table}) => table);
+  const renderTable = (norm, index) => (
+    <View key={index} style={[styles.table, {flexBasis: TABLE_MIN_WIDTH * fontScale}]}>
+      <NormLabel norm={norm} />
+      <TableRow cells={norm.table.columns} isHeader />
+      {norm.table.rows.map((cells) => (
+        <TableRow key={cells[0]} cells={cells} />
+      ))}
+    </View>
+  );
+  return tableNorms.length > 0 && <View style={styles.tables}>{tableNorms.map(renderTable)}</View>;
+}
+
+/** The conditions of `norms`. A note that all of them share is shown once, and any other with its label. */
+export function NormNotes({norms}) {
+  const isShared = norms.every(({note}) => note === norms[0].note);
+  const notes = norms.filter(({note}) => note).map(({label, note}) => (isShared ? note : `${label}: ${note}`));
+  return (
+    notes.length > 0 && (
+      <AppText variant="caption" color="textSecondary" style={styles.notes}>
+        {[...new Set(notes)].join('\n')}
+      </AppText>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.large, rowGap: spacing.tiny, marginTop: 2},
+  figure: {maxWidth: '100%'},
+  tables: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small, padding: 10, paddingTop: 0},
+  table: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 2,
+    padding: 10,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.surfaceVariant,
+  },
+  tableRow: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.tiny},
+  keyCell: {flex: 1},
+  valueCell: {flex: 2, textAlign: 'right'},
+  notes: {paddingHorizontal: spacing.medium, paddingBottom: 10},
+});

@@ -1,0 +1,72 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {AppText} from '../../components/AppText';
+import {HeroLayout} from '../../components/HeroLayout';
+import {IconDisc} from '../../components/IconDisc';
+import {ListRow} from '../../components/ListRow';
+import {TileGrid} from '../../components/TileGrid';
+import {useLayout} from '../../hooks/useLayout';
+import {selectIsUnlocked} from '../../state/entitlementSlice';
+import {loadPrice} from '../../state/entitlementThunks';
+import {spacing} from '../../theme/spacing';
+import {PurchaseActions} from './PurchaseActions';
+import {UnlockHero} from './UnlockHero';
+
+const BENEFIT_ICONS = {
+  import: 'image-plus-outline',
+  analyse: 'angle-acute',
+  report: 'file-document-outline',
+  privacy: 'shield-check-outline',
+};
+
+export function UnlockScreen({navigation}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {isTablet, isLandscape, hasLargeText} = useLayout();
+  const isUnlocked = useSelector(selectIsUnlocked);
+  useEffect(() => {
+    dispatch(loadPrice());
+  }, [dispatch]);
+  useEffect(() => {
+    if (isUnlocked) {
+      navigation.replace('patientEditor');
+    }
+  }, [isUnlocked, navigation]);
+
+  const hasTwoColumns = isTablet && !isLandscape && !hasLargeText;
+  return (
+    <HeroLayout
+      isModal
+      testID="unlockScreen"
+      renderHero={(size) => <UnlockHero {...size} />}
+      bottomPadding={spacing.small}
+      contentStyle={isTablet && styles.tabletContent}
+      footer={<PurchaseActions />}>
+      <View style={styles.titles}>
+        <AppText variant={isTablet ? 'display' : 'title'} weight={700} role="heading" maxFontSizeMultiplier={1.5}>
+          {t('patients.unlock.title')}
+        </AppText>
+        <AppText color="textSecondary">{t('patients.unlock.subtitle')}</AppText>
+      </View>
+      <TileGrid columnCount={hasTwoColumns ? 2 : 1} gap={isTablet ? spacing.huge : spacing.tiny}>
+        {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
+          <ListRow
+            key={benefit}
+            leading={<IconDisc name={icon} size={isTablet ? 52 : 40} />}
+            title={t(`patients.unlock.${benefit}.title`)}
+            subtitle={t(`patients.unlock.${benefit}.message`)}
+            style={styles.benefit}
+          />
+        ))}
+      </TileGrid>
+    </HeroLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabletContent: {justifyContent: 'center', gap: spacing.large, paddingHorizontal: 2 * spacing.huge},
+  titles: {gap: spacing.tiny, marginTop: spacing.tiny, marginBottom: spacing.large},
+  benefit: {padding: 0},
+});
