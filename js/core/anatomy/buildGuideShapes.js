@@ -1,17 +1,24 @@
 import {clampNumber} from '../geometry/scalars';
-import {interpolatePoints} from '../geometry/vectors';
+import {interpolatePoints, measureDistance} from '../geometry/vectors';
 import {buildStructureShape, isRelatedStructure} from './buildAtlasShapes';
 import {createSketchView, getCropAround} from './sketchView';
 
 const MIN_SPAN_MM = 36;
-const MAX_SPAN_MM = 62;
+const MAX_SPAN_MM = 50;
+const MAX_SPINE_SPAN_MM = 76;
+const NEARBY_DISTANCE_MM = 32;
 // The largest distance of the landmark from the centre of the sketch, as a share of the span.
-const MAX_OFFSET = 0.26;
+const MAX_OFFSET = 0.3;
 
-/** Returns a square crop that shows as much of `structures` as it can while `point` stays well inside it. */
-function getGuideCrop(point, structures) {
-  const bounds = getCropAround([point, ...structures.flatMap(({nodes}) => nodes)], {marginMm: 7, minSizeMm: 0});
-  const span = clampNumber(Math.max(bounds.width, bounds.height), MIN_SPAN_MM, MAX_SPAN_MM);
+/** Returns a square crop that shows the nearby part of `structures` while the landmark `code` stays well inside it. */
+function getGuideCrop(atlas, code, structures) {
+  const point = atlas.anchors[code];
+  const isSpine = point.group === 'spine';
+  const isNearby = (node) => measureDistance(node, point) < NEARBY_DISTANCE_MM;
+  // A vertebra is found by counting from the dens.
+  const shownPoints = [isSpine ? atlas.points.C2ap : point, ...structures.flatMap(({nodes}) => nodes.filter(isNearby))];
+  const bounds = getCropAround(shownPoints, {marginMm: 7, minSizeMm: MIN_SPAN_MM});
+  const span = Math.min(Math.max(bounds.width, bounds.height), isSpine ? MAX_SPINE_SPAN_MM : MAX_SPAN_MM);
   const getStart = (value, center) =>
     clampNumber(center, value - MAX_OFFSET * span, value + MAX_OFFSET * span) - span / 2;
   const x = getStart(point.x, bounds.x + bounds.width / 2);
@@ -41,7 +48,7 @@ function buildConstructionShapes(atlas, code, view, palette) {
 export function buildGuideShapes(atlas, code, {width, height, isMirrored, palette}) {
   const highlighted = atlas.structures.filter(({landmarkCodes}) => landmarkCodes.includes(code));
   const context = listContextStructures(atlas, code, highlighted);
-  const view = createSketchView(getGuideCrop(atlas.points[code], highlighted), {width, height, isMirrored});
+  const view = createSketchView(getGuideCrop(atlas, code, highlighted), {width, height, isMirrored});
   const {x: cx, y: cy} = view.toView(atlas.points[code]);
   const weight = clampNumber(Math.min(width, height) / 120, 0.8, 1.3);
 

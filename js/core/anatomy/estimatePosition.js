@@ -5,7 +5,7 @@ const NEIGHBOUR_COUNT = 12;
 const SOFTENING_MM = 3;
 const STIFFNESS_RADIUS_MM = 20;
 const OTHER_GROUP_WEIGHT = 0.4;
-const MOBILE_WEIGHT = 0.02;
+const UNRELATED_WEIGHT = 0.02;
 const IDENTITY = {cosine: 1, sine: 0, x: 0, y: 0};
 
 const neighboursByAnchor = new WeakMap();
@@ -14,7 +14,9 @@ function getGroupWeight(anchor, neighbour) {
   if (anchor.group === neighbour.group) {
     return 1;
   }
-  return isMobile(neighbour) ? MOBILE_WEIGHT : OTHER_GROUP_WEIGHT;
+  // The spine hangs from the cranial base and does not follow the jaws.
+  const isUnrelated = isMobile(neighbour) || (anchor.group === 'spine' && neighbour.group !== 'cranialBase');
+  return isUnrelated ? UNRELATED_WEIGHT : OTHER_GROUP_WEIGHT;
 }
 
 /** Returns the other landmarks as `{code, source, weight}`, those that say most about `anchor` first. */

@@ -1,9 +1,11 @@
 import {estimatePosition} from './estimatePosition';
+import {isSelfCrossing} from './isSelfCrossing';
 import {pinOutline} from './pinOutline';
 import {applySimilarity, fitSimilarity} from './similarity';
 import {warpNodes} from './warpNodes';
 
-const WARP_RADII_MM = [20, 10];
+const BONE_WARP_RADII_MM = [30];
+const FINE_WARP_RADII_MM = [20, 10, 6, 4, 3];
 const BONE_STIFFNESS_RADIUS_MM = 15;
 const TOOTH_STIFFNESS_RADIUS_MM = 1;
 const ESTIMATED_TOOTH_WEIGHT = 0.03;
@@ -22,19 +24,34 @@ function fitToothSimilarity(atlas, tooth, placed) {
   return fitSimilarity(pairs, TOOTH_STIFFNESS_RADIUS_MM);
 }
 
-function fitTooth(atlas, tooth, placed, similarity) {
-  return pinOutline({...tooth, nodes: warpNodes(tooth.nodes, similarity, [], [])}, placed, atlas.slidingCodes);
+function listControls(atlas, targets) {
+  return Object.entries(targets).map(([code, target]) => ({source: atlas.anchors[code], target, weight: 1}));
 }
 
-/** Fits a bone or a soft-tissue outline to its landmarks and junctions, whether placed or estimated. */
-function fitFlexibleStructure(atlas, structure, placed, getPosition) {
-  const nodeCodes = structure.nodes.map(({code}) => code).filter(Boolean);
-  const codes = [...new Set([...nodeCodes, ...structure.landmarkCodes, ...structure.neighbourCodes])];
-  const controls = codes.map((code) => ({source: atlas.anchors[code], target: getPosition(code), weight: 1}));
-  const nodes = warpNodes(structure.nodes, fitSimilarity(controls, BONE_STIFFNESS_RADIUS_MM), controls, WARP_RADII_MM);
-  const pinnedCodes = nodeCodes.filter((code) => placed[code] || !atlas.slidingCodes.has(code));
-  const targets = Object.fromEntries(pinnedCodes.map((code) => [code, getPosition(code)]));
-  return pinOutline({...structure, nodes}, targets, atlas.slidingCodes);
+/** Returns the positions, placed or estimated, that shape `structure`. A tooth follows its placed landmarks alone. */
+function getTargets(atlas, structure, placed, getPosition) {
+  const placedCodes = structure.landmarkCodes.filter((code) => placed[code]);
+  const nodeCodes = structure.nodes.map(({code}) => code).filter((code) => code && !atlas.slidingCodes.has(code));
+  const codes = structure.isTooth ? placedCodes : [...placedCodes, ...nodeCodes, ...structure.neighbourCodes];
+  return Object.fromEntries(codes.map((code) => [code, getPosition(code)]));
+}
+
+/**
+ * Returns `structure` bent through `targets`. Pinning moves the two sides of a thin part separately; where that makes
+ * them cross, a finer warp carries them together. Targets that still make it cross contradict each other, and the
+ * outline then passes near them instead.
+ */
+function fitStructure(atlas, structure, targets, toothSimilarity) {
+  const controls = listControls(atlas, targets);
+  const similarity = toothSimilarity ?? fitSimilarity(controls, BONE_STIFFNESS_RADIUS_MM);
+  const warp = (radii) => ({...structure, nodes: warpNodes(structure.nodes, similarity, controls, radii)});
+  const smooth = warp(structure.isTooth ? [] : BONE_WARP_RADII_MM);
+  const pinned = pinOutline(smooth, targets, atlas.slidingCodes);
+  if (controls.length < 2 || !isSelfCrossing(pinned)) {
+    return pinned;
+  }
+  const finelyPinned = pinOutline(warp(FINE_WARP_RADII_MM), targets, atlas.slidingCodes);
+  return isSelfCrossing(finelyPinned) ? smooth : finelyPinned;
 }
 
 /**
@@ -58,10 +75,8 @@ export function fitStructures(atlas, tracing) {
 
   return structures.map((structure) => {
     const {id, group, segment, isClosed, isTooth, isMinor} = structure;
-    const fitted = isTooth
-      ? fitTooth(atlas, structure, placed, toothSimilarities.get(id))
-      : fitFlexibleStructure(atlas, structure, placed, getPosition);
-    const nodes = fitted.nodes.map((node) => {
+    const targets = getTargets(atlas, structure, placed, getPosition);
+    const nodes = fitStructure(atlas, structure, targets, toothSimilarities.get(id)).nodes.map((node) => {
       const {x, y} = tracing.toImage(node);
       return {x, y, isCorner: node.isCorner, code: node.code};
     });

@@ -4,7 +4,7 @@ import {isMobile} from './createAtlas';
 import {estimatePosition} from './estimatePosition';
 
 // Limits in atlas millimetres: from the landmark's position in the atlas, and from where its neighbours put it.
-const SKULL_LIMITS = {atlasMm: 20, neighbourMm: 16};
+const SKULL_LIMITS = {atlasMm: 20, neighbourMm: 19};
 const MOBILE_LIMITS = {atlasMm: 40, neighbourMm: 26};
 const REVERSAL_LIMIT_MM = 1.5;
 
