@@ -1,6 +1,10 @@
+import {computeCrossProduct, subtractVectors} from '../geometry/vectors';
+
 // Landmarks differ from the mean shape by about 4 mm, so a set whose spread across its main axis is below three times
 // that could match its own mirror image. The unit is mm², summed over the landmarks.
 const MIN_TRANSVERSE_SCATTER = 150;
+// The fitted area over the expected area is near 1 for any real face. Below this, some landmarks are misplaced.
+const MIN_AREA_RATIO = 0.5;
 
 /** Returns the centred sums of products of the mean shape's coordinates (u, v) and the image's (x, y). */
 function computeScatter(points, meanShape) {
@@ -39,14 +43,37 @@ function computeScatter(points, meanShape) {
   };
 }
 
-function findFacingSign({uu, uv, vv, ux, uy, vx, vy}) {
-  const transverseScatter = (uu + vv) / 2 - Math.hypot((uu - vv) / 2, uv);
-  if (transverseScatter >= MIN_TRANSVERSE_SCATTER) {
-    // The determinant gives the handedness at any rotation. Image y points down, which negates it.
-    return -Math.sign(ux * vy - uy * vx);
+function getTurnSign(first, second, third) {
+  return Math.sign(computeCrossProduct(subtractVectors(second, first), subtractVectors(third, first)));
+}
+
+/** Returns the handedness of most triangles of landmarks. Unlike a least-squares fit, it withstands a few outliers. */
+function voteHandedness(points, meanShape) {
+  const codes = Object.keys(points).filter((code) => meanShape[code] && points[code]);
+  const [meanPoints, imagePoints] = [meanShape, points].map((shape) => codes.map((code) => shape[code]));
+  let voteSum = 0;
+  for (let first = 0; first < codes.length; first++) {
+    for (let second = first + 1; second < codes.length; second++) {
+      for (let third = second + 1; third < codes.length; third++) {
+        voteSum +=
+          getTurnSign(meanPoints[first], meanPoints[second], meanPoints[third]) *
+          getTurnSign(imagePoints[first], imagePoints[second], imagePoints[third]);
+      }
+    }
   }
-  // Landmarks along one line have no handedness. If that line runs front to back, the image is taken as upright.
-  return uu > vv ? Math.sign(ux) : 0;
+  return Math.sign(voteSum);
+}
+
+function findFacingSign({uu, uv, vv, ux, uy, vx, vy, imageTotal}, points, meanShape) {
+  const transverseScatter = (uu + vv) / 2 - Math.hypot((uu - vv) / 2, uv);
+  if (transverseScatter < MIN_TRANSVERSE_SCATTER) {
+    // Landmarks along one line have no handedness. If that line runs front to back, the image is taken as upright.
+    return uu > vv ? Math.sign(ux) : 0;
+  }
+  const areaRatio = ((ux * vy - uy * vx) * (uu + vv)) / ((uu * vv - uv * uv) * imageTotal);
+  const handedness = Math.abs(areaRatio) >= MIN_AREA_RATIO ? Math.sign(areaRatio) : voteHandedness(points, meanShape);
+  // Image y points down, so a profile that faces right has the opposite handedness to the mean shape.
+  return -handedness;
 }
 
 /**
@@ -57,5 +84,8 @@ function findFacingSign({uu, uv, vv, ux, uy, vx, vy}) {
 export function fitMeanShape(points, meanShape) {
   const scatter = computeScatter(points, meanShape);
   const scale = Math.sqrt((scatter.uu + scatter.vv) / scatter.imageTotal);
-  return {facingSign: findFacingSign(scatter) || 0, estimatedMmPerPx: Number.isFinite(scale) && scale > 0 ? scale : 1};
+  return {
+    facingSign: findFacingSign(scatter, points, meanShape) || 0,
+    estimatedMmPerPx: Number.isFinite(scale) && scale > 0 ? scale : 1,
+  };
 }
