@@ -63,7 +63,7 @@ const styles = {
     top: '35%',
     display: 'flex',
     borderRadius: '0 6px 6px 0',
-    background: '#2b2b2be6',
+    background: '#2b2b2b',
     color: 'white',
     font: '12px system-ui',
   },

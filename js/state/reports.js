@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {toPdfFileName} from '../core/patients/toPdfFileName';
 import {createChildId} from './childIds';
 import {createThunk} from './createThunk';
 import {AppError, createWriteError} from './errors';
@@ -46,11 +47,12 @@ async function getCompletePdfSize(fileSystem, uri) {
 
 /** Stores the generated PDF at `temporaryUri` as a report, and deletes that file. Resolves to the report's id. */
 export const saveReport = createThunk('reports/save', async (options, {dispatch, getState, extra: {fileSystem}}) => {
-  const {patientId, systemId, scenarioId = null, temporaryUri, fileName, pageCount = null} = options;
+  const {patientId, systemId, scenarioId = null, temporaryUri, pageCount = null} = options;
   try {
     const sizeBytes = await getCompletePdfSize(fileSystem, temporaryUri);
     const id = createChildId(patientId);
     const filePath = toFilePath(`${id}.pdf`);
+    const fileName = toPdfFileName(options.fileName);
     const createdAt = new Date().toISOString();
     const value = {id, patientId, systemId, scenarioId, fileName, filePath, sizeBytes, pageCount, createdAt};
     await saveWithFiles(fileSystem, [{sourceUri: temporaryUri, path: filePath}], () => {
