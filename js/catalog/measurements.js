@@ -9,9 +9,9 @@ import occlusion from '../../json/measurements/occlusion.json';
 import posture from '../../json/measurements/posture.json';
 import softTissue from '../../json/measurements/softTissue.json';
 import vertical from '../../json/measurements/vertical.json';
-import constructions from '../../json/measurements/geometry/constructions.json';
-import meanShape from '../../json/measurements/geometry/meanShape.json';
+import constructions from '../../json/measurements/constructions.json';
 import {createMeasurementEngine} from '../core/measurements/createMeasurementEngine';
+import {ATLAS} from './anatomy';
 
 const definitions = [
   cranialBase,
@@ -37,4 +37,4 @@ export const {
   getConstructedPoints,
   getConstructedLines,
   isFacingLeft,
-} = createMeasurementEngine({definitions, constructions, meanShape});
+} = createMeasurementEngine({definitions, constructions, meanShape: ATLAS.points});

@@ -23,6 +23,17 @@ function describeMeasurement(definition, compile) {
   };
 }
 
+/** Caches the result of `compute` per case object. A case is never changed in place. */
+function memoizeByCase(compute) {
+  const resultsByCase = new WeakMap();
+  return (tracedCase) => {
+    if (!resultsByCase.has(tracedCase)) {
+      resultsByCase.set(tracedCase, compute(tracedCase));
+    }
+    return resultsByCase.get(tracedCase);
+  };
+}
+
 /** Returns the engine's functions, bound to the measurement `definitions`, `constructions` and `meanShape`. */
 export function createMeasurementEngine({definitions, constructions, meanShape}) {
   const compile = createFormulaCompiler(
@@ -34,7 +45,9 @@ export function createMeasurementEngine({definitions, constructions, meanShape})
   const measurements = definitions.map((definition) => describeMeasurement(definition, compile));
   const measurementsById = new Map(measurements.map((measurement) => [measurement.id, measurement]));
   const allIds = [...measurementsById.keys()];
-  const createFrame = (tracedCase) => createAnatomicalFrame(tracedCase, meanShape);
+  const getFrame = memoizeByCase((tracedCase) => createAnatomicalFrame(tracedCase, meanShape));
+  // A drawing uses the estimated scale, so that its proportions do not depend on the calibration.
+  const getDrawingFrame = memoizeByCase((tracedCase) => getFrame({...tracedCase, mmPerPx: null}));
 
   function getMeasurement(id) {
     const measurement = measurementsById.get(id);
@@ -47,7 +60,7 @@ export function createMeasurementEngine({definitions, constructions, meanShape})
   const compileMeasurement = (id) => compile(getMeasurement(id).id);
 
   function measureCase(tracedCase, ids = allIds) {
-    const frame = createFrame(tracedCase);
+    const frame = getFrame(tracedCase);
     const values = {};
     for (const id of ids) {
       values[id] = evaluateMeasurement(compileMeasurement(id), frame);
@@ -56,15 +69,14 @@ export function createMeasurementEngine({definitions, constructions, meanShape})
   }
 
   function getMeasurementGeometry(id, tracedCase) {
-    // The drawing uses the estimated scale, so that its proportions do not depend on the calibration.
-    const frame = createFrame({...tracedCase, mmPerPx: null});
+    const frame = getDrawingFrame(tracedCase);
     const node = compileMeasurement(id);
     const {drawing} = getMeasurement(id);
     return isDrawable(node, frame) ? drawMeasurement(drawing ? compile(drawing) : node, frame) : null;
   }
 
   function evaluateConstructions(tracedCase, yields, toImage) {
-    const frame = createFrame(tracedCase);
+    const frame = getFrame(tracedCase);
     const entries = constructions
       .filter(({code}) => compile(code).yields === yields)
       .map(({code}) => [code, compile(code).evaluate(frame)])
@@ -81,7 +93,7 @@ export function createMeasurementEngine({definitions, constructions, meanShape})
     getConstructedPoints: (tracedCase) => evaluateConstructions(tracedCase, 'point', toImagePoint),
     getConstructedLines: (tracedCase) => evaluateConstructions(tracedCase, 'line', toImageLine),
     getUnavailableReason: (id, tracedCase) =>
-      findUnavailableReason(compileMeasurement(id), createFrame(tracedCase), tracedCase.notSimulatedCodes),
+      findUnavailableReason(compileMeasurement(id), getFrame(tracedCase), tracedCase.notSimulatedCodes),
     isFacingLeft: (points) => fitMeanShape(points, meanShape).facingSign < 0,
   };
 }

@@ -47,7 +47,7 @@ function getTurnSign(first, second, third) {
   return Math.sign(computeCrossProduct(subtractVectors(second, first), subtractVectors(third, first)));
 }
 
-/** Returns the handedness of most triangles of landmarks. Unlike a least-squares fit, it withstands a few outliers. */
+/** Returns −1 when most triangles of landmarks are mirrored, else 1 (0 for a tie). A few outliers do not change it. */
 function voteHandedness(points, meanShape) {
   const codes = Object.keys(points).filter((code) => meanShape[code] && points[code]);
   const [meanPoints, imagePoints] = [meanShape, points].map((shape) => codes.map((code) => shape[code]));
@@ -71,13 +71,11 @@ function findFacingSign({uu, uv, vv, ux, uy, vx, vy, imageTotal}, points, meanSh
     return uu > vv ? Math.sign(ux) : 0;
   }
   const areaRatio = ((ux * vy - uy * vx) * (uu + vv)) / ((uu * vv - uv * uv) * imageTotal);
-  const handedness = Math.abs(areaRatio) >= MIN_AREA_RATIO ? Math.sign(areaRatio) : voteHandedness(points, meanShape);
-  // Image y points down, so a profile that faces right has the opposite handedness to the mean shape.
-  return -handedness;
+  return Math.abs(areaRatio) >= MIN_AREA_RATIO ? Math.sign(areaRatio) : voteHandedness(points, meanShape);
 }
 
 /**
- * Compares image `points` with `meanShape` (mm, x anterior, y superior) and returns:
+ * Compares image `points` with `meanShape` (mm, x anterior, y inferior) and returns:
  * - `facingSign`: 1 for a profile that faces right, −1 for its mirror image, 0 when `points` cannot tell
  * - `estimatedMmPerPx`: the scale at which the head has average size; for drawing, never for a measured value
  */
