@@ -1,7 +1,7 @@
 import {memo, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useDerivedValue, useSharedValue, withTiming} from 'react-native-reanimated';
-import {LABEL_HEIGHT, layOutLabels} from '../../core/viewer/labelLayout';
+import {LABEL_HEIGHT, layOutMarkerLabels} from '../../core/viewer/labelLayout';
 import {toScreenPoint} from '../../core/viewer/viewTransform';
 import {colors} from '../../theme/colors';
 import {radii} from '../../theme/spacing';
@@ -43,7 +43,10 @@ const Marker = memo(function Marker({id, x, y, label, variant, left, top, width,
 /** Draws `markers` at a constant size. They follow `liveView`; their labels are laid out for `settledView`. */
 export const MarkerLayer = memo(function MarkerLayer({markers, liveView, settledView, viewport, cursor}) {
   const [initialIds] = useState(() => new Set(markers.map(({id}) => id)));
-  const labelBoxes = useMemo(() => layOutLabels(markers, settledView, viewport), [markers, settledView, viewport]);
+  const labelBoxes = useMemo(
+    () => layOutMarkerLabels(markers, settledView, viewport),
+    [markers, settledView, viewport],
+  );
   const draggedId = useDerivedValue(() => cursor.get()?.target?.id ?? null);
   return markers.map((marker) => (
     <Marker

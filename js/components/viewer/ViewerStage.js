@@ -46,6 +46,7 @@ export function ViewerStage({
   canPlace = false,
   inputMode = 'auto',
   isLeftHanded = false,
+  inspectedPoint,
   bottomInset = 0,
   viewValue,
   dragValue,
@@ -56,7 +57,16 @@ export function ViewerStage({
   const {viewport} = bounds;
   const camera = useViewerCamera({ref, bounds, focusRectangle});
   const {liveView, settledView} = camera;
-  const {cursor, viewerGesture} = useViewerEditing({camera, bounds, markers, handles, canPlace, inputMode, listeners});
+  const {cursor, viewerGesture} = useViewerEditing({
+    camera,
+    bounds,
+    markers,
+    handles,
+    canPlace,
+    inputMode,
+    inspectedPoint,
+    listeners,
+  });
   usePublishedValues({liveView, cursor, viewValue, dragValue});
   const shapes = useMemo(() => buildOverlay?.(settledView, viewport), [buildOverlay, settledView, viewport]);
   const isEditable = canPlace || Boolean(listeners.onMoveMarker);

@@ -2,11 +2,24 @@ import {useCallback, useEffect, useLayoutEffect, useMemo, useReducer, useRef} fr
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnUI} from 'react-native-worklets';
 import {endsEdit} from '../../core/viewer/gestureEditing';
+import {toScreenPoint} from '../../core/viewer/viewTransform';
 import {useViewerGesture} from './useViewerGesture';
+
+const INSPECTION_DURATION_MS = 1200;
 
 function clearReleasedCursor(cursor) {
   'worklet';
   if (cursor.get()?.isReleased) {
+    cursor.set(null);
+  }
+}
+
+/** Shows the loupe on `point` without a contact, or with null hides it again. */
+function inspectPoint(cursor, liveView, point) {
+  'worklet';
+  if (point) {
+    cursor.set({edit: 'inspect', point, touch: toScreenPoint(point, liveView.get())});
+  } else if (cursor.get()?.edit === 'inspect') {
     cursor.set(null);
   }
 }
@@ -32,7 +45,7 @@ function notifyListener(action, view, listeners) {
  * Connects the viewer's gestures to `listeners`. Returns the gesture to attach and `cursor`, the shared value of the
  * point under the contact: `{edit, point, touch, target?, isReleased?}` or null.
  */
-export function useViewerEditing({camera, bounds, markers, handles, canPlace, inputMode, listeners}) {
+export function useViewerEditing({camera, bounds, markers, handles, canPlace, inputMode, inspectedPoint, listeners}) {
   const {liveView, gesture, settleView, clearFraming} = camera;
   const cursor = useSharedValue(null);
   const [editCount, countEdit] = useReducer((count) => count + 1, 0);
@@ -41,6 +54,11 @@ export function useViewerEditing({camera, bounds, markers, handles, canPlace, in
     latestListeners.current = listeners;
   });
   useEffect(() => scheduleOnUI(clearReleasedCursor, cursor), [cursor, editCount]);
+  useEffect(() => {
+    scheduleOnUI(inspectPoint, cursor, liveView, inspectedPoint);
+    const timer = setTimeout(() => scheduleOnUI(inspectPoint, cursor, liveView, null), INSPECTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [cursor, liveView, inspectedPoint]);
 
   const onAction = useCallback(
     (action, view) => {

@@ -34,7 +34,7 @@ export function moveCursor(state, touch, context) {
     ? {x: target.x + (touch.x - start.x) / view.scale, y: target.y + (touch.y - start.y) / view.scale}
     : toImagePoint(touch, view);
   const cursor = {
-    point: state.edit === 'dragHandle' ? point : clampPoint(point, context.bounds.image),
+    point: state.edit === 'dragHandle' ? point : clampPoint(point, context.bounds.image, 0),
     touch: {x: touch.x, y: touch.y},
     edit: state.edit,
     target,

@@ -2,10 +2,10 @@ import {containsPoint, toScreenPoint} from './viewTransform';
 
 export const LABEL_HEIGHT = 20;
 
-const CHARACTER_WIDTH = 8;
+const LABEL_FONT_SIZE = 12;
 const LABEL_PADDING = 12;
-const RING_CLEARANCE = 8;
-const GAPS = [10, 18];
+const RING_SIZE = 16;
+const DEFAULT_GAPS = [10, 18];
 const DIRECTIONS = [
   [1, 0],
   [-1, 0],
@@ -16,8 +16,20 @@ const DIRECTIONS = [
   [0, -1],
   [0, 1],
 ];
+// Approximate advance widths of Inter SemiBold, in ems.
+const CHARACTER_WIDTHS = [
+  [/[iIjlt1.,:'′°\s]/, 0.38],
+  [/[mwMW%]/, 0.92],
+  [/[A-Z]/, 0.7],
+  [/./, 0.62],
+];
 
-function createBox(center, width, height) {
+export function estimateTextWidth(text, fontSize) {
+  const getWidth = (character) => CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))[1];
+  return Math.ceil([...text].reduce((sum, character) => sum + getWidth(character), 0) * fontSize);
+}
+
+export function createBox(center, width, height) {
   return {x: center.x - width / 2, y: center.y - height / 2, width, height};
 }
 
@@ -30,14 +42,16 @@ export function doBoxesOverlap(first, second) {
   );
 }
 
-function findFreeBox(anchor, width, occupiedBoxes, viewport) {
-  for (const gap of GAPS) {
-    for (const [xSign, ySign] of DIRECTIONS) {
-      const center = {x: anchor.x + xSign * (gap + width / 2), y: anchor.y + ySign * (gap + LABEL_HEIGHT / 2)};
-      const box = createBox(center, width, LABEL_HEIGHT);
-      const corner = {x: box.x + width, y: box.y + LABEL_HEIGHT};
-      const isInside = containsPoint(viewport, box) && containsPoint(viewport, corner);
-      if (isInside && !occupiedBoxes.some((occupiedBox) => doBoxesOverlap(box, occupiedBox))) {
+function findFreeBox({anchor, width, height, gaps = DEFAULT_GAPS}, occupiedBoxes, viewport) {
+  const isFree = (box) =>
+    containsPoint(viewport, box) &&
+    containsPoint(viewport, {x: box.x + width, y: box.y + height}) &&
+    !occupiedBoxes.some((occupiedBox) => doBoxesOverlap(box, occupiedBox));
+  for (const gap of gaps) {
+    for (const [xSign, ySign] of gap === null ? [[0, 0]] : DIRECTIONS) {
+      const center = {x: anchor.x + xSign * (gap + width / 2), y: anchor.y + ySign * (gap + height / 2)};
+      const box = createBox(center, width, height);
+      if (isFree(box)) {
         return box;
       }
     }
@@ -46,24 +60,39 @@ function findFreeBox(anchor, width, occupiedBoxes, viewport) {
 }
 
 /**
- * Returns `{[id]: {left, top, width}}`, each label's box relative to its marker, clear of every ring and of the other
- * labels. Active and suspect markers choose first. A marker that is off screen or has no free side gets no label.
+ * Finds a box in `viewport` for each of `labels`, `{anchor, width, height, gaps?}` in order of priority, that is clear
+ * of the rings at `ringCenters`, of the `obstacles` boxes and of earlier labels. `gaps` are the distances from the
+ * anchor to try; null means centred on it. Returns the labels that fit, each with its `box`.
  */
-export function layOutLabels(markers, view, viewport) {
-  const isEmphasized = (marker) => marker.variant === 'active' || marker.variant === 'suspect';
-  const anchors = markers
-    .map((marker) => ({...marker, ...toScreenPoint(marker, view)}))
-    .filter((anchor) => containsPoint(viewport, anchor))
-    .sort((first, second) => isEmphasized(second) - isEmphasized(first));
-  const occupiedBoxes = anchors.map((anchor) => createBox(anchor, 2 * RING_CLEARANCE, 2 * RING_CLEARANCE));
-  const labelBoxes = {};
-  for (const anchor of anchors.filter(({label}) => label)) {
-    const width = anchor.label.length * CHARACTER_WIDTH + LABEL_PADDING;
-    const box = findFreeBox(anchor, width, occupiedBoxes, viewport);
+export function placeLabels(labels, {viewport, ringCenters = [], obstacles = []}) {
+  const occupiedBoxes = [...obstacles, ...ringCenters.map((center) => createBox(center, RING_SIZE, RING_SIZE))];
+  const placedLabels = [];
+  for (const label of labels) {
+    const box = findFreeBox(label, occupiedBoxes, viewport);
     if (box) {
       occupiedBoxes.push(box);
-      labelBoxes[anchor.id] = {left: Math.round(box.x - anchor.x), top: Math.round(box.y - anchor.y), width};
+      placedLabels.push({...label, box});
     }
   }
-  return labelBoxes;
+  return placedLabels;
+}
+
+/** Returns `{[id]: {left, top, width}}`: the label box of each marker that is in view, relative to that marker. */
+export function layOutMarkerLabels(markers, view, viewport) {
+  const isEmphasized = (marker) => marker.variant === 'active' || marker.variant === 'suspect';
+  const visibleMarkers = markers
+    .map((marker) => ({...marker, anchor: toScreenPoint(marker, view)}))
+    .filter(({anchor}) => containsPoint(viewport, anchor));
+  const labels = visibleMarkers
+    .filter(({label}) => label)
+    .sort((first, second) => isEmphasized(second) - isEmphasized(first))
+    .map(({id, anchor, label}) => {
+      return {id, anchor, width: estimateTextWidth(label, LABEL_FONT_SIZE) + LABEL_PADDING, height: LABEL_HEIGHT};
+    });
+  return Object.fromEntries(
+    placeLabels(labels, {viewport, ringCenters: visibleMarkers.map(({anchor}) => anchor)}).map(({id, anchor, box}) => [
+      id,
+      {left: Math.round(box.x - anchor.x), top: Math.round(box.y - anchor.y), width: box.width},
+    ]),
+  );
 }

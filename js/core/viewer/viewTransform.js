@@ -18,7 +18,7 @@ export function getCenter(size) {
 }
 
 /** Returns the nearest point to `point` that is at least `inset` from each edge of `size`. */
-export function clampPoint(point, size, inset = 0) {
+export function clampPoint(point, size, inset) {
   'worklet';
   return {
     x: Math.min(Math.max(point.x, inset), size.width - inset),
@@ -48,7 +48,7 @@ export function alignViewInBounds(imagePoint, screenPoint, scale, bounds) {
   const limitedScale = Math.max(Math.min(scale, MAX_SCALE), getFitScale(bounds.image, bounds.viewport));
   const center = getCenter(bounds.viewport);
   const centeredPoint = toImagePoint(center, alignView(imagePoint, screenPoint, limitedScale));
-  return alignView(clampPoint(centeredPoint, bounds.image), center, limitedScale);
+  return alignView(clampPoint(centeredPoint, bounds.image, 0), center, limitedScale);
 }
 
 /** Returns the `transform` style that applies `view` to a layer of `size`, which scales about its own centre. */

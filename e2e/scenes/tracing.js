@@ -1,0 +1,95 @@
+import {getSample} from '../../js/catalog/samples';
+import {pressControl, waitForText} from '../support/queries';
+import {createViewerInput, offsetPoint} from '../support/viewerInput';
+
+const {referencePoints, calibPoints} = getSample('adam');
+const PATIENT = {id: 'p1', label: 'Case 014', sex: 'F', birthDate: '2010-03-02', takenAt: '2026-05-11'};
+
+function createTracingScenario(tracing, {params, ...scenario} = {}) {
+  const target = {patientId: tracing.patientId ?? 'adam', systemId: 'steiner'};
+  const routes = [{name: 'home'}, {name: 'tracing', params: {...target, ...params}}];
+  return {tracings: [{...target, ...tracing}], routes, ...scenario};
+}
+
+function createCalibrationScenario(isCalibrated, scenario) {
+  const routes = [{name: 'home'}, {name: 'calibration', params: {patientId: 'p1'}}];
+  return {patients: [{...PATIENT, isCalibrated}], routes, ...scenario};
+}
+
+async function holdOnNextLandmark(page) {
+  const input = await createViewerInput(page);
+  const code = await page.getByTestId('promptCode').innerText();
+  await input.finger.down(await input.locate(referencePoints[code]));
+  await page.waitForTimeout(500);
+}
+
+async function tapImageCenter(page) {
+  const input = await createViewerInput(page);
+  await input.finger.tap(await input.readCenter());
+}
+
+async function markShortSpan(page) {
+  const input = await createViewerInput(page);
+  await input.finger.tap(await input.locate(calibPoints[0]));
+  await waitForText(page, 'Mark a second tick');
+  await input.finger.tap(await input.locate(offsetPoint(calibPoints[0], 0, 100)));
+}
+
+async function invertImage(page) {
+  await pressControl(page, 'Adjust image');
+  await pressControl(page, 'Invert', 'switch');
+}
+
+async function saveInvalidDistance(page) {
+  await page.getByLabel('Distance in mm').fill('1,2,3');
+  await pressControl(page, 'Save');
+}
+
+export const scenes = [
+  {name: 'tracing-first-use', scenario: createTracingScenario({pointCount: 0})},
+  {
+    name: 'tracing-loupe',
+    scenario: createTracingScenario({pointCount: 11}),
+    prepare: holdOnNextLandmark,
+    leavesContactDown: true,
+  },
+  {name: 'tracing-stylus', scenario: createTracingScenario({pointCount: 13}, {settings: {inputMode: 'stylus'}})},
+  {
+    name: 'tracing-reused-point',
+    scenario: createTracingScenario({}, {params: {systemId: 'posture-growth-class', landmarkCode: 'B'}}),
+  },
+  {
+    name: 'tracing-not-visible',
+    scenario: createTracingScenario({pointCount: 8, notVisibleCodes: ['A']}, {params: {landmarkCode: 'A'}}),
+  },
+  {name: 'tracing-complete', scenario: createTracingScenario({})},
+  {
+    name: 'tracing-suspect-points',
+    scenario: createTracingScenario({points: {A: referencePoints.B, B: referencePoints.A}}),
+  },
+  {
+    name: 'tracing-landmark-list',
+    scenario: createTracingScenario({pointCount: 6, notVisibleCodes: ['A']}),
+    prepare: (page) => pressControl(page, 'Landmarks'),
+    devices: ['smallPhone', 'phone', 'phoneLandscape', 'tabletPortrait', 'phoneLargeText'],
+  },
+  {name: 'tracing-image-adjustments', scenario: createTracingScenario({pointCount: 9}), prepare: invertImage},
+  {
+    name: 'tracing-view-only',
+    scenario: createTracingScenario({patientId: 'p1', pointCount: 9}, {patients: [PATIENT], isRevoked: true}),
+  },
+  {
+    name: 'tracing-save-failed',
+    scenario: createTracingScenario({pointCount: 4}, {switches: {isStorageFull: true}}),
+    prepare: tapImageCenter,
+  },
+  {
+    name: 'tracing-unreadable',
+    scenario: createTracingScenario({}, {tracings: [], records: {'casework/adam': '{'}}),
+  },
+  {name: 'calibration-start', scenario: createCalibrationScenario(false)},
+  {name: 'calibration-short-span', scenario: createCalibrationScenario(false), prepare: markShortSpan},
+  {name: 'calibration-invalid-distance', scenario: createCalibrationScenario(true), prepare: saveInvalidDistance},
+  {name: 'calibration-view-only', scenario: createCalibrationScenario(true, {isRevoked: true})},
+  {name: 'image-viewer', scenario: {routes: [{name: 'home'}, {name: 'imageViewer', params: {patientId: 'bianca'}}]}},
+];

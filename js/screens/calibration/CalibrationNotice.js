@@ -1,0 +1,50 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {checkCalibration} from '../../catalog/anatomy';
+import {ViewerNotice} from '../../components/viewer/ViewerNotice';
+import {reviewCalibration} from '../../core/tracing/reviewCalibration';
+import {useFormat} from '../../hooks/useFormat';
+import {openPatient} from '../../state/casework';
+import {selectPoints} from '../../state/landmarkSelectors';
+
+/** Queries an implausible scale, or suggests a longer span. Neither blocks saving. */
+export function CalibrationNotice({patient, calibration: {points, mmPerPx}}) {
+  const {t} = useTranslation();
+  const {formatQuantity} = useFormat();
+  const dispatch = useDispatch();
+  const landmarkPoints = useSelector((state) => selectPoints(state, patient.id));
+  useEffect(() => {
+    dispatch(openPatient(patient.id));
+  }, [dispatch, patient.id]);
+  if (!mmPerPx) {
+    return null;
+  }
+
+  const renderWarning = (message) => (
+    <ViewerNotice
+      icon="alert-outline"
+      color="flagAbove"
+      title={t('tracing.calibration.checkDistance')}
+      message={message}
+    />
+  );
+  const doubt = checkCalibration(landmarkPoints, mmPerPx);
+  if (doubt) {
+    return renderWarning(t(`tracing.notices.${doubt.reason}`, {length: formatQuantity(doubt.sellaNasionMm, 'mm')}));
+  }
+  const review = reviewCalibration(points, mmPerPx, patient);
+  if (review?.reason === 'imageSize') {
+    const length = formatQuantity(review.imageLengthMm, 'mm', {fractionDigits: 0});
+    return renderWarning(t('tracing.calibration.imageSize', {length}));
+  }
+  return (
+    review && (
+      <ViewerNotice
+        icon="arrow-expand-horizontal"
+        title={t('tracing.calibration.shortSpan')}
+        message={t('tracing.calibration.shortSpanMessage', {error: formatQuantity(review.errorPercent, '%')})}
+      />
+    )
+  );
+}

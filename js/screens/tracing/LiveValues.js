@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {getMeasurement} from '../../catalog/measurements';
+import {AppText} from '../../components/AppText';
+import {FlagLabel, FlagMark} from '../../components/results/FlagLabel';
+import {selectAnalysis} from '../../state/analysisSelectors';
+import {spacing} from '../../theme/spacing';
+
+const TEXT_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: 1.2};
+
+/** Returns the rows that have a value. While points are being placed, those of the latest point come first. */
+function listRows(analysis, {landmarks, selectedCode, code}) {
+  const rows = analysis.groups.flatMap((group) => group.rows).filter((row) => row.value !== null);
+  const getRecency = (row) => {
+    const {landmarkCodes} = getMeasurement(row.measurementId);
+    return selectedCode
+      ? Number(landmarkCodes.includes(selectedCode))
+      : Math.max(0, ...landmarkCodes.map((rowCode) => Date.parse(landmarks[rowCode]?.placedAt) || 0));
+  };
+  return code === null && !selectedCode ? rows : rows.sort((first, second) => getRecency(second) - getRecency(first));
+}
+
+/** Up to `count` of the measurements that the placed points already give. */
+export function LiveValues({session, count, isRoomy}) {
+  const {t} = useTranslation();
+  const analysis = useSelector((state) => selectAnalysis(state, session.patient.id, session.system.id));
+  const rows = listRows(analysis, session).slice(0, count);
+  const renderRow = ({measurementId, shortName, valueText, flag}) => (
+    <View key={measurementId} style={{width: `${100 / count}%`, paddingRight: spacing.tiny}}>
+      <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
+        {shortName}
+      </AppText>
+      <View style={styles.value}>
+        <AppText variant={isRoomy ? 'heading' : 'label'} isTabular {...TEXT_PROPS}>
+          {valueText}
+        </AppText>
+        {!isRoomy && <FlagMark kind={flag} />}
+      </View>
+      {isRoomy && <FlagLabel flag={flag} {...TEXT_PROPS} />}
+    </View>
+  );
+  return (
+    <View testID="liveValues" style={[styles.values, isRoomy && styles.roomyValues]}>
+      {rows.map(renderRow)}
+      {rows.length === 0 && (
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.empty}>
+          {t('tracing.values.empty')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: {flexDirection: 'row'},
+  roomyValues: {minHeight: 54},
+  value: {flexDirection: 'row', alignItems: 'center', gap: 5},
+  empty: {flex: 1},
+});

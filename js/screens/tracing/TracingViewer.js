@@ -1,0 +1,91 @@
+import {useCallback, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getLandmark} from '../../catalog/landmarks';
+import {getMeasurementGeometry} from '../../catalog/measurements';
+import {InputModeSwitch} from '../../components/viewer/InputModeSwitch';
+import {NudgePad} from '../../components/viewer/NudgePad';
+import {RadiographViewer} from '../../components/viewer/RadiographViewer';
+import {ViewerControls} from '../../components/viewer/ViewerControls';
+import {useViewerInsets} from '../../components/viewer/ViewerLayout';
+import {buildPolylineData, mergePaths} from '../../core/diagram/shapes';
+import {toScreenPoint} from '../../core/viewer/viewTransform';
+import {useLayout} from '../../hooks/useLayout';
+import {getImageSource} from '../../image/getImageSource';
+import {colors} from '../../theme/colors';
+import {useViewerInput} from '../hooks/useViewerInput';
+import {FirstUseHint} from './FirstUseHint';
+import {TracingNotice} from './TracingNotice';
+import {useGuidedView} from './useGuidedView';
+
+const LINE_STYLE = {stroke: colors.darkPrimary, strokeWidth: 1, strokeOpacity: 0.6};
+
+function useMeasurementLines(system, points) {
+  const segments = useMemo(
+    () =>
+      system.diagram.measurementIds
+        .flatMap((id) => getMeasurementGeometry(id, {points})?.lines ?? [])
+        .filter(({kind}) => kind === 'segment'),
+    [system, points],
+  );
+  return useCallback(
+    (view) => {
+      const paths = segments.map(({start, end}) => buildPolylineData([start, end].map((p) => toScreenPoint(p, view))));
+      return mergePaths([...new Set(paths)], LINE_STYLE);
+    },
+    [segments],
+  );
+}
+
+export function TracingViewer({session, viewerRef, adjustments}) {
+  const {t} = useTranslation();
+  const {isTablet} = useLayout();
+  const {onInputModeChange, ...inputProps} = useViewerInput();
+  const {patient, system, codes, points, statuses, code, selectedCode, canTrace} = session;
+  const source = useMemo(() => getImageSource(patient), [patient]);
+  const markers = useMemo(
+    () =>
+      codes
+        .filter((id) => points[id])
+        .map((id) => ({id, ...points[id], label: id, variant: id === selectedCode ? 'active' : statuses[id]})),
+    [codes, points, statuses, selectedCode],
+  );
+  const canPlace = canTrace && code !== null;
+  // While a landmark awaits its point, a tap on a marker places that point there.
+  const canSelect = !canPlace || Boolean(points[code]);
+
+  const nudgePad = canTrace && selectedCode && (
+    <NudgePad
+      label={selectedCode}
+      name={getLandmark(selectedCode).name}
+      point={points[selectedCode]}
+      mmPerPx={patient.mmPerPx}
+      imageSize={patient}
+      onMove={session.nudgeSelectedPoint}
+    />
+  );
+  const hint = canPlace && <FirstUseHint placedCount={markers.length} inputMode={inputProps.inputMode} />;
+  return (
+    <RadiographViewer
+      ref={viewerRef}
+      source={source}
+      imageSize={patient}
+      label={t('tracing.viewer.label', {name: patient.label})}
+      mmPerPx={patient.mmPerPx}
+      adjustments={adjustments}
+      focusRectangle={useGuidedView(viewerRef, session, session.prompt)}
+      buildOverlay={useMeasurementLines(system, points)}
+      markers={markers}
+      inspectedPoint={session.nudgedPoint}
+      bottomInset={useViewerInsets().bottom}
+      canPlace={canPlace}
+      onPlace={session.placePoint}
+      onMoveMarker={canTrace ? session.movePoint : undefined}
+      onSelectMarker={canSelect ? session.selectPoint : undefined}
+      {...(canTrace && inputProps)}>
+      <ViewerControls viewerRef={viewerRef} hasFitButton={!isTablet} footer={nudgePad || hint}>
+        {canTrace && <InputModeSwitch inputMode={inputProps.inputMode} onChange={onInputModeChange} />}
+        <TracingNotice session={session} />
+      </ViewerControls>
+    </RadiographViewer>
+  );
+}

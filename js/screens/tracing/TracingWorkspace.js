@@ -1,0 +1,51 @@
+import {useRef, useState} from 'react';
+import {ImageAdjustmentSheet} from '../../components/viewer/ImageAdjustmentSheet';
+import {useImageAdjustments} from '../../components/viewer/useImageAdjustments';
+import {ViewerLayout} from '../../components/viewer/ViewerLayout';
+import {useLayout} from '../../hooks/useLayout';
+import {ToneProvider} from '../../theme/ToneProvider';
+import {CompactPanel} from './CompactPanel';
+import {LandmarkSheet} from './LandmarkSheet';
+import {TabletPanel} from './TabletPanel';
+import {TracingAppBar, TracingRail, TracingTitle} from './TracingToolbars';
+import {TracingViewer} from './TracingViewer';
+import {useTracingSession} from './useTracingSession';
+
+/** The Tracing screen once the patient's points are loaded. */
+export function TracingWorkspace({params}) {
+  const {isTablet, isLandscape} = useLayout();
+  const session = useTracingSession(params);
+  const viewerRef = useRef(null);
+  const [adjustments, setAdjustments] = useImageAdjustments();
+  const [openSheet, setOpenSheet] = useState(null);
+  const openImageSheet = () => setOpenSheet('image');
+  const closeSheet = () => setOpenSheet(null);
+  const fitImage = () => viewerRef.current.showRectangle();
+
+  const appBar = isTablet ? (
+    <TracingTitle session={session} />
+  ) : (
+    <TracingAppBar session={session} onAdjustImage={openImageSheet} />
+  );
+  const rail = isTablet && <TracingRail session={session} onAdjustImage={openImageSheet} onFitImage={fitImage} />;
+  const panel =
+    isTablet && isLandscape ? (
+      <TabletPanel session={session} />
+    ) : (
+      <CompactPanel session={session} onOpenList={() => setOpenSheet('landmarks')} />
+    );
+  return (
+    <ToneProvider tone="dark">
+      <ViewerLayout testID="tracingScreen" appBar={appBar} rail={rail} panel={panel}>
+        <TracingViewer session={session} viewerRef={viewerRef} adjustments={adjustments} />
+      </ViewerLayout>
+      <ImageAdjustmentSheet
+        isVisible={openSheet === 'image'}
+        adjustments={adjustments}
+        onChange={setAdjustments}
+        onClose={closeSheet}
+      />
+      {openSheet === 'landmarks' && <LandmarkSheet session={session} onClose={closeSheet} />}
+    </ToneProvider>
+  );
+}
