@@ -1,0 +1,34 @@
+import {addVectors} from '../../../js/core/geometry/vectors';
+import fixtures from '../data/machines/fixtures.json';
+import {moveLayer, toPoint} from './points';
+import {traceLayer} from './sampleContour';
+
+const RIGID_APPEARANCE = {roughness: 0, variation: 0};
+
+function getTickLength({major, middle, minor}, millimetre) {
+  if (millimetre % 10 === 0) {
+    return major;
+  }
+  return millimetre % 5 === 0 ? middle : minor;
+}
+
+function createTick({offset: [left, bottom], tickWidth, tickLengths, density}, millimetre) {
+  const right = left + getTickLength(tickLengths, millimetre);
+  const [top, base] = [-tickWidth / 2, tickWidth / 2].map((edge) => bottom - millimetre + edge);
+  const path = `${left},${top}! ${right},${top}! ${right},${base}! ${left},${base}!`;
+  return {name: `rulerTick${millimetre}`, type: 'solid', anchor: 'SoftN', density, edgeRadius: 0.15, path};
+}
+
+/** Returns the machine's ear rods, forehead rest and ruler. They keep their true size and stay upright. */
+export function createFixtureLayers({fixtures: fixtureNames, ruler}, landmarks) {
+  const ticks = Array.from({length: ruler.lengthMm + 1}, (_, millimetre) => createTick(ruler, millimetre));
+  return [...fixtureNames.map((name) => fixtures[name]), ...ticks].map((layer) =>
+    moveLayer(traceLayer({...layer, ...RIGID_APPEARANCE}), (point) => addVectors(point, landmarks[layer.anchor])),
+  );
+}
+
+/** Returns the centres of the first and last ticks of the ruler, which lie `ruler.lengthMm` apart. */
+export function locateRulerEnds({ruler}, landmarks) {
+  const start = addVectors(landmarks.SoftN, toPoint(ruler.offset));
+  return [0, -ruler.lengthMm].map((y) => addVectors(start, {x: ruler.tickLengths.major / 2, y}));
+}

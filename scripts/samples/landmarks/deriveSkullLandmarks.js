@@ -1,0 +1,63 @@
+import {findMidpoint} from '../../../js/core/geometry/vectors';
+import {
+  ANTERIOR,
+  INFERIOR,
+  POSTERIOR,
+  SUPERIOR,
+  findClosestApproach,
+  findDeepest,
+  findExtreme,
+  findInscribedCentre,
+} from './contourQueries';
+import {createLayerProbe} from './createLayerProbe';
+
+function deriveSellaLandmarks(anatomy) {
+  const sella = createLayerProbe(anatomy, 'sellaTurcica');
+  const Si = findExtreme(sella.contour, INFERIOR);
+  const Sp = findExtreme(sella.contour, POSTERIOR);
+  const entrance = findMidpoint(sella.locate('tuberculumSellae'), sella.locate('posteriorClinoid'));
+  const centreY = findMidpoint(entrance, Si).y;
+  const anteriorWall = findExtreme(
+    sella.contour.filter(({y}) => y >= centreY),
+    ANTERIOR,
+  );
+  const Cl = createLayerProbe(anatomy, 'anteriorClinoid').findExtremeNear('Cl', SUPERIOR);
+  return {S: {x: findMidpoint(Sp, anteriorWall).x, y: centreY}, Si, Sp, Cl};
+}
+
+function deriveMaxillaLandmarks(anatomy) {
+  const maxilla = createLayerProbe(anatomy, 'maxilla');
+  const ANS = maxilla.locate('ANS');
+  return {
+    ANS,
+    PNS: maxilla.locate('PNS'),
+    A: findDeepest(maxilla.selectBetween('ANS', 'upperLabialCrest'), ANS, maxilla.locate('upperLabialCrest')),
+    MxC: findInscribedCentre(maxilla.selectAround('MxC', 15), maxilla.locate('MxC')),
+    Tub: createLayerProbe(anatomy, 'tuberosity').findExtremeNear('Tub', POSTERIOR, 3.5),
+  };
+}
+
+/** Returns the landmarks of the cranium, the orbit and the maxilla. */
+export function deriveSkullLandmarks(anatomy) {
+  const probeLayer = (layerName) => createLayerProbe(anatomy, layerName);
+  const clivus = probeLayer('sphenoidBodyAndClivus');
+  const planum = probeLayer('planumSphenoidale');
+  const roof = probeLayer('orbitalRoof');
+  const fissure = probeLayer('pterygomaxillaryFissure');
+  return {
+    ...deriveSellaLandmarks(anatomy),
+    ...deriveMaxillaLandmarks(anatomy),
+    N: probeLayer('nasalBone').locate('N'),
+    SOr: roof.locate('SOr'),
+    RO: findExtreme(roof.contour, SUPERIOR),
+    Te: findClosestApproach(planum.selectAround('Te'), probeLayer('keyRidge').selectAround('Te')),
+    Cr: findClosestApproach(planum.selectAround('Cr'), probeLayer('greaterWing').selectAround('Cr')),
+    Or: findExtreme(probeLayer('orbitalRim').contour, INFERIOR),
+    Po: findExtreme(anatomy.getContour('externalAuditoryMeatus'), SUPERIOR),
+    Ba: clivus.findExtremeNear('Ba', INFERIOR),
+    Ar: findClosestApproach(clivus.selectAround('Ar'), probeLayer('hemimandible').selectAround('Ar')),
+    Pt: fissure.locate('Pt'),
+    Ptm: fissure.locate('Ptm'),
+    C0: probeLayer('calvaria').findExtremeNear('C0', INFERIOR, 12),
+  };
+}

@@ -1,0 +1,53 @@
+import {createLine} from '../../../js/core/geometry/lines';
+import {findMidpoint} from '../../../js/core/geometry/vectors';
+import {findNearestPoint} from '../geometry/points';
+import {
+  ANTERIOR,
+  INFERIOR,
+  POSTERIOR,
+  findClosestApproach,
+  findDeepest,
+  findLineCrossing,
+  selectSection,
+} from './contourQueries';
+import {createLayerProbe} from './createLayerProbe';
+
+function deriveProfileLandmarks(anatomy, {Me}) {
+  const skin = createLayerProbe(anatomy, 'skin');
+  const Prn = skin.findExtremeNear('Prn', ANTERIOR);
+  const Sn = skin.locate('Sn');
+  const Li = skin.findExtremeNear('Li', ANTERIOR, 3);
+  const SoftPog = skin.findExtremeNear('SoftPog', ANTERIOR);
+  const columella = selectSection(skin.contour, Prn, Sn);
+  return {
+    SoftG: skin.findExtremeNear('SoftG', ANTERIOR, 12),
+    SoftN: skin.findExtremeNear('SoftN', POSTERIOR, 8),
+    Prn,
+    Cm: columella[Math.floor(columella.length / 2)],
+    Sn,
+    Ls: skin.findExtremeNear('Ls', ANTERIOR, 3),
+    Sto: findMidpoint(skin.locate('upperStomion'), skin.locate('lowerStomion')),
+    Li,
+    SoftB: findDeepest(selectSection(skin.contour, Li, SoftPog), Li, SoftPog),
+    SoftPog,
+    SoftMe: findLineCrossing(skin.selectAround('SoftMe', 10), createLine(Me, INFERIOR)),
+  };
+}
+
+function deriveAirwayLandmarks(anatomy) {
+  const airway = createLayerProbe(anatomy, 'pharyngealAirway');
+  const wall = airway.selectBetween('pharynxRoof', 'pharynxFloor');
+  const lowerBorder = createLayerProbe(anatomy, 'hemimandible').selectBetween('GoPost', 'Me');
+  const PhUA = findClosestApproach(airway.selectBetween('softPalateRoot', 'softPalateMiddle'), wall);
+  const PhLA = findClosestApproach(airway.selectBetween('vallecula', 'uvula'), lowerBorder);
+  return {PhUA, PhUP: findNearestPoint(wall, PhUA), PhLA, PhLP: findNearestPoint(wall, PhLA)};
+}
+
+/** Returns the landmarks of the profile, the airway and the hyoid. SoftMe lies below `mandibleLandmarks.Me`. */
+export function deriveSoftTissueLandmarks(anatomy, mandibleLandmarks) {
+  return {
+    ...deriveProfileLandmarks(anatomy, mandibleLandmarks),
+    ...deriveAirwayLandmarks(anatomy),
+    H: anatomy.locatePoint('H', 'hyoidBody'),
+  };
+}
