@@ -7,6 +7,7 @@ import {estimatePosition} from './estimatePosition';
 const SKULL_LIMITS = {atlasMm: 20, neighbourMm: 19};
 const MOBILE_LIMITS = {atlasMm: 40, neighbourMm: 26};
 const REVERSAL_LIMIT_MM = 1.5;
+const SWAP_LIMIT_MM = 7;
 
 function getLimits(atlas, code) {
   return isMobile(atlas.anchors[code]) ? MOBILE_LIMITS : SKULL_LIMITS;
@@ -25,6 +26,20 @@ function findDistantCodes(atlas, positions) {
   const candidateCodes = codes.filter(isFarFrom(omitCodes(positions, codes.filter(isFarFromAtlas))));
   // A misplaced point also spoils the estimates of its neighbours, so judge the candidates again without each other.
   return candidateCodes.filter(isFarFrom(omitCodes(positions, candidateCodes)));
+}
+
+/** Returns the landmarks that have been swapped with one of `distantCodes` but stay within their own limit. */
+function findSwappedCodes(atlas, positions, distantCodes) {
+  const plausiblePositions = omitCodes(positions, distantCodes);
+  const isNear = (position, expected) => measureDistance(position, expected) < SWAP_LIMIT_MM;
+  return distantCodes.flatMap((distantCode) => {
+    const expected = estimatePosition(atlas, distantCode, plausiblePositions);
+    return Object.keys(plausiblePositions).filter(
+      (code) =>
+        isNear(positions[code], expected) &&
+        isNear(positions[distantCode], estimatePosition(atlas, code, plausiblePositions)),
+    );
+  });
 }
 
 /** Returns the landmarks that follow each other along an outline in the opposite direction to the atlas. */
@@ -52,7 +67,8 @@ export function inspectTracing(atlas, points) {
     return null;
   }
   const distantCodes = findDistantCodes(atlas, alignment.positions);
-  const reversedCodes = findReversedCodes(atlas, omitCodes(alignment.positions, distantCodes));
-  const suspectCodes = atlas.codes.filter((code) => distantCodes.includes(code) || reversedCodes.includes(code));
+  const misplacedCodes = [...distantCodes, ...findSwappedCodes(atlas, alignment.positions, distantCodes)];
+  const reversedCodes = findReversedCodes(atlas, omitCodes(alignment.positions, misplacedCodes));
+  const suspectCodes = atlas.codes.filter((code) => misplacedCodes.includes(code) || reversedCodes.includes(code));
   return {...alignment, suspectCodes, positions: omitCodes(alignment.positions, suspectCodes)};
 }
