@@ -8,12 +8,19 @@ import {sortNewestFirst} from './sortNewestFirst';
 
 export const selectScenario = (state, patientId, scenarioId) => selectCasework(state, patientId).scenarios[scenarioId];
 
-/** Returns the patient's VTO scenarios, newest first: those of `systemId`, or all when it is omitted. */
+/**
+ * Returns the patient's VTO scenarios, newest first: those of `systemId`, or all when it is omitted. `isReference`
+ * selects those made on a sample's reference points in place of those made on the user's.
+ */
 export const selectScenarios = createSelector(
-  [(state, patientId) => selectCasework(state, patientId).scenarios, (state, patientId, systemId) => systemId],
-  (scenarios, systemId) =>
+  [
+    (state, patientId) => selectCasework(state, patientId).scenarios,
+    (state, patientId, systemId) => systemId,
+    (state, patientId, systemId, isReference) => Boolean(isReference),
+  ],
+  (scenarios, systemId, isReference) =>
     sortNewestFirst(Object.values(scenarios), 'createdAt').filter(
-      (scenario) => systemId === undefined || scenario.systemId === systemId,
+      (scenario) => (systemId === undefined || scenario.systemId === systemId) && scenario.isReference === isReference,
     ),
 );
 
@@ -29,12 +36,20 @@ function parseName(name) {
 /** Saves a new scenario, or replaces the one with `scenarioId`. Resolves to its id. */
 export const saveScenario = createThunk(
   'scenarios/save',
-  ({patientId, systemId, scenarioId, name, moves}, {dispatch}) =>
+  ({patientId, systemId, scenarioId, name, moves, frame = null, isReference = false}, {dispatch}) =>
     dispatch(
       editCasework(patientId, ({scenarios}) => {
         const id = scenarioId ?? uuid.v4();
         const createdAt = scenarios[id]?.createdAt ?? new Date().toISOString();
-        scenarios[id] = {id, systemId, name: parseName(name), moves: moves.map((move) => ({...move})), createdAt};
+        scenarios[id] = {
+          id,
+          systemId,
+          name: parseName(name),
+          moves: moves.map((move) => ({...move})),
+          frame,
+          isReference,
+          createdAt,
+        };
         return id;
       }),
     ),

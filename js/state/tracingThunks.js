@@ -36,7 +36,8 @@ export const resetTracing = createThunk('tracings/reset', (options, {dispatch, g
       for (const code of selectCodesToReset(getState(), options)) {
         delete draft.landmarks[code];
       }
-      for (const scenario of Object.values(draft.scenarios).filter(({systemId}) => systemId === options.systemId)) {
+      const isOnTracing = ({systemId, isReference}) => systemId === options.systemId && !isReference;
+      for (const scenario of Object.values(draft.scenarios).filter(isOnTracing)) {
         delete draft.scenarios[scenario.id];
       }
       delete draft.tracings[options.systemId];

@@ -1,5 +1,5 @@
 import {findAxis} from './findAxis';
-import {findPivot} from './findPivot';
+import {PIVOT_INPUT_CODES, findPivot} from './findPivot';
 import {SEGMENT_IDS} from './moves';
 
 // Placing these always gives an axis, or the segment's pivot.
@@ -21,10 +21,20 @@ const REFERENCE_CODES = {
 };
 const NOT_SIMULATED_GROUPS = ['airway', 'spine'];
 
-function describeSegment(id, context, landmarks) {
+/** Returns the pivot of segment `id` and the codes that give it: `preferredCodes` while they do, or else all placed. */
+function choosePivot(id, context, preferredCodes = []) {
+  const candidates = [preferredCodes, PIVOT_INPUT_CODES[id]].map((codes) => {
+    const pivotCodes = codes.filter((code) => context.points[code]);
+    const points = Object.fromEntries(pivotCodes.map((code) => [code, context.points[code]]));
+    return {pivot: findPivot(id, {...context, points}), pivotCodes};
+  });
+  return candidates.find(({pivot}) => pivot) ?? {pivot: null, pivotCodes: []};
+}
+
+function describeSegment(id, context, landmarks, frame) {
   const {points, axis, mmPerPx} = context;
   const referencePoint = REFERENCE_CODES[id].map((code) => points[code]).find(Boolean) ?? null;
-  const pivot = findPivot(id, context);
+  const {pivot, pivotCodes} = choosePivot(id, context, frame?.pivotCodes[id]);
   // A molar's pivot also depends on the scale, which no further landmark supplies.
   const hasPivotLandmarks = findPivot(id, {...context, mmPerPx: 1}) !== null;
   const neededCodes = [
@@ -35,6 +45,7 @@ function describeSegment(id, context, landmarks) {
   return {
     id,
     pivot,
+    pivotCodes,
     referencePoint,
     placedCodes: landmarks.filter(({code, segment}) => segment === id && points[code]).map(({code}) => code),
     missingCodes: [...new Set(neededCodes)].filter((code) => !points[code]),
@@ -45,19 +56,27 @@ function describeSegment(id, context, landmarks) {
 
 /**
  * Returns everything about `originalCase` that does not depend on the moves: the axis and, for each segment, its pivot,
- * what it can do and which landmarks it lacks. `landmarks` are the catalog's definitions.
+ * what it can do and which landmarks it lacks. `landmarks` are the catalog's definitions. A `frame` from getFrame keeps
+ * the axis and the pivots that it names, although landmarks placed since would give others.
  */
-export function createSetup(originalCase, {landmarks, constructedPoints, isFacingLeft}) {
+export function createSetup(originalCase, {landmarks, constructedPoints, isFacingLeft, frame}) {
   const points = {...originalCase.points, ...constructedPoints};
   const mmPerPx = originalCase.mmPerPx ?? null;
-  const axis = findAxis(points, isFacingLeft);
+  const axis = findAxis(points, isFacingLeft, frame?.axisId);
   const context = {points, axis, mmPerPx};
   return {
     originalCase,
     constructedPoints,
     axis,
     mmPerPx,
-    segments: Object.fromEntries(SEGMENT_IDS.map((id) => [id, describeSegment(id, context, landmarks)])),
+    segments: Object.fromEntries(SEGMENT_IDS.map((id) => [id, describeSegment(id, context, landmarks, frame)])),
     notSimulatedCodes: landmarks.filter(({group}) => NOT_SIMULATED_GROUPS.includes(group)).map(({code}) => code),
   };
+}
+
+/** Returns `{axisId, pivotCodes}`, the axis and the pivots that `moves` refer to in `setup`; null when nothing moves. */
+export function getFrame(setup, moves) {
+  const rotatedSegments = moves.filter(({rotDeg}) => rotDeg !== 0).map(({segment}) => segment);
+  const pivotCodes = Object.fromEntries(rotatedSegments.map((id) => [id, setup.segments[id].pivotCodes]));
+  return moves.length > 0 && setup.axis ? {axisId: setup.axis.id, pivotCodes} : null;
 }

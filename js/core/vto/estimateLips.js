@@ -12,13 +12,13 @@ const JAW_VERTICAL_RATIO = 0.5;
  * Returns the estimated image displacements `{Ls, Li, Sto}`. A lip follows only the forward or backward part of its
  * incisor's own move. The lower lip also follows the mandible, vertically too.
  */
-function estimateLipDisplacements({axis, segments, originalCase}, placements) {
+export function estimateLipDisplacements({axis, segments, originalCase}, placements) {
   const measureOwnAdvance = (segment) =>
     computeDotProduct(
       measureDisplacement(placements[segment].ownTransform, segments[segment].referencePoint),
       axis.forward,
     );
-  const jawPoint = segments.lowerIncisor.referencePoint ?? originalCase.points.Li;
+  const jawPoint = segments.lowerIncisor.referencePoint ?? originalCase.points.Li ?? segments.mandible.referencePoint;
   const jawDisplacement = measureDisplacement(placements.mandible.transform, jawPoint);
   const jawAdvance = computeDotProduct(jawDisplacement, axis.forward);
   const jawRatio = jawAdvance >= 0 ? JAW_ADVANCE_RATIO : JAW_SETBACK_RATIO;

@@ -16,10 +16,12 @@ export function findDirection(points, [startCode, endCode]) {
 
 /**
  * Returns the axis of the moves, `{id, forward, up, rotationSign}`, or null when `points` give none. `forward` and `up`
- * are unit vectors in the image, and `rotationSign` converts a move's `rotDeg` to degrees in the image.
+ * are unit vectors in the image, and `rotationSign` converts a move's `rotDeg` to degrees in the image. `preferredId`
+ * comes before the other candidates.
  */
-export function findAxis(points, isFacingLeft) {
-  const candidate = AXIS_CANDIDATES.find(({codes}) => findDirection(points, codes));
+export function findAxis(points, isFacingLeft, preferredId) {
+  const candidates = AXIS_CANDIDATES.filter(({codes}) => findDirection(points, codes));
+  const candidate = candidates.find(({id}) => id === preferredId) ?? candidates[0];
   if (!candidate) {
     return null;
   }

@@ -5,6 +5,16 @@ import {addScaledVector, findMidpoint, interpolatePoints} from '../geometry/vect
 const CENTER_OF_RESISTANCE_FRACTION = 0.68;
 // A first molar's furcation, measured rootward from the occlusal plane.
 const FURCATION_DEPTH_MM = 11;
+const MOLAR_PLANE_CODES = ['OcM', 'U6C', 'L6C', 'L6DC'];
+
+/** The points, placed or constructed, that findPivot reads for each segment. */
+export const PIVOT_INPUT_CODES = {
+  mandible: ['CoC', 'Co'],
+  upperIncisor: ['U1T', 'U1A'],
+  lowerIncisor: ['L1T', 'L1A'],
+  upperMolar: ['U6M', 'U6D', ...MOLAR_PLANE_CODES],
+  lowerMolar: ['L6M', 'L6D', ...MOLAR_PLANE_CODES],
+};
 
 function findIncisorPivot(tip, apex) {
   return tip && apex ? interpolatePoints(tip, apex, CENTER_OF_RESISTANCE_FRACTION) : null;
