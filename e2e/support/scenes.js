@@ -18,9 +18,11 @@ async function showScene(page, scene, device) {
   page.scenarioIds = await loadScenario(page, scene.scenario ?? {});
   await scene.prepare?.(page, device);
   await page.waitForTimeout(SETTLE_DURATION_MS);
-  await page.evaluate(() =>
-    Promise.allSettled([document.fonts.ready, ...[...document.images].map((image) => image.decode())]),
-  );
+  await page.evaluate(() => {
+    // A lazy image outside the viewport would never finish decoding.
+    const decodeImage = (image) => Object.assign(image, {loading: 'eager'}).decode();
+    return Promise.allSettled([document.fonts.ready, ...[...document.images].map(decodeImage)]);
+  });
 }
 
 /** Shows and audits each of `scenes`, calling `onScene(page, scene)` on it. Returns the faults, each with its scene. */
