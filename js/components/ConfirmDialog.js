@@ -5,7 +5,10 @@ import {radii, spacing} from '../theme/spacing';
 import {AppText} from './AppText';
 import {PillButton} from './PillButton';
 
-/** Asks before an action. Its children, such as a checkbox row, follow the message. */
+/**
+ * Asks before an action. Its children, such as a checkbox row, follow the message. With `hasTextInput` it stands at the
+ * top of the screen, clear of the keyboard.
+ */
 export function ConfirmDialog(props) {
   const {isVisible, title, message, confirmLabel, cancelLabel, isDestructive, isBusy, onConfirm, onCancel, children} =
     props;
@@ -15,7 +18,7 @@ export function ConfirmDialog(props) {
   }
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, props.hasTextInput && styles.topAligned]}>
         <View role="alertdialog" aria-label={title} style={styles.body}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             <AppText variant="title" role="heading">
@@ -41,6 +44,7 @@ export function ConfirmDialog(props) {
 
 const styles = StyleSheet.create({
   dialog: {alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '86%', borderRadius: radii.panel},
+  topAligned: {position: 'absolute', top: 0, marginTop: spacing.small},
   body: {flexShrink: 1},
   content: {gap: spacing.medium, paddingHorizontal: spacing.huge},
   actions: {

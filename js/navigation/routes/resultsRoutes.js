@@ -1,1 +1,6 @@
-export const resultsRoutes = {};
+import {ResultsScreen} from '../../screens/results/ResultsScreen';
+
+export const resultsRoutes = {
+  // The back swipe would take the pans of the diagram.
+  results: {component: ResultsScreen, options: {gestureEnabled: false}},
+};

@@ -1,0 +1,35 @@
+import {getLandmark} from '../../catalog/landmarks';
+import {hasMark} from '../../core/diagram/marks';
+
+const MAX_LISTED_CODES = 3;
+
+function describePoints(codes, t) {
+  if (codes.length === 1) {
+    return getLandmark(codes[0]).name;
+  }
+  return codes.length > MAX_LISTED_CODES
+    ? t('results.unavailable.pointCount', {count: codes.length})
+    : codes.join(', ');
+}
+
+/** Returns why a row is n/a, such as "Nasion not placed". */
+export function describeUnavailable({reason, landmarkCodes = []}, t) {
+  return t(`results.unavailable.${reason}`, {points: describePoints(landmarkCodes, t)});
+}
+
+/** Returns "Norm 82 ± 2°", marked when the norm is indicative. */
+export function describeNorm(norm, t) {
+  if (norm === null) {
+    return t('results.table.noNorm');
+  }
+  const text = t('results.table.normText', {norm: norm.text});
+  return norm.isIndicative ? `${text} · ${t('results.table.indicative')}` : text;
+}
+
+/** Returns the text equivalent of a results row. */
+export function describeRow(row, t) {
+  const comparison = row.unavailable
+    ? [describeUnavailable(row.unavailable, t)]
+    : [describeNorm(row.norm, t), hasMark(row.flag) && t(`results.flags.${row.flag}`), row.deviationText];
+  return [row.shortName, row.valueText, ...comparison].filter(Boolean).join(', ');
+}

@@ -1,0 +1,98 @@
+import {findPointOnCircle} from '../geometry/angles';
+import {clampNumber} from '../geometry/scalars';
+import {interpolatePoints, measureDistance} from '../geometry/vectors';
+import {createBox, placeLabels} from '../viewer/labelLayout';
+import {clampPoint, containsPoint} from '../viewer/viewTransform';
+import {estimateTextWidth} from './estimateTextWidth';
+import {buildPolylineData, createText, mergePaths} from './shapes';
+
+// A label tries its `gaps` from the anchor in order; null centres it on the anchor.
+const LABEL_KINDS = {
+  selected: {fontSize: 13, height: 26, padding: 10, gaps: [null, 2, 12, 24, 38, 56, 80]},
+  value: {fontSize: 11, height: 19, padding: 6, gaps: [null, 1, 10, 20, 32, 46]},
+  selectedPoint: {fontSize: 12, height: 19, padding: 5, gaps: [8, 14, 22]},
+  point: {fontSize: 10.5, height: 14, padding: 2.5, gaps: [5, 9]},
+};
+const RING_CLEARANCE = 5;
+const STROKE_SAMPLE_SPACING = 12;
+const MAX_SAMPLES_PER_STROKE = 60;
+const MIN_LEADER_LENGTH = 8;
+
+function sampleStroke(length, getPoint) {
+  const stepCount = clampNumber(Math.ceil(length / STROKE_SAMPLE_SPACING), 1, MAX_SAMPLES_PER_STROKE);
+  return Array.from({length: stepCount + 1}, (unused, index) => createBox(getPoint(index / stepCount), 4, 4));
+}
+
+/** Returns small boxes along the lines and arcs of `drawing`. */
+function sampleStrokes({lines, arcs}) {
+  return [
+    ...lines.flatMap(({start, end}) =>
+      sampleStroke(measureDistance(start, end), (fraction) => interpolatePoints(start, end, fraction)),
+    ),
+    ...arcs.flatMap(({center, radius, startAngle, sweepAngle}) =>
+      sampleStroke((radius * Math.abs(sweepAngle) * Math.PI) / 180, (fraction) =>
+        findPointOnCircle(center, radius, startAngle + fraction * sweepAngle),
+      ),
+    ),
+  ];
+}
+
+/**
+ * Places `requests`, each `{kind, text, anchor, measurementId?}`, in order, and returns them with their boxes. A label
+ * stays inside `viewport` and clear of the `rings`, the `obstacles` and earlier labels, and where it can, of the
+ * strokes of `drawings`. A label without room is left out. So is one whose anchor is out of view, unless selected.
+ */
+export function placeTracingLabels(requests, {viewport, rings, drawings, obstacles, textScale}) {
+  if (requests.length === 0) {
+    return [];
+  }
+  const occupiedBoxes = [...obstacles, ...rings.map((ring) => createBox(ring, 2 * RING_CLEARANCE, 2 * RING_CLEARANCE))];
+  const strokeBoxes = drawings.flatMap(sampleStrokes);
+  const labels = [];
+  for (const request of requests.filter(({kind, anchor}) => kind === 'selected' || containsPoint(viewport, anchor))) {
+    const {fontSize, height, padding, gaps} = LABEL_KINDS[request.kind];
+    const size = {
+      width: (estimateTextWidth(request.text, fontSize) + 2 * padding) * textScale,
+      height: height * textScale,
+    };
+    const label = {...size, gaps, anchor: clampPoint(request.anchor, viewport)};
+    const findBox = (boxes) => placeLabels([label], {viewport, obstacles: boxes})[0]?.box;
+    const box = findBox([...occupiedBoxes, ...strokeBoxes]) ?? findBox(occupiedBoxes);
+    if (box) {
+      occupiedBoxes.push(box);
+      labels.push({...request, ...box, fontSize: fontSize * textScale});
+    }
+  }
+  return labels;
+}
+
+function getLabelColors(kind, palette) {
+  const onHighlight = palette.isDark ? palette.darkBackground : palette.textPrimary;
+  const backing = {fill: palette.background, fillOpacity: 0.84};
+  return {
+    selected: {box: {fill: palette.highlight}, text: onHighlight},
+    value: {box: {...backing, fillOpacity: 0.92, stroke: palette.brand, strokeOpacity: 0.8}, text: palette.textPrimary},
+    selectedPoint: {box: backing, text: palette.textPrimary},
+    point: {box: {...backing, fillOpacity: 0.6}, text: palette.primary},
+  }[kind];
+}
+
+function buildLeaderData({anchor, x, y, width, height}) {
+  const edgePoint = {x: clampNumber(anchor.x, x, x + width), y: clampNumber(anchor.y, y, y + height)};
+  return measureDistance(anchor, edgePoint) >= MIN_LEADER_LENGTH ? [buildPolylineData([anchor, edgePoint])] : [];
+}
+
+/** Returns the shapes of placed `labels`. A value that stands away from its anchor gets a dotted leader. */
+export function buildLabelShapes(labels, palette) {
+  const leaders = labels.filter((label) => label.measurementId).flatMap(buildLeaderData);
+  const leaderStyle = {stroke: palette.textPrimary, strokeOpacity: 0.8, strokeDasharray: '1 3', strokeLinecap: 'round'};
+  const buildLabel = ({kind, text, measurementId, fontSize, x, y, width, height}) => {
+    const colors = getLabelColors(kind, palette);
+    const center = {x: x + width / 2, y: y + height / 2};
+    return [
+      {type: 'rect', x, y, width, height, rx: measurementId ? height / 2 : 5, ...colors.box},
+      createText(text, center, {fontSize, fontWeight: 600, textAnchor: 'middle', fill: colors.text}),
+    ];
+  };
+  return [...mergePaths(leaders, leaderStyle), ...labels.flatMap(buildLabel)];
+}

@@ -1,0 +1,27 @@
+const ROUND_STROKE = {strokeLinecap: 'round', strokeLinejoin: 'round'};
+
+/** Returns the SVG attributes of each part of a tracing on the page colour of `palette`. `weight` scales the strokes. */
+export function getTracingStyles(palette, weight = 1) {
+  const createStroke = (stroke, width, strokeOpacity = 1) => {
+    return {stroke, strokeWidth: width * weight, strokeOpacity, ...ROUND_STROKE};
+  };
+  const dashes = {strokeDasharray: `${3 * weight} ${4 * weight}`};
+  // Yellow cannot be read on white, so a white tracing marks the selection in the darker orange.
+  const selectionColor = palette.isDark ? palette.highlight : palette.flagAbove;
+  const lineColor = palette.isDark ? palette.primary : palette.brand;
+  return {
+    outline: createStroke(palette.textPrimary, 1.25, 0.92),
+    estimated: createStroke(palette.textPrimary, 1, 0.38),
+    tooth: {fill: palette.textPrimary, fillOpacity: palette.isDark ? 0.1 : 0.04},
+    line: createStroke(lineColor, 1.1),
+    extension: {...createStroke(lineColor, 1, 0.8), ...dashes},
+    sector: {fill: lineColor, fillOpacity: 0.16},
+    ring: {...createStroke(palette.primary, 1.25), fill: palette.background, fillOpacity: 0.75},
+    selected: createStroke(selectionColor, 2),
+    selectedExtension: {...createStroke(selectionColor, 1.3), ...dashes},
+    selectedReference: createStroke(selectionColor, 1.3),
+    selectedDimension: createStroke(selectionColor, 3),
+    selectedSector: {fill: selectionColor, fillOpacity: 0.22},
+    selectedRing: {...createStroke(selectionColor, 1.5), fill: palette.background, fillOpacity: 0.6},
+  };
+}

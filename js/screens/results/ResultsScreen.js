@@ -1,0 +1,87 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {AppBar} from '../../components/AppBar';
+import {Banner} from '../../components/Banner';
+import {LoadingState} from '../../components/LoadingState';
+import {Screen} from '../../components/Screen';
+import {useLayout} from '../../hooks/useLayout';
+import {openPatient, selectCaseworkStatus} from '../../state/casework';
+import {selectPatient} from '../../state/patientSelectors';
+import {selectSystem} from '../../state/tracingSelectors';
+import {spacing} from '../../theme/spacing';
+import {MeasurementSheet} from './details/MeasurementSheet';
+import {TypedValuesDialog} from './details/TypedValuesDialog';
+import {LandscapePhoneLayout} from './LandscapePhoneLayout';
+import {PhoneLayout} from './PhoneLayout';
+import {TabletLayout} from './TabletLayout';
+import {useResults} from './useResults';
+import {useResultsActions} from './useResultsActions';
+import {useResultsView} from './useResultsView';
+
+const LOADING_BLOCK_HEIGHTS = [44, 112, 52, 52, 52, 52];
+
+function LoadedResults({params}) {
+  const {isTablet, isLandscape} = useLayout();
+  const isFocused = useIsFocused();
+  const [isTyping, setIsTyping] = useState(false);
+  const results = useResults(params);
+  const actions = useResultsActions(
+    results,
+    useCallback(() => setIsTyping(true), []),
+  );
+  const view = useResultsView(results);
+  const PhoneSizedLayout = isLandscape ? LandscapePhoneLayout : PhoneLayout;
+  const Layout = isTablet ? TabletLayout : PhoneSizedLayout;
+  // The sheet is a native modal, which would cover a pushed screen or the dialog; it returns when they close.
+  const isSheetVisible = view.areDetailsOpen && isFocused && !isTyping;
+  return (
+    <>
+      <Layout results={results} actions={actions} view={view} />
+      {isSheetVisible && (
+        <MeasurementSheet results={results} actions={actions} view={view} isDrawingInView={Layout !== PhoneLayout} />
+      )}
+      {isTyping && <TypedValuesDialog results={results} onClose={() => setIsTyping(false)} />}
+    </>
+  );
+}
+
+export function ResultsScreen({route: {params}}) {
+  const {patientId, systemId} = params;
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const patient = useSelector((state) => selectPatient(state, patientId));
+  const system = useSelector((state) => selectSystem(state, systemId));
+  const status = useSelector((state) => selectCaseworkStatus(state, patientId));
+  useEffect(() => {
+    dispatch(openPatient(patientId));
+  }, [dispatch, patientId]);
+
+  if (!patient) {
+    return null;
+  }
+  if (status === 'ready') {
+    return <LoadedResults params={params} />;
+  }
+  return (
+    <Screen testID="resultsScreen">
+      <AppBar title={system.name} subtitle={patient.label} />
+      {status === 'loading' ? (
+        <LoadingState blockHeights={LOADING_BLOCK_HEIGHTS} />
+      ) : (
+        <Banner
+          variant="error"
+          title={t('results.unreadable.title')}
+          message={t('results.unreadable.message')}
+          actionLabel={t('common.tryAgain')}
+          onAction={() => dispatch(openPatient(patientId))}
+          style={styles.error}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({error: {margin: spacing.large}});

@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+import {useLayout} from '../../hooks/useLayout';
+import {spacing} from '../../theme/spacing';
+import {ConclusionList} from './conclusions/ConclusionList';
+import {DeviationChart} from './diagram/DeviationChart';
+import {ResultsNotices} from './ResultsNotices';
+import {SummaryCard} from './SummaryCard';
+import {ResultsTable} from './table/ResultsTable';
+
+/** The current tab on a white pane that is `width` wide. Its Diagram tab is the chart, for a drawing that is beside it. */
+export function TabContent({results, actions, view, width, bottomPadding, onPressRow}) {
+  const {margin, isTablet} = useLayout();
+  if (view.tab === 'diagram') {
+    return (
+      <DeviationChart
+        analysis={results.analysis}
+        view={view}
+        width={width}
+        isRoomy={isTablet}
+        bottomPadding={bottomPadding}
+      />
+    );
+  }
+  const listProps = {actions, width, bottomPadding};
+  if (view.tab === 'conclusions') {
+    const notices = <ResultsNotices results={results} actions={actions} />;
+    return (
+      <ConclusionList
+        {...listProps}
+        analysis={results.analysis}
+        header={notices}
+        onOpenMeasurement={view.openDetails}
+      />
+    );
+  }
+  const header = (
+    <View style={{paddingHorizontal: margin}}>
+      {!isTablet && (
+        <View style={styles.headerItem}>
+          <SummaryCard results={results} onOpenDiagram={view.showDiagram} onCompare={actions.openComparison} />
+        </View>
+      )}
+      <ResultsNotices results={results} actions={actions} style={styles.headerItem} />
+    </View>
+  );
+  return (
+    <ResultsTable
+      {...listProps}
+      results={results}
+      header={header}
+      selectedId={view.selectedId}
+      onPressRow={onPressRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({headerItem: {marginBottom: spacing.medium}});

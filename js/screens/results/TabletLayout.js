@@ -1,0 +1,103 @@
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AppText} from '../../components/AppText';
+import {RAIL_WIDTH} from '../../components/NavigationRail';
+import {Screen} from '../../components/Screen';
+import {useLayout} from '../../hooks/useLayout';
+import {colors} from '../../theme/colors';
+import {spacing} from '../../theme/spacing';
+import {ToneProvider} from '../../theme/ToneProvider';
+import {SelectionPanel} from './diagram/SelectionPanel';
+import {TracingStage} from './diagram/TracingStage';
+import {ResultsRail} from './ResultsRail';
+import {ResultsTabs} from './ResultsTabs';
+import {SummaryHeading} from './SummaryHeading';
+import {TabContent} from './TabContent';
+import {useResultsSubtitle} from './useResultsSubtitle';
+import {useSelectThenOpen} from './useSelectThenOpen';
+
+const PANE_SHARE = 0.53;
+const TITLE_MAX_FONT_SCALE = 1.3;
+
+function Title({results, style}) {
+  const subtitle = useResultsSubtitle(results, {hasDate: true});
+  const textProps = {numberOfLines: 2, maxFontSizeMultiplier: TITLE_MAX_FONT_SCALE};
+  return (
+    <View style={[styles.title, style]}>
+      <AppText variant="title" role="heading" {...textProps}>
+        {results.system.name}
+      </AppText>
+      <AppText variant="small" color="textSecondary" {...textProps}>
+        {subtitle}
+      </AppText>
+    </View>
+  );
+}
+
+/** The dark part: title, drawing and selected measurement, in a column beside the tabs or in a band above them. */
+function DiagramArea({results, actions, view, isBeside}) {
+  const insets = useSafeAreaInsets();
+  const stage = <TracingStage results={results} actions={actions} view={view} />;
+  const insetStyle = {paddingTop: insets.top, paddingLeft: insets.left};
+  if (isBeside) {
+    return (
+      <View style={[styles.column, insetStyle]}>
+        <Title results={results} />
+        {stage}
+        <SelectionPanel system={results.system} view={view} bottomPadding={insets.bottom} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.band, insetStyle]}>
+      <View style={styles.bandTexts}>
+        <Title results={results} />
+        <SelectionPanel system={results.system} view={view} isCard />
+      </View>
+      {stage}
+    </View>
+  );
+}
+
+/** A tablet: the drawing stays in view with every tab, and the rail holds the actions. */
+export function TabletLayout({results, actions, view}) {
+  const {width, isLandscape} = useLayout();
+  const insets = useSafeAreaInsets();
+  const handlePressRow = useSelectThenOpen(view);
+  const contentWidth = width - RAIL_WIDTH - insets.right;
+  const paneWidth = isLandscape ? Math.round(contentWidth * PANE_SHARE) : contentWidth;
+  const rail = <ResultsRail actions={actions} onShowTable={() => view.setTab('table')} />;
+  return (
+    <Screen isEdgeToEdge statusBarTone="dark" rail={rail} testID="resultsScreen">
+      <View style={[styles.areas, isLandscape && styles.sideBySide]}>
+        <ToneProvider tone="dark">
+          <DiagramArea results={results} actions={actions} view={view} isBeside={isLandscape} />
+        </ToneProvider>
+        <View style={isLandscape ? {width: paneWidth, paddingTop: insets.top} : styles.areas}>
+          <View style={styles.paneHeader}>
+            <SummaryHeading summary={results.analysis.summary} />
+            <ResultsTabs tab={view.tab} onChange={view.setTab} />
+          </View>
+          <TabContent
+            results={results}
+            actions={actions}
+            view={view}
+            width={paneWidth}
+            bottomPadding={insets.bottom}
+            onPressRow={handlePressRow}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  areas: {flex: 1},
+  sideBySide: {flexDirection: 'row'},
+  column: {flex: 1, backgroundColor: colors.darkBackground},
+  band: {flexDirection: 'row', height: '42%', backgroundColor: colors.darkBackground},
+  bandTexts: {justifyContent: 'space-between', width: '40%'},
+  title: {paddingHorizontal: spacing.huge, paddingVertical: 14},
+  paneHeader: {gap: 14, paddingHorizontal: spacing.huge, paddingVertical: 14},
+});

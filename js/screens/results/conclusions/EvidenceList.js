@@ -1,0 +1,85 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
+import {FlagLabel, FlagMark} from '../../../components/results/FlagLabel';
+import {Touchable} from '../../../components/Touchable';
+import {hasMark} from '../../../core/diagram/marks';
+import {radii, spacing} from '../../../theme/spacing';
+
+function describeVerdict({vote, voteLabel, flag}, t) {
+  if (vote) {
+    return t('results.conclusions.vote', {label: voteLabel});
+  }
+  return hasMark(flag) ? t(`results.flags.${flag}`) : null;
+}
+
+/** The values behind a conclusion, each after the shape of its vote or flag. */
+export function EvidenceSummary({evidence}) {
+  const {t} = useTranslation();
+  const renderItem = (item) => (
+    <View
+      key={item.id}
+      accessible
+      aria-label={[item.label, item.valueText, describeVerdict(item, t)].filter(Boolean).join(', ')}
+      style={styles.summaryItem}>
+      <FlagMark kind={item.vote ?? item.flag} />
+      <AppText variant="small" color="textSecondary" style={styles.summaryText}>
+        {item.label}{' '}
+        <AppText variant="small" weight={600} isTabular>
+          {item.valueText}
+        </AppText>
+      </AppText>
+    </View>
+  );
+  return <View style={styles.summary}>{evidence.map(renderItem)}</View>;
+}
+
+function EvidenceRow({item, onOpen}) {
+  const {t} = useTranslation();
+  const Container = item.measurementId ? Touchable : View;
+  const facts = [
+    item.normText && t('results.table.normText', {norm: item.normText}),
+    item.weightText && t('results.conclusions.weight', {weight: item.weightText}),
+  ];
+  return (
+    <Container style={styles.row} {...(item.measurementId && {onPress: () => onOpen(item.measurementId)})}>
+      <View style={styles.rowName}>
+        <AppText variant="small" weight={500}>
+          {item.label}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <View style={styles.rowValue}>
+        <AppText variant="small" weight={600} isTabular>
+          {item.valueText}
+        </AppText>
+        <FlagLabel flag={item.vote ?? item.flag} label={item.voteLabel} />
+      </View>
+      <Icon name="chevron-right" size={18} color="textSecondary" style={!item.measurementId && styles.hidden} />
+    </Container>
+  );
+}
+
+/** The same values as rows, with each norm, vote and weight. `onOpen` receives a measurement id. */
+export function EvidenceRows({evidence, onOpen}) {
+  return (
+    <View>
+      {evidence.map((item) => (
+        <EvidenceRow key={item.id} item={item} onOpen={onOpen} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 6},
+  summaryItem: {flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '50%', maxWidth: '100%', paddingRight: 6},
+  summaryText: {flexShrink: 1},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.small, minHeight: 44, borderRadius: radii.label},
+  rowName: {flex: 1},
+  rowValue: {alignItems: 'flex-end', maxWidth: '50%'},
+  hidden: {opacity: 0},
+});

@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
+import {FlagLabel} from '../../../components/results/FlagLabel';
+import {describeNorm, describeUnavailable} from '../../../components/results/rowTexts';
+import {Touchable} from '../../../components/Touchable';
+import {radii, spacing} from '../../../theme/spacing';
+
+// The header shares a fixed height with the drawing and the chart; the details sheet has the same text at full size.
+const TEXT_PROPS = {maxFontSizeMultiplier: 1.3};
+
+function SelectedMeasurement({row, onOpen}) {
+  const {t} = useTranslation();
+  return (
+    <Touchable
+      testID={`selection-${row.measurementId}`}
+      accessibilityHint={t('results.details.open', {name: row.shortName})}
+      onPress={() => onOpen(row.measurementId)}
+      style={styles.texts}>
+      <AppText variant="heading" isTabular {...TEXT_PROPS}>
+        {`${row.shortName} ${row.valueText}`}
+      </AppText>
+      <View style={styles.line}>
+        <FlagLabel flag={row.flag} variant="small" {...TEXT_PROPS} />
+        <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.norm} {...TEXT_PROPS}>
+          {row.unavailable ? describeUnavailable(row.unavailable, t) : describeNorm(row.norm, t)}
+        </AppText>
+        <Icon name="information-outline" size={16} color="primary" />
+      </View>
+    </Touchable>
+  );
+}
+
+/** Names the selected measurement and opens its details. Two arrows step through the measurements. */
+export function SelectionHeader({view, style}) {
+  const {t} = useTranslation();
+  const renderArrow = (step, icon, label) => (
+    <IconButton
+      isFilled
+      icon={icon}
+      label={label}
+      disabled={!view.stepSelection}
+      onPress={() => view.stepSelection(step)}
+    />
+  );
+  return (
+    <View aria-live="polite" style={[styles.header, style]}>
+      {view.selectedRow ? (
+        <SelectedMeasurement row={view.selectedRow} onOpen={view.openDetails} />
+      ) : (
+        <View style={styles.texts}>
+          <AppText variant="heading" {...TEXT_PROPS}>
+            {t('results.diagram.overviewTitle')}
+          </AppText>
+          <AppText variant="small" color="textSecondary" {...TEXT_PROPS}>
+            {t('results.diagram.overviewHint')}
+          </AppText>
+        </View>
+      )}
+      {renderArrow(-1, 'chevron-up', t('results.diagram.previous'))}
+      {renderArrow(1, 'chevron-down', t('results.diagram.next'))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.small,
+  },
+  texts: {flex: 1, justifyContent: 'center', borderRadius: radii.label},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  norm: {flexShrink: 1},
+});

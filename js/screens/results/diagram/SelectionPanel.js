@@ -1,0 +1,46 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {colors} from '../../../theme/colors';
+import {radii, spacing} from '../../../theme/spacing';
+import {SelectionHeader} from './SelectionHeader';
+
+const TEXT_HEIGHT = 66;
+
+/**
+ * The tablet's note on the selected measurement, or on the system while none is selected. Under the drawing its height
+ * is fixed, so that a new selection does not resize the drawing. `isCard` is for a place beside the drawing.
+ */
+export function SelectionPanel({system, view, isCard, bottomPadding = 0}) {
+  const row = view.selectedRow;
+  const meaning = row?.meaning?.replace(/\.?$/, '.');
+  return (
+    <View style={[styles.panel, isCard && styles.card, {paddingBottom: bottomPadding}]}>
+      <SelectionHeader view={view} style={!isCard && styles.wideMargins} />
+      <ScrollView
+        style={!isCard && styles.fixedText}
+        contentContainerStyle={[styles.text, !isCard && styles.wideMargins]}>
+        <AppText maxFontSizeMultiplier={1.3}>
+          {row ? [row.definition, meaning].filter(Boolean).join(' ') : system.tagline}
+        </AppText>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingTop: spacing.tiny,
+    backgroundColor: colors.darkSurface,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+  },
+  card: {
+    flexShrink: 1,
+    margin: spacing.medium,
+    borderBottomLeftRadius: radii.panel,
+    borderBottomRightRadius: radii.panel,
+  },
+  wideMargins: {paddingHorizontal: spacing.huge},
+  fixedText: {height: TEXT_HEIGHT, flexGrow: 0},
+  text: {paddingHorizontal: spacing.large, paddingBottom: spacing.medium},
+});
