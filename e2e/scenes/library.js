@@ -21,7 +21,7 @@ export const scenes = [
   {
     name: 'reference-background',
     scenario: showRoute('systemReference', {systemId: 'steiner'}),
-    prepare: (page) => pressControl(page, 'History and sources', 'tab'),
+    prepare: (page) => pressControl(page, 'Background', 'tab'),
     devices: ['smallPhone', 'phone', 'phoneLandscape', 'tabletPortrait', 'phoneLargeText'],
   },
   {name: 'settings-locked', scenario: showRoute('settings')},
@@ -32,5 +32,9 @@ export const scenes = [
   },
   {name: 'settings-about', scenario: showRoute('about')},
   {name: 'settings-licences', scenario: showRoute('licences')},
-  {name: 'settings-licence-text', scenario: showRoute('licences'), prepare: (page) => pressControl(page, /^Inter/)},
+  {
+    name: 'settings-licence-text',
+    scenario: showRoute('licences'),
+    prepare: (page) => pressControl(page, /^Material Design Icons/),
+  },
 ];

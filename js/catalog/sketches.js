@@ -1,38 +1,60 @@
 import systemSketches from '../../json/systemSketches.json';
 import {ATLAS_CROPS, getCropAround} from '../core/anatomy/sketchView';
+import {intersectLines} from '../core/geometry/lines';
 import {ATLAS_CASE} from './anatomy';
 import {getConstructedPoint} from './landmarks';
 import {getConstructedPoints, getMeasurement, getMeasurementGeometry} from './measurements';
 
 const DEFAULT_MEASUREMENT_COUNT = 3;
+const SIGNATURE_ANGLE_RADIUS_MM = 25;
 
 const getAtlasGeometry = (measurementId) => getMeasurementGeometry(measurementId, ATLAS_CASE);
 
-function getAtlasPoint(code) {
+/** Returns the atlas position of a placed or constructed point. */
+export function getAtlasPoint(code) {
   return ATLAS_CASE.points[code] ?? getConstructedPoints(ATLAS_CASE)[code];
 }
 
+/** Returns the atlas position of a `vertex`: a point's code, or the intersection of two lines, each a pair of codes. */
+function getVertex(vertex) {
+  if (!Array.isArray(vertex)) {
+    return getAtlasPoint(vertex);
+  }
+  return intersectLines(...vertex.map(([from, to]) => ({start: getAtlasPoint(from), end: getAtlasPoint(to)})));
+}
+
+function toSegments(polyline, kind) {
+  const points = polyline.map(getVertex);
+  return points.slice(1).map((end, index) => ({start: points[index], end, kind}));
+}
+
 /**
- * Returns the signature sketch of `system`: either `{chart}`, or `{geometry, crop, landmarkCodes}` on the atlas. A system
- * with no entry in json/systemSketches.json is sketched by the first measurements of its diagram.
+ * Returns the signature sketch of `system`: either `{chart}`, or `{geometry, crop, landmarkCodes}` on the atlas. Its
+ * entry in json/systemSketches.json combines whole measurements, the arcs of others, polylines, a polygon and points.
+ * A system with no entry is sketched by the first measurements of its diagram.
  */
 export function getSystemSketch(system) {
   const defaultSketch = {measurementIds: system.diagram.measurementIds.slice(0, DEFAULT_MEASUREMENT_COUNT)};
-  const sketch = systemSketches[system.id] ?? defaultSketch;
-  const {chart, measurementIds = [], polygonCodes, lineCodes = [], crop = 'face'} = sketch;
+  const {chart, crop = 'face', polygon, ...parts} = systemSketches[system.id] ?? defaultSketch;
   if (chart) {
     return {chart};
   }
-  const parts = measurementIds.map(getAtlasGeometry).filter(Boolean);
-  const extraLines = lineCodes.map(([from, to]) => ({start: getAtlasPoint(from), end: getAtlasPoint(to)}));
+  const {measurementIds = [], arcMeasurementIds = [], lines = [], dashedLines = [], points = []} = parts;
+  const allMeasurementIds = [...measurementIds, ...arcMeasurementIds];
+  const arcs = allMeasurementIds.flatMap((id) => getAtlasGeometry(id).arcs);
   return {
     geometry: {
-      lines: [...parts.flatMap(({lines}) => lines), ...extraLines],
-      arcs: parts.flatMap(({arcs}) => arcs),
-      polygons: polygonCodes ? [polygonCodes.map(getAtlasPoint)] : [],
+      lines: [
+        ...measurementIds.flatMap((id) => getAtlasGeometry(id).lines),
+        ...lines.flatMap((polyline) => toSegments(polyline, 'segment')),
+        ...dashedLines.flatMap((polyline) => toSegments(polyline, 'extension')),
+      ],
+      arcs: arcs.map((arc) => (arc.kind === 'angle' ? {...arc, radius: SIGNATURE_ANGLE_RADIUS_MM} : arc)),
+      polygons: polygon ? [polygon.map(getVertex)] : [],
+      points: points.map(getAtlasPoint),
     },
     crop: ATLAS_CROPS[crop],
-    landmarkCodes: measurementIds.flatMap((id) => getMeasurement(id).landmarkCodes),
+    landmarkCodes: allMeasurementIds.flatMap((id) => getMeasurement(id).landmarkCodes),
   };
 }
 
@@ -50,12 +72,11 @@ export function getMeasurementSketch(measurementId) {
   };
 }
 
-/** Returns `{geometry, crop, landmarkCodes, point}` for the constructed point `code` among the landmarks behind it. */
+/** Returns `{geometry, crop, landmarkCodes}` for the constructed point `code` among the landmarks behind it. */
 export function getConstructionSketch(code) {
   const {landmarkCodes} = getConstructedPoint(code);
   const points = landmarkCodes.map(getAtlasPoint);
-  const point = getAtlasPoint(code);
-  return {geometry: {points}, crop: getCropAround([...points, point]), landmarkCodes, point};
+  return {geometry: {points}, crop: getCropAround([...points, getAtlasPoint(code)]), landmarkCodes};
 }
 
 /** Returns whether the measurement is drawn through the constructed point `code`. */

@@ -13,9 +13,10 @@ export const ADD_BUTTON_CLEARANCE = 88;
 /** The one orange floating action of a light screen. */
 export function AddButton({label, ...props}) {
   const {margin} = useLayout();
-  const bottom = Math.max(useSafeAreaInsets().bottom + spacing.small, margin);
+  const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom + spacing.small, margin);
   return (
-    <Touchable aria-label={label} style={[styles.button, {right: margin, bottom}]} {...props}>
+    <Touchable aria-label={label} style={[styles.button, {right: insets.right + margin, bottom}]} {...props}>
       <Icon name="plus" size={24} />
       <AppText variant="heading" maxFontSizeMultiplier={1.5}>
         {label}

@@ -10,7 +10,7 @@ import {IconButton} from './IconButton';
 import {Screen} from './Screen';
 
 const LANDSCAPE_HERO_FRACTION = {phone: 0.42, tablet: 0.54};
-const PORTRAIT_HERO_FRACTION = {smallPhone: 0.28, phone: 0.37, tablet: 0.5};
+const PORTRAIT_HERO_FRACTION = {smallPhone: 0.3, phone: 0.345, tablet: 0.56};
 const SMALL_PHONE_MAX_HEIGHT = 700;
 
 function getHeroSize({width, height, isTablet, isLandscape, hasLargeText}, insets) {
@@ -43,10 +43,18 @@ export function HeroLayout({
   const heroSize = getHeroSize(layout, insets);
   const hero = (
     <ToneProvider tone="dark">
-      <View style={[styles.hero, heroSize]}>{renderHero(heroSize)}</View>
+      <View style={[styles.hero, heroSize]}>
+        {renderHero(heroSize)}
+        <IconButton
+          icon={isModal ? 'close' : 'arrow-left'}
+          label={t(isModal ? 'common.close' : 'common.back')}
+          onPress={() => navigation.goBack()}
+          style={[styles.backButton, {left: insets.left + spacing.medium}]}
+        />
+      </View>
     </ToneProvider>
   );
-  const sheetPadding = {padding: margin, paddingBottom: bottomPadding};
+  const sheetPadding = {paddingTop: margin, paddingHorizontal: margin, paddingBottom: bottomPadding};
 
   return (
     <Screen statusBarTone="dark" isEdgeToEdge testID={testID}>
@@ -61,14 +69,6 @@ export function HeroLayout({
           </ScrollView>
           {footer}
         </View>
-        <ToneProvider tone="dark">
-          <IconButton
-            icon={isModal ? 'close' : 'arrow-left'}
-            label={t(isModal ? 'common.close' : 'common.back')}
-            onPress={() => navigation.goBack()}
-            style={[styles.backButton, {top: insets.top + spacing.small, left: insets.left + spacing.medium}]}
-          />
-        </ToneProvider>
       </View>
     </Screen>
   );
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   scrollContent: {flexGrow: 1},
   sheet: {flexGrow: 1, backgroundColor: colors.background},
   portraitSheet: {marginTop: -radii.panel, borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel},
-  backButton: {position: 'absolute', backgroundColor: colors.darkSurface},
+  backButton: {position: 'absolute', top: spacing.small, backgroundColor: colors.darkSurface},
 });

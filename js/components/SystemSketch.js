@@ -19,7 +19,7 @@ export const SystemSketch = memo(function SystemSketch({system, width, height = 
       {...canvasProps}
       crop={crop}
       landmarkCodes={landmarkCodes}
-      strokeWidth={0.7}
+      strokeWidth={0.6}
       buildShapes={(view) => buildGeometryShapes(geometry, view, palette)}
     />
   );

@@ -14,7 +14,10 @@ const readText = (...segments) => readFileSync(path.join(PROJECT_DIRECTORY, ...s
 
 /** Joins hard-wrapped lines, so that the text wraps to the width of a screen. */
 function unwrapParagraphs(text) {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^-{3,}$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 

@@ -8,7 +8,7 @@ import {
 } from '../diagram/shapes';
 
 const POINT_RADIUS = 2.4;
-const MAX_ANGLE_RADIUS = 15;
+const MIN_ANGLE_RADIUS = 11;
 const FILL_OPACITY = 0.24;
 
 /**
@@ -19,13 +19,13 @@ export function buildGeometryShapes({lines = [], arcs = [], points = [], polygon
   const stroke = {stroke: palette.primary, strokeWidth: 1.5, strokeLinecap: 'round', strokeLinejoin: 'round'};
   const fill = {fill: palette.brand, fillOpacity: FILL_OPACITY};
   const getLineData = ({start, end}) => buildPolylineData([toView(start), toView(end)]);
-  const toViewArc = (arc, maxRadius) => ({
+  const toViewArc = (arc, minRadius) => ({
     ...arc,
     center: toView(arc.center),
-    radius: Math.min(arc.radius * scale, maxRadius),
+    radius: Math.max(arc.radius * scale, minRadius),
   });
-  const angles = arcs.filter(({kind}) => kind === 'angle').map((arc) => toViewArc(arc, MAX_ANGLE_RADIUS));
-  const curves = arcs.filter(({kind}) => kind === 'curve').map((arc) => toViewArc(arc, Infinity));
+  const angles = arcs.filter(({kind}) => kind === 'angle').map((arc) => toViewArc(arc, MIN_ANGLE_RADIUS));
+  const curves = arcs.filter(({kind}) => kind === 'curve').map((arc) => toViewArc(arc, 0));
   const polygonData = polygons.map((corners) => buildPolygonData(corners.map(toView)));
   const solidLineData = lines.filter(({kind}) => kind !== 'extension').map(getLineData);
   const dashedLineData = lines.filter(({kind}) => kind === 'extension').map(getLineData);

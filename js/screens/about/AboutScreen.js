@@ -21,6 +21,7 @@ const STATEMENT_ICONS = {
   education: {name: 'school-outline'},
   review: {name: 'account-question-outline', ...WARNING_COLORS},
   samples: {name: 'radiology-box-outline'},
+  data: {name: 'chart-bell-curve'},
 };
 
 export function AboutScreen({navigation}) {

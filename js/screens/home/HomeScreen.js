@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AddButton} from '../../components/AddButton';
+import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {usePageStyle} from '../../components/ScrollContent';
 import {searchPatients} from '../../core/patients/searchPatients';
@@ -11,9 +12,24 @@ import {selectIsUnlocked} from '../../state/entitlementSlice';
 import {selectSamplePatients, selectUserPatients} from '../../state/patientSelectors';
 import {HomeHeader} from './HomeHeader';
 import {HomeOverview} from './HomeOverview';
+import {HomeSectionHeading} from './HomeSectionHeading';
 import {PatientList} from './PatientList';
 
 const LIST_PANE_WIDTH = 420;
+
+function NoMatchingSamples() {
+  const {t} = useTranslation();
+  return (
+    <>
+      <HomeSectionHeading title={t('patients.home.samples')} />
+      <EmptyState
+        icon="magnify"
+        title={t('patients.home.noSampleMatchTitle')}
+        message={t('patients.home.noSampleMatchMessage')}
+      />
+    </>
+  );
+}
 
 export function HomeScreen({navigation}) {
   const {t} = useTranslation();
@@ -52,6 +68,7 @@ export function HomeScreen({navigation}) {
         <View style={styles.panes}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[paneStyle, styles.overviewPane]}>
             {overview}
+            {matchingSamples.length === 0 && <NoMatchingSamples />}
           </ScrollView>
           <View style={styles.listPane}>
             <PatientList {...listProps} width={LIST_PANE_WIDTH} />

@@ -9,16 +9,17 @@ import {SectionHeading} from '../../components/SectionHeading';
 import {useLayout} from '../../hooks/useLayout';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {spacing} from '../../theme/spacing';
-import {PointSketch} from './PointSketch';
+import {PointOverview, PointSketch} from './PointSketch';
 
-const SKETCH_HEIGHT_FRACTION = 0.3;
+const SKETCH_HEIGHT = {phone: 176, tablet: 260};
 
 /** The sketch, name and definition of a glossary `entry`, with links to the `systems` that use it. */
 export function LandmarkSummary({entry, systems}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const sketchHeight = Math.round(useLayout().height * SKETCH_HEIGHT_FRACTION);
+  const sketchHeight = SKETCH_HEIGHT[useLayout().isTablet ? 'tablet' : 'phone'];
   const [size, onLayout] = useMeasuredSize();
+  const sketchProps = size && {entry, width: (size.width - spacing.small) / 2, height: sketchHeight};
   const isOptionalIn = (system) => !entry.isConstructed && !system.requiredLandmarkCodes.includes(entry.code);
   const systemLinks = systems.map((system) => ({
     id: system.id,
@@ -28,14 +29,12 @@ export function LandmarkSummary({entry, systems}) {
 
   return (
     <>
-      <View onLayout={onLayout} style={{height: sketchHeight}}>
+      <View onLayout={onLayout} style={[styles.sketches, {height: sketchHeight}]}>
         {size && (
-          <PointSketch
-            entry={entry}
-            width={size.width}
-            height={sketchHeight}
-            label={t('library.landmark.sketch', {name: entry.name})}
-          />
+          <>
+            <PointSketch {...sketchProps} label={t('library.landmark.closeUp', {name: entry.name})} />
+            <PointOverview {...sketchProps} label={t('library.landmark.sketch', {name: entry.name})} />
+          </>
         )}
       </View>
       <View style={styles.titleRow}>
@@ -65,6 +64,7 @@ export function LandmarkSummary({entry, systems}) {
 }
 
 const styles = StyleSheet.create({
+  sketches: {flexDirection: 'row', gap: spacing.small},
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

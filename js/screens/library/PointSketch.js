@@ -1,29 +1,47 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {getConstructionSketch} from '../../catalog/sketches';
+import {getAtlasPoint, getConstructionSketch} from '../../catalog/sketches';
 import {AtlasSketch} from '../../components/anatomy/AtlasSketch';
 import {GuideSketch} from '../../components/anatomy/GuideSketch';
+import {ATLAS_CROPS, getCropAround} from '../../core/anatomy/sketchView';
 import {buildGeometryShapes} from '../../core/sketch/buildGeometryShapes';
 import {colors, lightPalette} from '../../theme/colors';
 import {radii} from '../../theme/spacing';
 
-/** Shows where a glossary `entry` lies: on its structure, or among the landmarks that it is constructed from. */
-export const PointSketch = memo(function PointSketch({entry, ...canvasProps}) {
-  if (!entry.isConstructed) {
-    return <GuideSketch code={entry.code} {...canvasProps} />;
+const FACE = ATLAS_CROPS.face;
+const FACE_CORNERS = [FACE, {x: FACE.x + FACE.width, y: FACE.y + FACE.height}];
+
+function buildMarker(code, {toView}) {
+  const {x, y} = toView(getAtlasPoint(code));
+  return {type: 'circle', cx: x, cy: y, r: 4.5, fill: colors.highlight, stroke: colors.textPrimary, strokeWidth: 1.2};
+}
+
+/** A close-up of a glossary `entry`: on its structure, or among the landmarks that it is constructed from. */
+export const PointSketch = memo(function PointSketch({entry: {code, isConstructed}, ...canvasProps}) {
+  if (!isConstructed) {
+    return <GuideSketch code={code} {...canvasProps} />;
   }
-  const {geometry, crop, landmarkCodes, point} = getConstructionSketch(entry.code);
-  const buildShapes = (view) => {
-    const {x, y} = view.toView(point);
-    const marker = {type: 'circle', cx: x, cy: y, r: 4.5, fill: colors.highlight, stroke: colors.textPrimary};
-    return [...buildGeometryShapes(geometry, view, lightPalette), marker];
-  };
+  const {geometry, crop, landmarkCodes} = getConstructionSketch(code);
   return (
     <AtlasSketch
       {...canvasProps}
       crop={crop}
       landmarkCodes={landmarkCodes}
-      buildShapes={buildShapes}
+      buildShapes={(view) => [...buildGeometryShapes(geometry, view, lightPalette), buildMarker(code, view)]}
+      style={styles.tile}
+    />
+  );
+});
+
+/** The place of a glossary `entry` in the whole head. */
+export const PointOverview = memo(function PointOverview({entry: {code}, ...canvasProps}) {
+  return (
+    <AtlasSketch
+      {...canvasProps}
+      crop={getCropAround([...FACE_CORNERS, getAtlasPoint(code)], {marginMm: 8})}
+      landmarkCodes={[code]}
+      strokeWidth={1}
+      buildShapes={(view) => [buildMarker(code, view)]}
       style={styles.tile}
     />
   );

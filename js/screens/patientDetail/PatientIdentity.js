@@ -39,6 +39,7 @@ function EditActions({patientId, isCalibrated}) {
           isCompact
           icon="pencil-outline"
           label={t('patients.detail.edit')}
+          aria-label={t('patients.editor.editTitle')}
           onPress={() => navigation.navigate('patientEditor', {patientId})}
           style={styles.action}
         />
@@ -56,6 +57,7 @@ function EditActions({patientId, isCalibrated}) {
       {!isCalibrated && (
         <Banner
           icon="ruler"
+          title={t('patients.detail.uncalibrated')}
           message={t('patients.detail.uncalibratedMessage')}
           actionLabel={t('patients.detail.calibrate')}
           onAction={openCalibration}
@@ -87,7 +89,7 @@ export function PatientIdentity({patient}) {
           {patient.label}
         </AppText>
         {!canEdit && <Badge icon="lock" label={t(patient.isSample ? 'patients.sample' : 'patients.viewOnly')} />}
-        <CalibrationStatus isCalibrated={isCalibrated} />
+        {(isCalibrated || !canEdit) && <CalibrationStatus isCalibrated={isCalibrated} />}
       </View>
       <AppText variant={isTablet ? 'body' : 'small'} color="textSecondary">
         {details.filter(Boolean).join(' · ')}
@@ -102,7 +104,7 @@ export function PatientIdentity({patient}) {
 
 const styles = StyleSheet.create({
   titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small, marginBottom: 2},
-  title: {flexShrink: 1},
+  title: {maxWidth: '100%'},
   status: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny, marginLeft: 'auto'},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small, marginTop: spacing.medium},
   action: {paddingHorizontal: spacing.large},

@@ -8,6 +8,7 @@ import {Banner} from '../../components/Banner';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {PillButton} from '../../components/PillButton';
 import {SectionPanel} from '../../components/SectionPanel';
+import {useLayout} from '../../hooks/useLayout';
 import {discardImage, pickImage} from '../../state/imageThunks';
 import {spacing} from '../../theme/spacing';
 import {ImagePreview} from './ImagePreview';
@@ -17,9 +18,11 @@ export function ImageField({form, patient, isPicking, onPickingChange, style}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const {isTablet} = useLayout();
   const [pickErrorCode, setPickErrorCode] = useState(null);
   const [sourceToConfirm, setSourceToConfirm] = useState(null);
-  const errorCode = pickErrorCode ?? form.errorCodes.image;
+  const hasImage = Boolean(patient || form.image);
+  const errorCode = isPicking ? null : (pickErrorCode ?? form.errorCodes.image);
   const isDenied = errorCode === 'permissionDenied';
 
   async function importImage(source) {
@@ -49,15 +52,17 @@ export function ImageField({form, patient, isPicking, onPickingChange, style}) {
   const buttonProps = {variant: 'outlined', isCompact: true, disabled: isPicking, style: styles.button};
   return (
     <SectionPanel title={t('patients.editor.image')} style={[styles.panel, style]}>
-      {errorCode ? (
+      {(hasImage || isTablet || !errorCode) && (
+        <ImagePreview newImage={form.image} patient={patient} isLoading={isPicking} />
+      )}
+      {errorCode && (
         <Banner
           variant={isDenied ? 'notice' : 'error'}
           message={t(`errors.${errorCode}`)}
           actionLabel={isDenied && t('patients.editor.chooseFromFiles')}
           onAction={() => importImage('files')}
         />
-      ) : null}
-      <ImagePreview newImage={form.image} patient={patient} isLoading={isPicking} />
+      )}
       {patient && form.image && (
         <Banner
           message={t('patients.editor.replacePending')}
@@ -66,7 +71,7 @@ export function ImageField({form, patient, isPicking, onPickingChange, style}) {
         />
       )}
       <View style={styles.sources}>
-        {(patient || form.image) && (
+        {hasImage && (
           <AppText variant="small" color="textSecondary" style={styles.replaceLabel}>
             {t('patients.editor.replaceFrom')}
           </AppText>

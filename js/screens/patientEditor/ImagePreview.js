@@ -3,23 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
-import {useLayout} from '../../hooks/useLayout';
 import {getImageSource} from '../../image/getImageSource';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
 
-const PREVIEW_HEIGHT = {phone: 200, tablet: 360};
-
 /** Shows the newly chosen image, else the saved image of `patient`, else what kind of file is needed. */
 export function ImagePreview({newImage, patient, isLoading}) {
   const {t} = useTranslation();
-  const {isTablet} = useLayout();
-  const frameStyle = [styles.frame, {height: PREVIEW_HEIGHT[isTablet ? 'tablet' : 'phone']}];
   const shownImage = newImage ?? patient;
 
   if (isLoading) {
     return (
-      <View accessible role="status" aria-label={t('patients.editor.preparing')} style={frameStyle}>
+      <View accessible role="status" aria-label={t('patients.editor.preparing')} style={styles.frame}>
         <ActivityIndicator size="large" color={colors.darkPrimary} />
       </View>
     );
@@ -45,7 +40,7 @@ export function ImagePreview({newImage, patient, isLoading}) {
         cachePolicy="none"
         contentFit="contain"
         alt={t('patients.editor.imagePreview')}
-        style={frameStyle}
+        style={styles.frame}
       />
       <AppText variant="caption" color="textSecondary" numberOfLines={2}>
         {[shownImage.fileName, sizeText].filter(Boolean).join(' · ')}
@@ -55,7 +50,13 @@ export function ImagePreview({newImage, patient, isLoading}) {
 }
 
 const styles = StyleSheet.create({
-  preview: {gap: spacing.tiny},
-  frame: {justifyContent: 'center', borderRadius: radii.card, backgroundColor: colors.darkBackground},
+  preview: {flexGrow: 1, gap: spacing.tiny},
+  frame: {
+    flexGrow: 1,
+    minHeight: 200,
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.darkBackground,
+  },
   empty: {flexGrow: 1, justifyContent: 'center'},
 });

@@ -20,14 +20,14 @@ import {PatientFields} from './PatientFields';
 import {useLeaveGuard} from './useLeaveGuard';
 import {usePatientForm} from './usePatientForm';
 
-const TWO_COLUMN_WIDTH = 1040;
+const TWO_COLUMN_WIDTH = 1200;
 
 export function PatientEditorScreen({navigation, route}) {
   const patientId = route.params?.patientId;
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {KeyboardAwareScrollView} = useServices().components;
-  const {isLandscape, margin} = useLayout();
+  const {isTablet, isLandscape, margin} = useLayout();
   const pageStyle = usePageStyle({maxWidth: isLandscape ? TWO_COLUMN_WIDTH : READING_WIDTH, bottomPadding: 0});
   const patient = useSelector((state) => patientId && selectPatient(state, patientId));
   const form = usePatientForm(patient);
@@ -94,14 +94,14 @@ export function PatientEditorScreen({navigation, route}) {
         ref={scrollRef}
         bottomOffset={2 * spacing.huge}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[pageStyle, styles.content, isLandscape && styles.columns]}>
-        <PatientFields form={form} style={isLandscape && styles.column} />
+        contentContainerStyle={[pageStyle, styles.content, isTablet && styles.fill, isLandscape && styles.columns]}>
+        <PatientFields form={form} style={isLandscape && [styles.column, styles.topAligned]} />
         <ImageField
           form={form}
           patient={patient}
           isPicking={isPicking}
           onPickingChange={setIsPicking}
-          style={isLandscape && styles.column}
+          style={[isTablet && styles.fill, isLandscape && styles.column, isLandscape && !isTablet && styles.topAligned]}
         />
       </KeyboardAwareScrollView>
       {failureCode && (
@@ -144,5 +144,7 @@ const styles = StyleSheet.create({
   content: {gap: spacing.large, paddingBottom: spacing.large},
   columns: {flexDirection: 'row'},
   column: {flex: 1},
+  fill: {flexGrow: 1},
+  topAligned: {alignSelf: 'flex-start'},
   failure: {alignSelf: 'center', width: '100%', maxWidth: READING_WIDTH, paddingVertical: spacing.small},
 });

@@ -21,6 +21,7 @@ export function PurchaseSettings() {
   return (
     <>
       <SectionHeading title={t('settings.purchase')} />
+      <PurchaseNotice status={purchaseStatus} style={styles.notice} />
       <ListGroup>
         {isUnlocked ? (
           <ListRow
@@ -47,9 +48,8 @@ export function PurchaseSettings() {
           onPress={restorePurchase}
         />
       </ListGroup>
-      <PurchaseNotice status={purchaseStatus} style={styles.notice} />
     </>
   );
 }
 
-const styles = StyleSheet.create({notice: {marginTop: spacing.small}});
+const styles = StyleSheet.create({notice: {marginBottom: spacing.small}});

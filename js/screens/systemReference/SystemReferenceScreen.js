@@ -44,10 +44,12 @@ function StartBar({patientId, systemId}) {
 function TwoPaneDocument({system, reference}) {
   return (
     <View style={styles.panes}>
-      <ScrollContent style={styles.backgroundPane}>
-        <ReferenceHeader system={system} reference={reference} />
-        <Background reference={reference} />
-      </ScrollContent>
+      <View style={styles.backgroundPane}>
+        <ScrollContent>
+          <ReferenceHeader system={system} reference={reference} />
+          <Background reference={reference} />
+        </ScrollContent>
+      </View>
       <View style={styles.measurementPane}>
         <MeasurementList groups={reference.groups} />
       </View>

@@ -40,8 +40,10 @@ export function UnlockScreen({navigation}) {
     <HeroLayout
       isModal
       testID="unlockScreen"
-      renderHero={(size) => <UnlockHero {...size} />}
-      bottomPadding={spacing.small}
+      renderHero={({width, height}) => (
+        <UnlockHero width={width} height={isLandscape ? height : height - spacing.medium} />
+      )}
+      bottomPadding={0}
       contentStyle={isTablet && styles.tabletContent}
       footer={<PurchaseActions />}>
       <View style={styles.titles}>
@@ -50,7 +52,7 @@ export function UnlockScreen({navigation}) {
         </AppText>
         <AppText color="textSecondary">{t('patients.unlock.subtitle')}</AppText>
       </View>
-      <TileGrid columnCount={hasTwoColumns ? 2 : 1} gap={isTablet ? spacing.huge : spacing.tiny}>
+      <TileGrid columnCount={hasTwoColumns ? 2 : 1} gap={isTablet ? spacing.huge : 0}>
         {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
           <ListRow
             key={benefit}
@@ -67,6 +69,6 @@ export function UnlockScreen({navigation}) {
 
 const styles = StyleSheet.create({
   tabletContent: {justifyContent: 'center', gap: spacing.large, paddingHorizontal: 2 * spacing.huge},
-  titles: {gap: spacing.tiny, marginTop: spacing.tiny, marginBottom: spacing.large},
-  benefit: {padding: 0},
+  titles: {gap: spacing.tiny, marginTop: spacing.tiny, marginBottom: spacing.small},
+  benefit: {paddingHorizontal: 0, paddingVertical: spacing.tiny},
 });
