@@ -1,12 +1,15 @@
 // A move is `{segment, dxMm, dyMm, rotDeg}`: forward and upward along the VTO axis, and counter-clockwise about the
 // segment's pivot with the face to the right. A list of moves holds at most one per segment.
-import {clampNumber} from '../geometry/scalars';
+import {roundToDigits} from '../norms/rounding';
+
+const FRACTION_DIGITS = 1;
 
 export const SEGMENT_IDS = ['mandible', 'upperIncisor', 'lowerIncisor', 'upperMolar', 'lowerMolar'];
 export const MOVE_LIMITS = {dxMm: 15, dyMm: 15, rotDeg: 20};
 export const MOVE_FIELDS = Object.keys(MOVE_LIMITS);
 
 export function isLowerTooth(segment) {
+  'worklet';
   return segment === 'lowerIncisor' || segment === 'lowerMolar';
 }
 
@@ -27,10 +30,22 @@ export function setMove(moves, move) {
 
 /** Returns `{move, clampedFields}`: `move` within MOVE_LIMITS, and the names of the fields that exceeded them. */
 export function clampMove(move) {
+  'worklet';
   const clampedFields = MOVE_FIELDS.filter((field) => Math.abs(move[field]) > MOVE_LIMITS[field]);
-  const limits = clampedFields.map((field) => [
-    field,
-    clampNumber(move[field], -MOVE_LIMITS[field], MOVE_LIMITS[field]),
-  ]);
+  const limits = clampedFields.map((field) => [field, Math.sign(move[field]) * MOVE_LIMITS[field]]);
   return {move: {...move, ...Object.fromEntries(limits)}, clampedFields};
+}
+
+/** Returns `move` at the precision at which it is shown. */
+export function roundMove(move) {
+  return {
+    ...move,
+    ...Object.fromEntries(MOVE_FIELDS.map((field) => [field, roundToDigits(move[field], FRACTION_DIGITS)])),
+  };
+}
+
+export function areMovesEqual(first, second) {
+  return SEGMENT_IDS.every((id) =>
+    MOVE_FIELDS.every((field) => getMove(first, id)[field] === getMove(second, id)[field]),
+  );
 }

@@ -1,6 +1,12 @@
 import {createVtoSetup} from '../../../catalog/vto';
+import {applySimilarity} from '../../../core/anatomy/similarity';
 import {addVectors, rotateVector} from '../../../core/geometry/vectors';
-import {convertDragToMove, convertRotationToMove} from '../../../core/vto/gestures';
+import {
+  convertDragToMove,
+  convertRotationToMove,
+  describeGestureStart,
+  getGestureTransform,
+} from '../../../core/vto/gestures';
 import {SEGMENT_IDS, clampMove, setMove} from '../../../core/vto/moves';
 import {placeSegments} from '../../../core/vto/transforms';
 import {expectCloseValues} from '../../fixtures/expectCloseValues';
@@ -26,6 +32,7 @@ it('drops a move that is set to zero', () => {
 
 describe.each([CLASS_I_CASE, MIRRORED_CASE])('$id', (tracedCase) => {
   const setup = createVtoSetup(tracedCase);
+  const getStart = (startMoves, segment) => describeGestureStart(setup, placeSegments(setup, startMoves), segment);
   const moves = [
     {segment: 'mandible', dxMm: 2, rotDeg: -10},
     {segment: 'lowerIncisor', dxMm: 1, rotDeg: 4},
@@ -33,7 +40,7 @@ describe.each([CLASS_I_CASE, MIRRORED_CASE])('$id', (tracedCase) => {
 
   it.each(SEGMENT_IDS)('makes the %s follow a drag exactly', (segment) => {
     const to = {x: 20, y: -12};
-    const {move} = convertDragToMove(setup, moves, {segment, from: ORIGIN, to});
+    const {move} = convertDragToMove(getStart(moves, segment), ORIGIN, to);
     const expectedPivot = addVectors(placeSegments(setup, moves)[segment].pivot, to);
     expectCloseValues(placeSegments(setup, setMove(moves, move))[segment].pivot, expectedPivot);
   });
@@ -41,15 +48,22 @@ describe.each([CLASS_I_CASE, MIRRORED_CASE])('$id', (tracedCase) => {
   it.each(SEGMENT_IDS)('turns the %s with its handle, about its displayed pivot', (segment) => {
     const {pivot, transform} = placeSegments(setup, moves)[segment];
     const handle = {x: 100, y: 0};
-    const gesture = {segment, from: addVectors(pivot, handle), to: addVectors(pivot, rotateVector(handle, 6))};
-    const {move} = convertRotationToMove(setup, moves, gesture);
+    const to = addVectors(pivot, rotateVector(handle, 6));
+    const {move} = convertRotationToMove(getStart(moves, segment), addVectors(pivot, handle), to);
     const placement = placeSegments(setup, setMove(moves, move))[segment];
     const {x: cosine, y: sine} = rotateVector({x: transform.cosine, y: transform.sine}, 6);
     expectCloseValues({...placement.transform, ...placement.pivot}, {cosine, sine, ...pivot});
   });
 
+  it.each(SEGMENT_IDS)('draws the %s during a gesture where the finished move puts it', (segment) => {
+    const move = {segment, dxMm: -3, dyMm: 2, rotDeg: 7};
+    const placePoint = (list) => applySimilarity(placeSegments(setup, list)[segment].transform, tracedCase.points.B);
+    const drawnPoint = applySimilarity(getGestureTransform(getStart(moves, segment), move), placePoint(moves));
+    expectCloseValues(drawnPoint, placePoint(setMove(moves, move)));
+  });
+
   it('clamps a long drag and reports it', () => {
-    const {move, clampedFields} = convertDragToMove(setup, [], {segment: 'mandible', from: ORIGIN, to: {x: 0, y: 200}});
+    const {move, clampedFields} = convertDragToMove(getStart([], 'mandible'), ORIGIN, {x: 0, y: 200});
     expect([move.dyMm, clampedFields]).toEqual([-15, ['dyMm']]);
   });
 
