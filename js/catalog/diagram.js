@@ -8,7 +8,7 @@ export function buildMeasurementDrawing(row, patientCase) {
   const hasValue = row.unavailable === null;
   // A name such as "U1–NA mm" or "U1–NA angle" need not repeat what the value's unit says.
   const label = hasValue ? `${shortName.replace(/ (mm|angle)$/, '')} ${valueText}` : shortName;
-  return geometry && {...geometry, measurementId, hasValue, label};
+  return geometry && {...geometry, measurementId, hasValue, label, valueText};
 }
 
 /** Returns what the tracing figure draws for the `analysis` of `patientCase` by `system`, in image pixels. */

@@ -1,4 +1,7 @@
 import {toScreenPoint} from '../viewer/viewTransform';
+import {enlargeArc} from './enlargeArc';
+import {getFocusRectangle} from './focusRectangle';
+import {listLabelRequests} from './labelRequests';
 import {buildSignatureOverlay} from './signatures/signatureFigures';
 import {buildLabelShapes, placeTracingLabels} from './tracingLabels';
 import {buildLineShapes, buildOutlineShapes, buildRingShapes, buildSelectionShapes} from './tracingStrokes';
@@ -8,6 +11,7 @@ export const ALL_LAYERS = {radiograph: true, outline: true, lines: true, points:
 
 const RADIOGRAPH_OPACITY_UNDER_OUTLINE = 0.42;
 const RADIOGRAPH_OPACITY = 0.85;
+const SELECTED_ARC_SHARE = 0.11;
 const THUMBNAIL_MAX_SIDE = 160;
 const THUMBNAIL_STROKE_WEIGHT = 0.6;
 const LARGE_VIEW_MIN_SIDE = 420;
@@ -34,16 +38,6 @@ function transformDrawing(drawing, view) {
   };
 }
 
-function listLabelRequests({selection, drawings, rings}) {
-  const requestValue = (kind) => (drawing) => {
-    return {kind, text: drawing.label, anchor: drawing.labelAnchor, measurementId: drawing.measurementId};
-  };
-  const requestCode = (kind) => (point) => ({kind, text: point.code, anchor: point});
-  return selection
-    ? [requestValue('selected')(selection), ...selection.points.map(requestCode('selectedPoint'))]
-    : [...drawings.filter(({hasValue}) => hasValue).map(requestValue('value')), ...rings.map(requestCode('point'))];
-}
-
 /**
  * Draws the tracing `model` in a `viewport` of `{width, height}` under `view`, `{scale, x, y}`. A light `palette` gives
  * the white tracing. `layers` switches off any of ALL_LAYERS; `selectedDrawing` brings one measurement forward; labels
@@ -54,14 +48,18 @@ export function buildTracingFigure(model, {view, viewport, palette, layers, sele
   const shorterSide = Math.min(viewport.width, viewport.height);
   const styles = getTracingStyles(palette, shorterSide <= THUMBNAIL_MAX_SIDE ? THUMBNAIL_STROKE_WEIGHT : 1);
   const toView = (point) => toScreenPoint(point, view);
-  const selection = selectedDrawing && transformDrawing(selectedDrawing, view);
+  const selection =
+    selectedDrawing && enlargeArc(transformDrawing(selectedDrawing, view), SELECTED_ARC_SHARE * shorterSide);
   const drawings = shown.lines ? model.drawings.map((drawing) => transformDrawing(drawing, view)) : [];
   const rings = shown.points && !selection ? model.landmarks.map((point) => ({...point, ...toView(point)})) : [];
   const signatures = shown.lines && !selection ? model.signatures : [];
-  const labels = placeTracingLabels(shown.labels ? listLabelRequests({selection, drawings, rings}) : [], {
+  const faceWidth = (getFocusRectangle(model)?.width ?? 0) * view.scale;
+  const toothPoints = model.outline.flatMap(({isTooth, nodes}) => (isTooth && shown.outline ? nodes.map(toView) : []));
+  const labels = placeTracingLabels(shown.labels ? listLabelRequests({selection, drawings, rings, faceWidth}) : [], {
     viewport,
     rings: selection?.points ?? rings,
     drawings: selection ? [selection] : drawings,
+    toothPoints,
     obstacles,
     textScale: shorterSide >= LARGE_VIEW_MIN_SIDE ? LARGE_VIEW_TEXT_SCALE : 1,
   });

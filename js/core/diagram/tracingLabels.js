@@ -9,7 +9,7 @@ import {buildPolylineData, createText, mergePaths} from './shapes';
 // A label tries its `gaps` from the anchor in order; null centres it on the anchor.
 const LABEL_KINDS = {
   selected: {fontSize: 13, height: 26, padding: 10, gaps: [null, 2, 12, 24, 38, 56, 80]},
-  value: {fontSize: 11, height: 19, padding: 6, gaps: [null, 1, 10, 20, 32, 46]},
+  value: {fontSize: 11, height: 17, padding: 5, gaps: [null, 1, 10, 20, 32, 46]},
   selectedPoint: {fontSize: 12, height: 19, padding: 5, gaps: [8, 14, 22]},
   point: {fontSize: 10.5, height: 14, padding: 2.5, gaps: [5, 9]},
 };
@@ -40,14 +40,15 @@ function sampleStrokes({lines, arcs}) {
 /**
  * Places `requests`, each `{kind, text, anchor, measurementId?}`, in order, and returns them with their boxes. A label
  * stays inside `viewport` and clear of the `rings`, the `obstacles` and earlier labels, and where it can, of the
- * strokes of `drawings`. A label without room is left out. So is one whose anchor is out of view, unless selected.
+ * strokes of `drawings` and the `toothPoints`. A label without room is left out, and so is one whose anchor is out of
+ * view, unless it is the selected value.
  */
-export function placeTracingLabels(requests, {viewport, rings, drawings, obstacles, textScale}) {
+export function placeTracingLabels(requests, {viewport, rings, drawings, toothPoints, obstacles, textScale}) {
   if (requests.length === 0) {
     return [];
   }
   const occupiedBoxes = [...obstacles, ...rings.map((ring) => createBox(ring, 2 * RING_CLEARANCE, 2 * RING_CLEARANCE))];
-  const strokeBoxes = drawings.flatMap(sampleStrokes);
+  const strokeBoxes = [...drawings.flatMap(sampleStrokes), ...toothPoints.map((point) => createBox(point, 2, 2))];
   const labels = [];
   for (const request of requests.filter(({kind, anchor}) => kind === 'selected' || containsPoint(viewport, anchor))) {
     const {fontSize, height, padding, gaps} = LABEL_KINDS[request.kind];
@@ -55,7 +56,7 @@ export function placeTracingLabels(requests, {viewport, rings, drawings, obstacl
       width: (estimateTextWidth(request.text, fontSize) + 2 * padding) * textScale,
       height: height * textScale,
     };
-    const label = {...size, gaps, anchor: clampPoint(request.anchor, viewport)};
+    const label = {...size, gaps, anchor: clampPoint(request.anchor, viewport, 0)};
     const findBox = (boxes) => placeLabels([label], {viewport, obstacles: boxes})[0]?.box;
     const box = findBox([...occupiedBoxes, ...strokeBoxes]) ?? findBox(occupiedBoxes);
     if (box) {
@@ -71,7 +72,7 @@ function getLabelColors(kind, palette) {
   const backing = {fill: palette.background, fillOpacity: 0.84};
   return {
     selected: {box: {fill: palette.highlight}, text: onHighlight},
-    value: {box: {...backing, fillOpacity: 0.92, stroke: palette.brand, strokeOpacity: 0.8}, text: palette.textPrimary},
+    value: {box: {fill: palette.primaryContainer, fillOpacity: 0.94}, text: palette.textPrimary},
     selectedPoint: {box: backing, text: palette.textPrimary},
     point: {box: {...backing, fillOpacity: 0.6}, text: palette.primary},
   }[kind];

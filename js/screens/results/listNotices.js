@@ -6,13 +6,18 @@ const FALLBACK_NOTE_IDS = ['unknownAge', 'unknownSex'];
 const MAX_NAMED_SUSPECTS = 3;
 
 /** Returns whether a note of the analysis is shown above the results, because the user can resolve it. */
-export const isNoticeNote = ({id}) => id === 'uncalibrated' || FALLBACK_NOTE_IDS.includes(id);
+export const isNoticeNote = ({id}) => ['provisional', 'uncalibrated', ...FALLBACK_NOTE_IDS].includes(id);
 
 const offerAction = (actionLabel, onAction) => (onAction ? {actionLabel, onAction} : {});
 
 function describeReference({results, t}) {
   const notice = {variant: 'hint', icon: 'school-outline', title: t('results.referenceTracing')};
   return results.isReference && {...notice, message: t('results.notices.reference')};
+}
+
+function describeProvisionalSystem({results, actions, t}) {
+  const note = results.analysis.notes.find(({id}) => id === 'provisional');
+  return note && {message: note.text, ...offerAction(t('systems.blum.edit'), actions.openSystemEditor)};
 }
 
 function describeSuspects({results: {system, measurementCase}, actions, t}) {
@@ -73,6 +78,7 @@ function describeFallbackNorms({results, actions, t}) {
 export function listNotices(context) {
   return [
     describeReference,
+    describeProvisionalSystem,
     describeSuspects,
     describeCalibration,
     describeProgress,

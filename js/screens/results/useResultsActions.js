@@ -57,6 +57,7 @@ export function useResultsActions(results, onEditTypedValues) {
       openCalibration: allowIf(canEditPatient, () => navigation.navigate('calibration', {patientId})),
       openPatientEditor: allowIf(canEditPatient, () => navigation.navigate('patientEditor', {patientId})),
       openComparison: allowIf(canCompare, () => navigation.navigate('comparison', params)),
+      openSystemEditor: allowIf(system.isProvisional, () => navigation.navigate('blumEditor')),
       openReference: () => navigation.navigate('systemReference', params),
       openGlossaryEntry: (code) => navigation.navigate('landmark', {code}),
       openVto: () => navigation.navigate('vto', {...params, isReference}),

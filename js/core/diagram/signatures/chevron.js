@@ -5,7 +5,7 @@ const MAX_COLUMN_WIDTH = 150;
 const COLUMN_GAP = 4;
 const TIP_Y = 104;
 const STROKE_RISE = 40;
-const STROKE_RUN = 28;
+const STROKE_RUN = 24;
 const VALUE_LINE_HEIGHT = 17;
 const NO_VALUE = '–';
 
@@ -14,13 +14,14 @@ const getText = (quantity) => quantity?.text ?? NO_VALUE;
 function buildChevron(chevron, {left, width, palette}) {
   const isPatient = chevron.id === 'patient';
   const centerX = left + width / 2;
-  const tipX = centerX - 8;
+  // A narrow column moves the chevron left, which leaves room for a negative length.
+  const tipX = Math.min(centerX - 8, left + width - 54);
   const color = isPatient ? palette.primary : palette.textSecondary;
   const textStyle = {fontSize: width < 96 ? 11 : 12, fontWeight: isPatient ? 600 : 500, fill: palette.textPrimary};
   const centeredStyle = {...textStyle, textAnchor: 'middle'};
   const buildIncisorValues = (quantities, y) =>
     quantities.map((quantity, index) =>
-      createText(getText(quantity), {x: centerX - 3, y: y + index * VALUE_LINE_HEIGHT}, textStyle),
+      createText(getText(quantity), {x: tipX + 3, y: y + index * VALUE_LINE_HEIGHT}, textStyle),
     );
   const strokePoints = [-1, 0, 1].map((side) => ({
     x: tipX - Math.abs(side) * STROKE_RUN,
