@@ -1,10 +1,30 @@
+import {axisOrbitalView} from './axisOrbitalView';
+import {bjorkPolygon} from './bjorkPolygon';
 import {chevron} from './chevron';
+import {dentureFrame} from './dentureFrame';
+import {downsPolygon} from './downsPolygon';
+import {harmonyBox} from './harmonyBox';
+import {kimChart} from './kimChart';
 import {maturation} from './maturation';
+import {mcnamaraTriangle} from './mcnamaraTriangle';
+import {rickettsAxes} from './rickettsAxes';
+import {sassouniArcs} from './sassouniArcs';
+import {tweedTriangle} from './tweedTriangle';
 
 // Each entry has `buildFigure`, `buildOverlay` or both. The key is the signature's `type`.
 const SIGNATURES = {
+  axisOrbitalView,
+  bjorkPolygon,
   chevron,
+  dentureFrame,
+  downsPolygon,
+  harmonyBox,
+  kimChart,
   maturation,
+  mcnamaraTriangle,
+  rickettsAxes,
+  sassouniArcs,
+  tweedTriangle,
 };
 
 /** Returns whether `signature` has a figure of its own, apart from anything that it adds to the tracing. */

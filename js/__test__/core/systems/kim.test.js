@@ -1,0 +1,38 @@
+import {analyseCase} from '../../../catalog/analysis';
+import {getSystem} from '../../../catalog/systems';
+import {CLASS_II_CASE} from '../../fixtures/syntheticCases';
+import {analyseValues} from '../../support/analyseValues';
+
+const system = getSystem('kim');
+
+it.each([
+  [68.4, 85.2, 'Skeletal Class III', 'Open-bite pattern'],
+  [68.5, 85.1, 'Skeletal Class I', 'Normal vertical pattern'],
+  [80.5, 77.7, 'Skeletal Class I', 'Normal vertical pattern'],
+  [80.6, 77.6, 'Skeletal Class II', 'Deep-bite pattern'],
+])('summarises ODI %d and APDI %d as "%s: %s"', (odi, apdi, title, detail) => {
+  expect(analyseValues(system, {odi, apdi}).summary).toMatchObject({title, detail});
+});
+
+it.each([
+  [149.9, 'Leans towards extraction'],
+  [150, 'Borderline for extraction'],
+  [155, 'Borderline for extraction'],
+  [155.1, 'Leans against extraction'],
+])('reads an extraction index of %d as "%s"', (extractionIndex, title) => {
+  expect(analyseValues(system, {extractionIndex}).conclusionsById.extraction.title).toBe(title);
+});
+
+it.each([
+  [-2, 62, 'Skeletal open bite'],
+  [-2, 74, 'Mainly a dental open bite'],
+  [6, 84, 'Skeletal deep bite'],
+  [3, 62, 'The teeth compensate'],
+])('reads an overbite of %d mm with ODI %d as "%s"', (overbiteKimPlane, odi, title) => {
+  expect(analyseValues(system, {overbiteKimPlane, odi}).conclusionsById.overbite.title).toBe(title);
+});
+
+it('gives no extraction tendency without calibration', () => {
+  const {extraction} = analyseCase(system, {...CLASS_II_CASE, mmPerPx: null}).conclusionsById;
+  expect(extraction.unavailable.reason).toBe('uncalibrated');
+});

@@ -1,0 +1,64 @@
+import {measureExcess} from '../norms/compareWithNorm';
+import {formatNorm} from '../norms/formatNorm';
+import {getPublishedFigures, scaleToTrueSize} from '../norms/normFigures';
+
+const ROW_IDS = [
+  'midfacialLength',
+  'mandibularLength',
+  'lowerAnteriorFacialHeight',
+  'aToNasionPerpendicular',
+  'pogToNasionPerpendicular',
+];
+
+/** Returns the true-size `{min, max}` of Co–Gn for a true-size `midfacialLength`, or null outside the table. */
+function lookUpMandibularRange(midfacialLength, facts) {
+  const variant = facts.getDefinition('mandibularLength').norms.find(({table}) => table);
+  const figures = getPublishedFigures(variant, facts, () => midfacialLength);
+  return figures && scaleToTrueSize(figures, variant);
+}
+
+/** Returns the millimetres by which the mandible exceeds its range, and that range as a difference of the two jaws. */
+export function fitMandibleToMidface({midfacialLength, mandibularLength}, facts) {
+  const range = lookUpMandibularRange(midfacialLength, facts);
+  if (range === null) {
+    return {isInTable: false};
+  }
+  return {
+    isInTable: true,
+    excess: measureExcess(mandibularLength, range),
+    differenceMin: range.min - midfacialLength,
+    differenceMax: range.max - midfacialLength,
+  };
+}
+
+/**
+ * Repeats the lookup for the midface that would have point A at its norm. Returns null when point A is within its
+ * norm, or when the corrected length is outside the table.
+ */
+export function fitMandibleToCorrectedMidface(values, facts) {
+  const {flag, norm} = facts.getRow('aToNasionPerpendicular');
+  if (flag === 'normal') {
+    return null;
+  }
+  const midfacialLength = values.midfacialLength - (values.aToNasionPerpendicular - norm.mean);
+  const range = lookUpMandibularRange(midfacialLength, facts);
+  return (
+    range && {
+      midfacialLength,
+      excess: measureExcess(values.mandibularLength, range),
+      rangeText: formatNorm(range, 'mm', facts.decimalSeparator),
+    }
+  );
+}
+
+/** Returns the signed millimetres by which ANS–Me lies beyond its norm. */
+export function measureHeightExcess({lowerAnteriorFacialHeight}, {getRow}) {
+  return measureExcess(lowerAnteriorFacialHeight, getRow('lowerAnteriorFacialHeight').norm);
+}
+
+/** Returns the points of the triangle and the perpendicular in image pixels, and the rows that label them by id. */
+export function buildTriangle(_values, {tracedCase, getRow}) {
+  const {Po, Or, N, Co, A, ANS, Pog, Gn, Me} = tracedCase.points;
+  const rows = Object.fromEntries(ROW_IDS.map((id) => [id, getRow(id)]));
+  return {points: {Po, Or, N, Co, A, ANS, Pog, Gn, Me}, rows};
+}
