@@ -9,7 +9,11 @@ import {ListRow} from './ListRow';
 /** A saved PDF. Pressing it calls `onOpen(reportId)`; its children are the trailing icon buttons. */
 export function ReportCard({report, systemName, onOpen, children}) {
   const {t} = useTranslation();
-  const {formatTimestamp} = useFormat();
+  const {formatNumber, formatTimestamp} = useFormat();
+  const size =
+    report.sizeBytes < 1e6
+      ? t('reports.size.kilobytes', {size: Math.ceil(report.sizeBytes / 1e3)})
+      : t('reports.size.megabytes', {size: formatNumber(report.sizeBytes / 1e6)});
   const format = report.pageCount ? t('patients.report.pages', {count: report.pageCount}) : t('patients.report.format');
   return (
     <Card style={styles.card}>
@@ -18,7 +22,7 @@ export function ReportCard({report, systemName, onOpen, children}) {
         title={t(report.scenarioId ? 'patients.report.titleWithScenario' : 'patients.report.title', {
           system: systemName,
         })}
-        subtitle={`${formatTimestamp(report.createdAt)} · ${format}`}
+        subtitle={`${formatTimestamp(report.createdAt)} · ${format} · ${size}`}
         hasChevron={false}
         onPress={() => onOpen(report.id)}
         style={styles.row}

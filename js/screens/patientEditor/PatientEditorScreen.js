@@ -11,13 +11,13 @@ import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
 import {usePageStyle} from '../../components/ScrollContent';
 import {useLayout} from '../../hooks/useLayout';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useServices} from '../../hooks/useServices';
 import {selectPatient} from '../../state/patientSelectors';
 import {createPatient, deletePatient, updatePatient} from '../../state/patientThunks';
 import {READING_WIDTH, spacing} from '../../theme/spacing';
 import {ImageField} from './ImageField';
 import {PatientFields} from './PatientFields';
-import {useLeaveGuard} from './useLeaveGuard';
 import {usePatientForm} from './usePatientForm';
 
 const TWO_COLUMN_WIDTH = 1200;
