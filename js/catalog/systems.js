@@ -1,7 +1,11 @@
+import blumConclusions from '../../json/conclusions/blum.json';
+import blumReference from '../../json/references/blum.json';
+import blumDefinition from '../../json/systems/blum.json';
 import {compileSystem} from '../core/analysis/compileSystem';
 import {resolveAdultNorm} from '../core/norms/resolveNorm';
+import {buildSelectionModule} from '../core/systems/blum';
 import {sortLandmarkCodes} from './landmarks';
-import {getMeasurement} from './measurements';
+import {getMeasurement, hasMeasurement} from './measurements';
 import * as systemModules from './systemModules';
 
 const FIRST_SYSTEM_ID = 'posture-growth-class';
@@ -16,12 +20,29 @@ export function buildSystem(systemModule) {
   return compileSystem(systemModule, {getMeasurement, sortLandmarkCodes, outlineLandmarkCodes});
 }
 
+const authorSystems = Object.values(systemModules).map(buildSystem);
+const getAuthorSystem = (systemId) => authorSystems.find((system) => system.id === systemId);
+
+export const {id: BLUM_SYSTEM_ID, defaultSelection: DEFAULT_BLUM_SELECTION} = blumDefinition;
+
+/** Returns the entries of a stored selection that the catalog knows, or the default selection when there is none. */
+export function resolveBlumSelection(storedSelection) {
+  const entries = storedSelection?.filter(({measurementId}) => hasMeasurement(measurementId)) ?? [];
+  return entries.length > 0 ? entries : DEFAULT_BLUM_SELECTION;
+}
+
+/** Builds the Blum system from the user's `selection`. buildSelectionModule describes its entries. */
+export function buildBlumSystem(selection) {
+  const template = {definition: {...blumDefinition, ...blumConclusions}, reference: blumReference};
+  return buildSystem(buildSelectionModule(selection, template, getAuthorSystem));
+}
+
 const getSortKey = (system) => (system.id === FIRST_SYSTEM_ID ? '' : system.id);
 
 /** The bundled systems: the posture, growth and class set, then the authors in alphabetical order. */
-export const SYSTEMS = Object.values(systemModules)
-  .map(buildSystem)
-  .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+export const SYSTEMS = [...authorSystems, buildBlumSystem(DEFAULT_BLUM_SELECTION)].sort((first, second) =>
+  getSortKey(first) < getSortKey(second) ? -1 : 1,
+);
 
 export function getSystem(systemId) {
   return SYSTEMS.find((system) => system.id === systemId);

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {createAutosaveThunk} from './createThunk';
+import {resolveBlumSelection} from '../catalog/systems';
+import {createAutosaveThunk, createThunk} from './createThunk';
 import {selectRecord} from './records/recordsSlice';
 import {saveRecords} from './records/recordThunks';
 
@@ -11,6 +12,7 @@ const DEFAULT_SETTINGS = {
   // 'auto' places points with a finger until the first stylus contact; 'stylus' and 'finger' are fixed.
   inputMode: 'auto',
   dismissedHintIds: [],
+  // Null until the user edits the default selection.
   blumSelection: null,
 };
 
@@ -21,6 +23,10 @@ export const selectSettings = createSelector([(state) => selectRecord(state, 'se
 
 export const selectIsHintDismissed = (state, hintId) => selectSettings(state).dismissedHintIds.includes(hintId);
 
+export const selectBlumSelection = createSelector([(state) => selectSettings(state).blumSelection], (stored) =>
+  resolveBlumSelection(stored),
+);
+
 function saveSettings(changes) {
   return (dispatch, getState) =>
     dispatch(saveRecords([{type: 'settings', id: SETTINGS_ID, value: {...selectSettings(getState()), ...changes}}]));
@@ -28,6 +34,11 @@ function saveSettings(changes) {
 
 export const updateSettings = createAutosaveThunk('settings/update', (changes, {dispatch}) =>
   dispatch(saveSettings(changes)),
+);
+
+/** Stores the rows of the Blum system. Null restores the default selection. */
+export const saveBlumSelection = createThunk('settings/saveBlumSelection', (blumSelection, {dispatch}) =>
+  dispatch(saveSettings({blumSelection})),
 );
 
 export const dismissHint = createAutosaveThunk('settings/dismissHint', (hintId, {dispatch, getState}) => {

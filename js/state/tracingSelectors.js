@@ -1,11 +1,17 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {sortLandmarkCodes} from '../catalog/landmarks';
-import {getSystem} from '../catalog/systems';
+import {BLUM_SYSTEM_ID, buildBlumSystem, getSystem} from '../catalog/systems';
 import {selectCasework} from './casework';
 import {selectLandmarks} from './landmarkSelectors';
+import {selectBlumSelection} from './settings';
 import {sortNewestFirst} from './sortNewestFirst';
 
-export const selectSystem = (state, systemId) => getSystem(systemId);
+const selectBlumSystem = createSelector([selectBlumSelection], buildBlumSystem);
+
+/** Returns the system `systemId`, or undefined. Blum's is built from the user's selection. */
+export function selectSystem(state, systemId) {
+  return systemId === BLUM_SYSTEM_ID ? selectBlumSystem(state) : getSystem(systemId);
+}
 
 function buildTracing(system, stored, landmarks) {
   const optionalGroupIds = stored?.optionalGroupIds ?? [];

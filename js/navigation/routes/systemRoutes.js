@@ -1,1 +1,5 @@
-export const systemRoutes = {};
+import {BlumEditorScreen} from '../../screens/blumEditor/BlumEditorScreen';
+
+export const systemRoutes = {
+  blumEditor: {component: BlumEditorScreen},
+};

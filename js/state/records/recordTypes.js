@@ -4,6 +4,9 @@ const isMapOf = (value, isValidItem) => isObject(value) && Object.values(value).
 
 export const isPoint = (value) => Number.isFinite(value?.x) && Number.isFinite(value?.y);
 
+const isSelectionEntry = (entry) =>
+  isString(entry?.measurementId) && (entry.sd === undefined || (Number.isFinite(entry.mean) && entry.sd > 0));
+
 const isCephalogram = (value) =>
   isString(value?.imagePath) && isString(value.thumbnailPath) && value.widthPx > 0 && value.heightPx > 0;
 
@@ -35,7 +38,9 @@ export const RECORD_TYPES = {
     getFilePaths: ({filePath}) => [filePath],
   },
   settings: {
-    isValid: ({dismissedHintIds}) => Array.isArray(dismissedHintIds),
+    isValid: ({dismissedHintIds, blumSelection = null}) =>
+      Array.isArray(dismissedHintIds) &&
+      (blumSelection === null || (Array.isArray(blumSelection) && blumSelection.every(isSelectionEntry))),
   },
   entitlement: {
     isValid: ({owned}) => typeof owned === 'boolean',

@@ -1,0 +1,37 @@
+import {getControl, pressControl} from '../support/queries';
+
+const editor = {routes: [{name: 'home'}, {name: 'blumEditor'}]};
+const singleRow = {...editor, settings: {blumSelection: [{measurementId: 'anb', mean: 3, sd: 1.5}]}};
+
+const search = (query) => async (page) => {
+  await pressControl(page, 'All measurements', 'tab');
+  await getControl(page, 'Search measurements', 'searchbox').fill(query);
+};
+
+async function saveInvalidNorm(page) {
+  await pressControl(page, /^ANB/);
+  await getControl(page, 'SD (°)', 'textbox').fill('0');
+  await pressControl(page, 'Save');
+  await getControl(page, 'SD (°)', 'textbox').scrollIntoViewIfNeeded();
+}
+
+async function leaveWithEdit(page) {
+  await pressControl(page, /^Remove SNA/);
+  await pressControl(page, 'Back');
+}
+
+export const scenes = [
+  {name: 'blum-editor', scenario: editor},
+  {name: 'blum-editor-norms', scenario: editor, prepare: (page) => pressControl(page, /^SNA/)},
+  {name: 'blum-editor-invalid', scenario: singleRow, prepare: saveInvalidNorm},
+  {name: 'blum-editor-empty', scenario: singleRow, prepare: (page) => pressControl(page, /^Remove ANB/)},
+  {name: 'blum-editor-catalog', scenario: editor, prepare: search('incisor')},
+  {name: 'blum-editor-no-match', scenario: editor, prepare: search('zygoma')},
+  {
+    name: 'blum-editor-reset',
+    scenario: singleRow,
+    prepare: (page) => pressControl(page, 'Reset to the default selection'),
+  },
+  {name: 'blum-editor-discard', scenario: editor, prepare: leaveWithEdit},
+  {name: 'blum-reference', scenario: {routes: [{name: 'home'}, {name: 'systemReference', params: {systemId: 'blum'}}]}},
+];

@@ -1,0 +1,68 @@
+import {analyseCase, buildReference} from '../../../catalog/analysis';
+import {listNormChoices, searchSelectableMeasurements} from '../../../catalog/blumSelection';
+import {buildBlumSystem, DEFAULT_BLUM_SELECTION, getSystem, resolveBlumSelection} from '../../../catalog/systems';
+import {CLASS_II_CASE} from '../../fixtures/syntheticCases';
+import {analyseValues} from '../../support/analyseValues';
+import {findFaultyTexts} from '../../support/findFaultyTexts';
+
+const blum = getSystem('blum');
+const TYPED_SNA = {measurementId: 'sna', mean: 80, sd: 3};
+
+const listAllChoices = () =>
+  searchSelectableMeasurements('').flatMap(({id}) =>
+    listNormChoices(id).map(({system}) => ({measurementId: id, systemId: system.id})),
+  );
+
+it('says in its results that the selection is not Blum’s protocol', () => {
+  const {notes} = analyseCase(blum, CLASS_II_CASE);
+  expect(notes).toContainEqual({id: 'provisional', text: expect.stringContaining('not Blum’s published protocol')});
+});
+
+it('credits no source to Blum', () => {
+  expect(JSON.stringify(buildReference(blum).sources)).not.toContain('Blum');
+});
+
+it('borrows every default norm from an author’s system', () => {
+  expect(listAllChoices()).toEqual(expect.arrayContaining(DEFAULT_BLUM_SELECTION));
+});
+
+it('asks only for the points of the selection', () => {
+  expect(buildBlumSystem([TYPED_SNA]).requiredLandmarkCodes).toEqual(['S', 'N', 'A']);
+});
+
+it('flags a value against a typed norm', () => {
+  expect(analyseValues(buildBlumSystem([TYPED_SNA]), {sna: 86}).rowsById.sna).toMatchObject({
+    flag: 'above',
+    deviationSd: 2,
+    norm: {sourceText: 'Typed by you'},
+  });
+});
+
+it('keeps the yearly change of a borrowed norm', () => {
+  const system = buildBlumSystem([{measurementId: 'u6ToPtv', systemId: 'ricketts'}]);
+  expect(analyseValues(system, {}, {sex: 'F', ageYears: 11}).rowsById.u6ToPtv.norm.mean).toBe(14);
+});
+
+it('credits the meaning of a flagged row to the source of its norm', () => {
+  expect(analyseValues(blum, {anb: 7}).authorAnalysis.paragraphs.at(-1)).toMatch(
+    /^ANB is 7\.0°, above.*Class II.*\(Steiner 1953/,
+  );
+});
+
+it('keeps a row whose norm is no longer in the catalog, without a flag', () => {
+  const system = buildBlumSystem([{measurementId: 'sna', systemId: 'removed'}]);
+  expect(analyseValues(system, {sna: 90}).rowsById.sna.flag).toBe('none');
+});
+
+it('leaves out a stored measurement that the catalog lacks', () => {
+  expect(resolveBlumSelection([{measurementId: 'removed'}, TYPED_SNA])).toEqual([TYPED_SNA]);
+});
+
+it('analyses a case without a faulty text for every norm on offer', () => {
+  const analyses = listAllChoices().map((entry) => analyseCase(buildBlumSystem([entry]), CLASS_II_CASE));
+  expect(findFaultyTexts(analyses)).toEqual([]);
+});
+
+it('finds a measurement by its short name typed with a hyphen', () => {
+  expect(searchSelectableMeasurements(' u1-SN ').map(({id}) => id)).toContain('u1ToSn');
+});

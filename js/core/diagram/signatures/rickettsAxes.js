@@ -1,0 +1,59 @@
+import {formatNumber} from '../../format/formatNumber';
+import {createLine, getDirection, projectOntoLine} from '../../geometry/lines';
+import {interpolatePoints, rotateQuarterTurn} from '../../geometry/vectors';
+import {buildFaceFigure, findOutlinePoints} from '../faceFigure';
+import {buildPolygonData, buildPolylineData, mergePaths} from '../shapes';
+import {getTracingStyles} from '../tracingStyles';
+import {buildVertChart} from './vertChart';
+
+const MARKER_CODES = ['Xi', 'Pt', 'DC', 'Pm', 'Ba', 'N', 'Po', 'Or'];
+const FRAME_CODES = ['N', 'Prn', 'SoftPog', 'Me'];
+
+/** Returns the corners of the rectangle through R1 to R4 whose sides are square to Frankfort. */
+function findRamusRectangle({R1, R2, R3, R4}, frankfortDirection) {
+  const findCorner = (sidePoint, levelPoint) => projectOntoLine(sidePoint, createLine(levelPoint, frankfortDirection));
+  return [findCorner(R1, R3), findCorner(R2, R3), findCorner(R2, R4), findCorner(R1, R4)];
+}
+
+/** Draws the parts of the tracing that no main measurement draws: PTV, the Xi rectangle and the occlusal plane. */
+function buildOverlay({anatomy}, {toView, palette}) {
+  const points = anatomy.getPoints();
+  const {Po, Or, Pt, Xi, OcM, OcP, Pog} = points;
+  const styles = getTracingStyles(palette);
+  const frankfortDirection = getDirection({start: Po, end: Or});
+  const verticalFoot = projectOntoLine(Xi, createLine(Pt, rotateQuarterTurn(frankfortDirection)));
+  const occlusalEnds = OcM && OcP ? [Xi, Pog].map((point) => projectOntoLine(point, {start: OcM, end: OcP})) : [null];
+  const lines = [[interpolatePoints(Pt, verticalFoot, -0.3), interpolatePoints(Pt, verticalFoot, 1.2)], occlusalEnds];
+  const lineData = lines.filter((ends) => ends.every(Boolean)).map((ends) => buildPolylineData(ends.map(toView)));
+  const rectangleData = buildPolygonData(findRamusRectangle(points, frankfortDirection).map(toView));
+  return mergePaths([...lineData, rectangleData], styles.extension);
+}
+
+function describeFigure({angles, vertText, facialType}, decimalSeparator) {
+  const describeAngle = ({row, score}) =>
+    `${row.name} ${row.valueText}, score ${formatNumber(score, {hasPlusSign: true, decimalSeparator})}.`;
+  return [`${facialType}, VERT ${vertText}.`, ...angles.map(describeAngle)].join(' ');
+}
+
+/** Draws the five angles of facial type on the patient's outline, with the chart of their scores. */
+function buildFigure(signature, options) {
+  const {anatomy, angles} = signature;
+  const {decimalSeparator} = options;
+  const points = anatomy.getPoints();
+  const face = {
+    anatomy,
+    levelLine: {start: points.Po, end: points.Or},
+    framePoints: [points.Po, points.Ba, points.GnC, ...findOutlinePoints(anatomy, FRAME_CODES)],
+    measurements: angles.map(({row}) => ({measurementId: row.measurementId, label: row.valueText})),
+    markers: MARKER_CODES.map((code) => ({text: code, point: points[code]})),
+    buildConstruction: (view) => buildOverlay(signature, view),
+  };
+  return {
+    ...buildFaceFigure(face, (frame) => buildVertChart(signature, {...frame, decimalSeparator}), options),
+    description: describeFigure(signature, decimalSeparator),
+    caption:
+      'Each bar is one angle’s distance from the norm for this age, in clinical deviations. VERT is their mean, and the central band is mesofacial.',
+  };
+}
+
+export const rickettsAxes = {buildFigure, buildOverlay};
