@@ -3,9 +3,12 @@ import {Dimensions} from 'react-native';
 /** Returns the maxFontSizeMultiplier of the Text that rendered `element`. The browser has no such attribute. */
 function getMaxFontScale(element) {
   const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-  const textProps = element[fiberKey]?.return?.return?.memoizedProps ?? {};
-  const directProps = element[fiberKey]?.return?.memoizedProps ?? {};
-  const props = {...textProps, ...directProps};
+  const props = {};
+  // The Text is one of the components between this element and its parent element.
+  for (let fiber = element[fiberKey]?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+    props.allowFontScaling ??= fiber.memoizedProps?.allowFontScaling;
+    props.maxFontSizeMultiplier ??= fiber.memoizedProps?.maxFontSizeMultiplier;
+  }
   return props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? Infinity);
 }
 

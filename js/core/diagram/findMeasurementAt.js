@@ -1,7 +1,7 @@
-import {findPointOnCircle} from '../geometry/angles';
 import {projectOntoLine} from '../geometry/lines';
 import {measureDistance} from '../geometry/vectors';
 import {findNearestEnd, measureGap} from '../measurements/segments';
+import {findArcPoint} from './shapes';
 
 const LABEL_HIT_MARGIN = 6;
 const LINE_HIT_RADIUS = 18;
@@ -19,10 +19,9 @@ function measureDistanceToSegment(point, segment) {
 }
 
 function measureDistanceToDrawing(point, {lines, arcs}) {
-  const arcMiddles = arcs.map((arc) => findPointOnCircle(arc.center, arc.radius, arc.startAngle + arc.sweepAngle / 2));
   return Math.min(
     ...lines.map((line) => measureDistanceToSegment(point, line)),
-    ...arcMiddles.map((middle) => measureDistance(point, middle)),
+    ...arcs.map((arc) => measureDistance(point, findArcPoint(arc, 0.5))),
   );
 }
 

@@ -1,5 +1,5 @@
-import {findPointOnCircle} from '../geometry/angles';
 import {getBoundingRectangle} from '../viewer/viewTransform';
+import {findArcPoint} from './shapes';
 
 // The outline's nodes at these landmarks, placed or estimated, span the face.
 const FRAME_CODES = ['S', 'N', 'Po', 'Go', 'Me', 'Prn', 'SoftPog'];
@@ -11,9 +11,7 @@ const CLOSE_UP_SHARE = 0.5;
 const getLongerSide = ({width, height}) => Math.max(width, height);
 
 function listDrawingPoints({lines, arcs, points}) {
-  const arcPoints = arcs.flatMap(({center, radius, startAngle, sweepAngle}) =>
-    [0, 0.5, 1].map((fraction) => findPointOnCircle(center, radius, startAngle + fraction * sweepAngle)),
-  );
+  const arcPoints = arcs.flatMap((arc) => [0, 0.5, 1].map((fraction) => findArcPoint(arc, fraction)));
   return [...points, ...lines.flatMap((line) => [line.start, line.end]), ...arcPoints];
 }
 

@@ -1,4 +1,5 @@
 import {measureDistance} from '../geometry/vectors';
+import {findArcPoint} from './shapes';
 
 // While the face is drawn narrower than this, a long label shrinks to its value. Zooming in brings the name back.
 const MIN_FACE_WIDTH_FOR_NAMES = 440;
@@ -6,7 +7,11 @@ const MAX_SHORT_LABEL_LENGTH = 10;
 // A code between two rings that are closer than this could be read as either.
 const MIN_RING_SPACING = 13;
 
-const requestValue = (kind, {measurementId, labelAnchor}, text) => ({kind, text, anchor: labelAnchor, measurementId});
+/** A value's leader ends on its arc, which lies a little inside the label's anchor. */
+function requestValue(kind, {measurementId, labelAnchor, arcs}, text) {
+  const leaderTarget = arcs.length === 1 && arcs[0].kind === 'angle' ? findArcPoint(arcs[0], 0.5) : labelAnchor;
+  return {kind, text, anchor: labelAnchor, leaderTarget, measurementId};
+}
 
 const requestCode = (kind, point) => ({kind, text: point.code, anchor: point});
 

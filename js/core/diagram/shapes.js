@@ -26,10 +26,15 @@ export function buildCircleData({x, y}, radius) {
   return `M${formatPoint({x: x - radius, y})}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0Z`;
 }
 
-/** Returns the path of an arc. Its angles are degrees from +x towards +y. */
-export function buildArcData({center, radius, startAngle, sweepAngle}) {
-  const start = formatPoint(findPointOnCircle(center, radius, startAngle));
-  const end = formatPoint(findPointOnCircle(center, radius, startAngle + sweepAngle));
+/** Returns the point at `fraction` of the way along an arc. Its angles are degrees from +x towards +y. */
+export function findArcPoint({center, radius, startAngle, sweepAngle}, fraction) {
+  return findPointOnCircle(center, radius, startAngle + fraction * sweepAngle);
+}
+
+export function buildArcData(arc) {
+  const {radius, sweepAngle} = arc;
+  const start = formatPoint(findArcPoint(arc, 0));
+  const end = formatPoint(findArcPoint(arc, 1));
   const flags = `${Math.abs(sweepAngle) > 180 ? 1 : 0} ${sweepAngle > 0 ? 1 : 0}`;
   return `M${start}A${roundCoordinate(radius)} ${roundCoordinate(radius)} 0 ${flags} ${end}`;
 }

@@ -26,6 +26,9 @@ export function getRadiographOpacity(layers, palette) {
   return outline ? RADIOGRAPH_OPACITY_UNDER_OUTLINE : RADIOGRAPH_OPACITY;
 }
 
+/** Labels cover the teeth and the profile only when they have no other room. */
+const isKeptClear = ({isTooth, group}) => isTooth || group === 'softTissue';
+
 function transformDrawing(drawing, view) {
   const toView = (point) => ({...point, ...toScreenPoint(point, view)});
   return {
@@ -54,17 +57,18 @@ export function buildTracingFigure(model, {view, viewport, palette, layers, sele
   const rings = shown.points && !selection ? model.landmarks.map((point) => ({...point, ...toView(point)})) : [];
   const signatures = shown.lines && !selection ? model.signatures : [];
   const faceWidth = (getFocusRectangle(model)?.width ?? 0) * view.scale;
-  const toothPoints = model.outline.flatMap(({isTooth, nodes}) => (isTooth && shown.outline ? nodes.map(toView) : []));
+  const outline = shown.outline ? model.outline : [];
+  const outlinePoints = outline.filter(isKeptClear).flatMap(({nodes}) => nodes.map(toView));
   const labels = placeTracingLabels(shown.labels ? listLabelRequests({selection, drawings, rings, faceWidth}) : [], {
     viewport,
     rings: selection?.points ?? rings,
     drawings: selection ? [selection] : drawings,
-    toothPoints,
+    outlinePoints,
     obstacles,
     textScale: shorterSide >= LARGE_VIEW_MIN_SIDE ? LARGE_VIEW_TEXT_SCALE : 1,
   });
   const shapes = [
-    ...buildOutlineShapes(shown.outline ? model.outline : [], toView, styles),
+    ...buildOutlineShapes(outline, toView, styles),
     ...signatures.flatMap((signature) => buildSignatureOverlay(signature, {toView, scale: view.scale, palette})),
     ...buildLineShapes(drawings, styles, {isBehindSelection: selection !== null}),
     ...buildRingShapes(rings, styles),

@@ -1,22 +1,22 @@
-import {findPointOnCircle} from '../geometry/angles';
+import {toRadians} from '../geometry/angles';
 import {clampNumber} from '../geometry/scalars';
 import {interpolatePoints, measureDistance} from '../geometry/vectors';
 import {createBox, placeLabels} from '../viewer/labelLayout';
 import {clampPoint, containsPoint} from '../viewer/viewTransform';
 import {estimateTextWidth} from './estimateTextWidth';
-import {buildPolylineData, createText, mergePaths} from './shapes';
+import {buildPolylineData, createText, findArcPoint, mergePaths} from './shapes';
 
 // A label tries its `gaps` from the anchor in order; null centres it on the anchor.
 const LABEL_KINDS = {
   selected: {fontSize: 13, height: 26, padding: 10, gaps: [null, 2, 12, 24, 38, 56, 80]},
-  value: {fontSize: 11, height: 17, padding: 5, gaps: [null, 1, 10, 20, 32, 46]},
+  value: {fontSize: 11, height: 17, padding: 5, gaps: [null, 1, 10, 20, 32, 46, 62]},
   selectedPoint: {fontSize: 12, height: 19, padding: 5, gaps: [8, 14, 22]},
   point: {fontSize: 10.5, height: 14, padding: 2.5, gaps: [5, 9]},
 };
 const RING_CLEARANCE = 5;
 const STROKE_SAMPLE_SPACING = 12;
 const MAX_SAMPLES_PER_STROKE = 60;
-const MIN_LEADER_LENGTH = 8;
+const MIN_LEADER_LENGTH = 6;
 
 function sampleStroke(length, getPoint) {
   const stepCount = clampNumber(Math.ceil(length / STROKE_SAMPLE_SPACING), 1, MAX_SAMPLES_PER_STROKE);
@@ -29,10 +29,8 @@ function sampleStrokes({lines, arcs}) {
     ...lines.flatMap(({start, end}) =>
       sampleStroke(measureDistance(start, end), (fraction) => interpolatePoints(start, end, fraction)),
     ),
-    ...arcs.flatMap(({center, radius, startAngle, sweepAngle}) =>
-      sampleStroke((radius * Math.abs(sweepAngle) * Math.PI) / 180, (fraction) =>
-        findPointOnCircle(center, radius, startAngle + fraction * sweepAngle),
-      ),
+    ...arcs.flatMap((arc) =>
+      sampleStroke(arc.radius * toRadians(Math.abs(arc.sweepAngle)), (fraction) => findArcPoint(arc, fraction)),
     ),
   ];
 }
@@ -40,15 +38,15 @@ function sampleStrokes({lines, arcs}) {
 /**
  * Places `requests`, each `{kind, text, anchor, measurementId?}`, in order, and returns them with their boxes. A label
  * stays inside `viewport` and clear of the `rings`, the `obstacles` and earlier labels, and where it can, of the
- * strokes of `drawings` and the `toothPoints`. A label without room is left out, and so is one whose anchor is out of
+ * strokes of `drawings` and the `outlinePoints`. A label without room is left out, and so is one whose anchor is out of
  * view, unless it is the selected value.
  */
-export function placeTracingLabels(requests, {viewport, rings, drawings, toothPoints, obstacles, textScale}) {
+export function placeTracingLabels(requests, {viewport, rings, drawings, outlinePoints, obstacles, textScale}) {
   if (requests.length === 0) {
     return [];
   }
   const occupiedBoxes = [...obstacles, ...rings.map((ring) => createBox(ring, 2 * RING_CLEARANCE, 2 * RING_CLEARANCE))];
-  const strokeBoxes = [...drawings.flatMap(sampleStrokes), ...toothPoints.map((point) => createBox(point, 2, 2))];
+  const strokeBoxes = [...drawings.flatMap(sampleStrokes), ...outlinePoints.map((point) => createBox(point, 2, 2))];
   const labels = [];
   for (const request of requests.filter(({kind, anchor}) => kind === 'selected' || containsPoint(viewport, anchor))) {
     const {fontSize, height, padding, gaps} = LABEL_KINDS[request.kind];
@@ -78,15 +76,20 @@ function getLabelColors(kind, palette) {
   }[kind];
 }
 
-function buildLeaderData({anchor, x, y, width, height}) {
-  const edgePoint = {x: clampNumber(anchor.x, x, x + width), y: clampNumber(anchor.y, y, y + height)};
-  return measureDistance(anchor, edgePoint) >= MIN_LEADER_LENGTH ? [buildPolylineData([anchor, edgePoint])] : [];
+function buildLeaderData({leaderTarget: target, x, y, width, height}) {
+  const edgePoint = {x: clampNumber(target.x, x, x + width), y: clampNumber(target.y, y, y + height)};
+  return measureDistance(target, edgePoint) >= MIN_LEADER_LENGTH ? [buildPolylineData([target, edgePoint])] : [];
 }
 
-/** Returns the shapes of placed `labels`. A value that stands away from its anchor gets a dotted leader. */
+/** Returns the shapes of placed `labels`. A value that stands away from its drawing gets a dotted leader. */
 export function buildLabelShapes(labels, palette) {
   const leaders = labels.filter((label) => label.measurementId).flatMap(buildLeaderData);
-  const leaderStyle = {stroke: palette.textPrimary, strokeOpacity: 0.8, strokeDasharray: '1 3', strokeLinecap: 'round'};
+  const leaderStyle = {
+    stroke: palette.textPrimary,
+    strokeOpacity: 0.8,
+    strokeDasharray: '1 2.5',
+    strokeLinecap: 'round',
+  };
   const buildLabel = ({kind, text, measurementId, fontSize, x, y, width, height}) => {
     const colors = getLabelColors(kind, palette);
     const center = {x: x + width / 2, y: y + height / 2};

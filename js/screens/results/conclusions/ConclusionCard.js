@@ -45,9 +45,11 @@ export const ConclusionCard = memo(function ConclusionCard({conclusion, getRemed
         <AppText variant="overline" color="textSecondary" role="heading" style={styles.topic}>
           {topic}
         </AppText>
-        {tally.map(({vote, label, count}) => (
-          <FlagLabel key={vote} flag={vote} label={t('results.conclusions.tally', {count, label})} />
-        ))}
+        <View style={[styles.wrappingLine, styles.tally]}>
+          {tally.map(({vote, label, count}) => (
+            <FlagLabel key={vote} flag={vote} label={t('results.conclusions.tally', {count, label})} />
+          ))}
+        </View>
       </View>
       <AppText variant="heading" color={isAvailable ? 'textPrimary' : 'textSecondary'}>
         {title}
@@ -67,7 +69,7 @@ export const ConclusionCard = memo(function ConclusionCard({conclusion, getRemed
         </View>
       )}
       <View style={[styles.wrappingLine, styles.footer]}>
-        <PreliminaryLabel color={isAvailable ? 'warning' : 'textSecondary'} />
+        <PreliminaryLabel color={isAvailable ? 'warning' : 'textSecondary'} style={styles.preliminary} />
         {remedy && <RemedyButton remedy={remedy} subject={topic} />}
         {hasEvidence && (
           <EvidenceToggle conclusion={conclusion} isExpanded={isExpanded} onToggle={() => setIsExpanded(!isExpanded)} />
@@ -80,7 +82,8 @@ export const ConclusionCard = memo(function ConclusionCard({conclusion, getRemed
 const styles = StyleSheet.create({
   panel: {gap: spacing.tiny, paddingTop: 14, paddingBottom: 0, paddingHorizontal: 14},
   wrappingLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2},
-  topic: {flexGrow: 1},
+  topic: {flexGrow: 1, flexShrink: 1},
+  tally: {flexShrink: 1},
   evidence: {marginTop: 6, paddingTop: 10, borderTopWidth: 1},
   footer: {
     justifyContent: 'space-between',
@@ -88,5 +91,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     marginTop: -spacing.tiny,
   },
+  preliminary: {flexGrow: 1, flexBasis: 140, paddingVertical: spacing.small},
   toggle: {flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: spacing.small, borderRadius: radii.label},
 });

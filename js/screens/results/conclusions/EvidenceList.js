@@ -25,10 +25,10 @@ export function EvidenceSummary({evidence}) {
       style={styles.summaryItem}>
       <FlagMark kind={item.vote ?? item.flag} />
       <AppText variant="small" color="textSecondary" style={styles.summaryText}>
-        {item.label}{' '}
-        <AppText variant="small" weight={600} isTabular>
-          {item.valueText}
-        </AppText>
+        {item.label}
+      </AppText>
+      <AppText variant="small" weight={600} isTabular>
+        {item.valueText}
       </AppText>
     </View>
   );
@@ -76,7 +76,7 @@ export function EvidenceRows({evidence, onOpen}) {
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 6},
-  summaryItem: {flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '50%', maxWidth: '100%', paddingRight: 6},
+  summaryItem: {flexDirection: 'row', alignItems: 'center', gap: 5, minWidth: '50%', maxWidth: '100%', paddingRight: 6},
   summaryText: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.small, minHeight: 44, borderRadius: radii.label},
   rowName: {flex: 1},

@@ -33,34 +33,43 @@ function SelectedMeasurement({row, onOpen}) {
   );
 }
 
-/** Names the selected measurement and opens its details. Two arrows step through the measurements. */
-export function SelectionHeader({view, style}) {
+/** Names the selected measurement and opens its details, or says how to select one. */
+function SelectionTitle({view}) {
+  const {t} = useTranslation();
+  if (view.selectedRow) {
+    return <SelectedMeasurement row={view.selectedRow} onOpen={view.openDetails} />;
+  }
+  return (
+    <View style={styles.texts}>
+      <AppText variant="heading" {...TEXT_PROPS}>
+        {t('results.diagram.overviewTitle')}
+      </AppText>
+      <AppText variant="small" color="textSecondary" {...TEXT_PROPS}>
+        {t('results.diagram.overviewHint')}
+      </AppText>
+    </View>
+  );
+}
+
+/** The two arrows that step through the measurements. */
+export function StepButtons({onStep, style}) {
   const {t} = useTranslation();
   const renderArrow = (step, icon, label) => (
-    <IconButton
-      isFilled
-      icon={icon}
-      label={label}
-      disabled={!view.stepSelection}
-      onPress={() => view.stepSelection(step)}
-    />
+    <IconButton isFilled icon={icon} label={label} disabled={!onStep} onPress={() => onStep(step)} />
   );
   return (
-    <View aria-live="polite" style={[styles.header, style]}>
-      {view.selectedRow ? (
-        <SelectedMeasurement row={view.selectedRow} onOpen={view.openDetails} />
-      ) : (
-        <View style={styles.texts}>
-          <AppText variant="heading" {...TEXT_PROPS}>
-            {t('results.diagram.overviewTitle')}
-          </AppText>
-          <AppText variant="small" color="textSecondary" {...TEXT_PROPS}>
-            {t('results.diagram.overviewHint')}
-          </AppText>
-        </View>
-      )}
+    <View style={[styles.line, style]}>
       {renderArrow(-1, 'chevron-up', t('results.diagram.previous'))}
       {renderArrow(1, 'chevron-down', t('results.diagram.next'))}
+    </View>
+  );
+}
+
+export function SelectionHeader({view, hasStepButtons = true, style}) {
+  return (
+    <View aria-live="polite" style={[styles.header, style]}>
+      <SelectionTitle view={view} />
+      {hasStepButtons && <StepButtons onStep={view.stepSelection} />}
     </View>
   );
 }

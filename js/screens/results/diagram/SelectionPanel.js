@@ -2,7 +2,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/spacing';
-import {SelectionHeader} from './SelectionHeader';
+import {SelectionHeader, StepButtons} from './SelectionHeader';
 
 const TEXT_HEIGHT = 66;
 
@@ -15,7 +15,7 @@ export function SelectionPanel({system, view, isCard, bottomPadding = 0}) {
   const meaning = row?.meaning?.replace(/\.?$/, '.');
   return (
     <View style={[styles.panel, isCard && styles.card, {paddingBottom: bottomPadding}]}>
-      <SelectionHeader view={view} style={!isCard && styles.wideMargins} />
+      <SelectionHeader view={view} hasStepButtons={!isCard} style={!isCard && styles.wideMargins} />
       <ScrollView
         style={!isCard && styles.fixedText}
         contentContainerStyle={[styles.text, !isCard && styles.wideMargins]}>
@@ -23,6 +23,7 @@ export function SelectionPanel({system, view, isCard, bottomPadding = 0}) {
           {row ? [row.definition, meaning].filter(Boolean).join(' ') : system.tagline}
         </AppText>
       </ScrollView>
+      {isCard && <StepButtons onStep={view.stepSelection} style={styles.cardButtons} />}
     </View>
   );
 }
@@ -40,6 +41,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.panel,
     borderBottomRightRadius: radii.panel,
   },
+  cardButtons: {alignSelf: 'flex-end', margin: spacing.medium, marginTop: 0},
   wideMargins: {paddingHorizontal: spacing.huge},
   fixedText: {height: TEXT_HEIGHT, flexGrow: 0},
   text: {paddingHorizontal: spacing.large, paddingBottom: spacing.medium},

@@ -5,8 +5,11 @@ import {FlagLabel} from '../../../components/results/FlagLabel';
 import {Gauge} from '../../../components/results/Gauge';
 import {describeNorm, describeUnavailable} from '../../../components/results/rowTexts';
 import {getShortDeviationText} from '../../../core/diagram/deviationScale';
+import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../theme/spacing';
 import {columnStyles, GAUGE_WIDTH} from './tableColumns';
+
+const MIN_WIDTH_FOR_VALUE_COLUMN = 360;
 
 function Caption({style, children}) {
   return (
@@ -19,7 +22,7 @@ function Caption({style, children}) {
 function Value({row, variant}) {
   const textProps = row.unavailable ? {variant: 'small', color: 'textSecondary'} : {variant};
   return (
-    <AppText {...textProps} isTabular style={!row.unavailable && columnStyles.value}>
+    <AppText {...textProps} isTabular style={columnStyles.value}>
       {row.valueText}
     </AppText>
   );
@@ -30,6 +33,18 @@ function Name({row, subtitle}) {
     <View style={columnStyles.name}>
       <AppText weight={500}>{row.shortName}</AppText>
       {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
+    </View>
+  );
+}
+
+/** The value follows the name, and moves under it when both do not fit. */
+function NameWithValue({row, variant}) {
+  return (
+    <View style={styles.wrappingLine}>
+      <AppText weight={500} style={styles.shrinking}>
+        {row.shortName}
+      </AppText>
+      <Value row={row} variant={variant} />
     </View>
   );
 }
@@ -47,10 +62,21 @@ function useSubtitle(row) {
 
 /** Two lines: name and norm, value, then the gauge above the flag. `hasRemedy` leaves the last column to a button. */
 export function CompactCells({row, hasRemedy}) {
+  const subtitle = useSubtitle(row);
+  const isNarrow = useLayout().width < MIN_WIDTH_FOR_VALUE_COLUMN;
   return (
     <View style={columnStyles.line}>
-      <Name row={row} subtitle={useSubtitle(row)} />
-      <Value row={row} variant="heading" />
+      {isNarrow ? (
+        <View style={columnStyles.name}>
+          <NameWithValue row={row} variant="label" />
+          <Caption>{subtitle}</Caption>
+        </View>
+      ) : (
+        <>
+          <Name row={row} subtitle={subtitle} />
+          <Value row={row} variant="heading" />
+        </>
+      )}
       {!hasRemedy && (
         <View style={columnStyles.deviation}>
           <Gauge row={row} width={GAUGE_WIDTH} />
@@ -72,10 +98,7 @@ export function CompactCells({row, hasRemedy}) {
 export function StackedCells({row}) {
   return (
     <View>
-      <View style={styles.wrappingLine}>
-        <AppText weight={500}>{row.shortName}</AppText>
-        <Value row={row} variant="heading" />
-      </View>
+      <NameWithValue row={row} variant="heading" />
       <Caption>{useSubtitle(row)}</Caption>
       {row.gaugePosition === null ? (
         <DifferenceFromMean row={row} />
@@ -120,6 +143,7 @@ export function WideCells({row, hasRemedy}) {
 }
 
 const styles = StyleSheet.create({
+  shrinking: {flexShrink: 1},
   flagLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginTop: 2},
   wrappingLine: {
     flexDirection: 'row',

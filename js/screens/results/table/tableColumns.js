@@ -12,7 +12,7 @@ const FLAG_WIDTH = 62;
 export const columnStyles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
   name: {flex: 1},
-  value: {minWidth: 62, textAlign: 'right'},
+  value: {marginLeft: 'auto'},
   norm: {width: 92, alignItems: 'flex-end'},
   gauge: {width: GAUGE_WIDTH},
   sd: {width: SD_WIDTH, textAlign: 'right', marginLeft: -spacing.small},
