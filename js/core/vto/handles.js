@@ -14,10 +14,12 @@ import {getLowerFaceRectangle, measureFaceHeight} from './vtoFigure';
 
 // Distances are fractions of the face's height, since the image may be uncalibrated.
 const BELOW_MANDIBLE = 0.11;
-const BEHIND_TOOTH = 0.16;
+const BEHIND_INCISOR = 0.115;
+const BEHIND_MOLAR = 0.15;
 const BEYOND_ROOT = 0.21;
-const DISC_CLEARANCE = 0.12;
+const DISC_CLEARANCE = 0.1;
 const CLOSE_UP_MARGIN = 0.1;
+const LEGEND_MARGIN = 0.05;
 const INCISOR_CODES = {upperIncisor: ['U1T', 'U1A'], lowerIncisor: ['L1T', 'L1A']};
 const CLOSE_UP_CODES = ['U1T', 'U1A', 'L1T', 'L1A', 'U6D', 'L6D', 'Ls', 'Li'];
 
@@ -38,7 +40,7 @@ function findToothDiscs(outline, axis, segment) {
   const longAxis = tip && normalizeVector(subtractVectors(apex, tip));
   const rootDistance = BEYOND_ROOT * faceHeight;
   return {
-    translation: addScaledVector(center, axis.forward, -BEHIND_TOOTH * faceHeight),
+    translation: addScaledVector(center, axis.forward, -(tip ? BEHIND_INCISOR : BEHIND_MOLAR) * faceHeight),
     rotation: longAxis
       ? addScaledVector(center, longAxis, rootDistance)
       : addScaledVector(center, axis.up, isLowerTooth(segment) ? -rootDistance : rootDistance),
@@ -79,9 +81,10 @@ export function listHandles({outline, setup, placements}, selectedSegment) {
 /** Returns the image rectangle in which `segment` is edited: the lower face, or for a tooth the dentition and lips. */
 export function getSegmentRectangle({outline, setup}, segment) {
   const discs = setup.axis ? Object.values(findDiscs(outline, setup.axis, segment)) : [];
-  if (segment === 'mandible') {
-    return getLowerFaceRectangle(outline, discs);
-  }
-  const points = [...findNodes(outline, CLOSE_UP_CODES), ...discs];
-  return getBoundingRectangle(points, CLOSE_UP_MARGIN * measureFaceHeight(outline));
+  const faceHeight = measureFaceHeight(outline);
+  const rectangle =
+    segment === 'mandible'
+      ? getLowerFaceRectangle(outline, discs)
+      : getBoundingRectangle([...findNodes(outline, CLOSE_UP_CODES), ...discs], CLOSE_UP_MARGIN * faceHeight);
+  return {...rectangle, height: rectangle.height + LEGEND_MARGIN * faceHeight};
 }

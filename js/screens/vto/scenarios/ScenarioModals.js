@@ -1,0 +1,139 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {Banner} from '../../../components/Banner';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {ToggleRow} from '../../../components/ToggleRow';
+import {deleteScenario, renameScenario, saveScenario} from '../../../state/scenarios';
+import {NameDialog} from './NameDialog';
+import {ScenarioSheet} from './ScenarioSheet';
+import {useSubmission} from './useSubmission';
+
+function suggestName(scenarios, t) {
+  const names = scenarios.map(({name}) => name);
+  let number = scenarios.length + 1;
+  while (names.includes(t('vto.scenarios.defaultName', {number}))) {
+    number += 1;
+  }
+  return t('vto.scenarios.defaultName', {number});
+}
+
+function SaveDialog({data, editor, onExport, onClose}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {openScenario, moves} = editor;
+  const [isNew, setIsNew] = useState(!openScenario);
+  const save = async (name) => {
+    const scenario = {
+      ...data.target,
+      scenarioId: isNew ? undefined : openScenario.id,
+      name,
+      moves,
+      frame: editor.frame,
+    };
+    const scenarioId = await dispatch(saveScenario(scenario)).unwrap();
+    editor.markSaved(scenarioId);
+    onExport?.({id: scenarioId});
+  };
+  return (
+    <NameDialog
+      title={t('vto.scenarios.saveTitle')}
+      confirmLabel={t(onExport ? 'vto.scenarios.saveAndExport' : 'common.save')}
+      initialName={openScenario?.name ?? suggestName(data.scenarios, t)}
+      onSubmit={save}
+      onClose={onClose}>
+      {openScenario && (
+        <ToggleRow role="checkbox" title={t('vto.scenarios.saveAsNew')} isOn={isNew} onChange={setIsNew} />
+      )}
+    </NameDialog>
+  );
+}
+
+function DeleteDialog({patientId, scenario, onClose}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const remove = () => dispatch(deleteScenario({patientId, scenarioId: scenario.id})).unwrap();
+  const {submit, isBusy, errorText} = useSubmission(remove, onClose);
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      title={t('vto.scenarios.deleteTitle')}
+      message={t('vto.scenarios.deleteMessage', {name: scenario.name})}
+      confirmLabel={t('common.delete')}
+      isBusy={isBusy}
+      onConfirm={submit}
+      onCancel={onClose}>
+      {Boolean(errorText) && <Banner variant="error" message={errorText} />}
+    </ConfirmDialog>
+  );
+}
+
+export function DiscardDialog({onConfirm, onCancel}) {
+  const {t} = useTranslation();
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      title={t('vto.discard.title')}
+      message={t('vto.discard.message')}
+      confirmLabel={t('vto.discard.confirm')}
+      cancelLabel={t('vto.discard.cancel')}
+      {...{onConfirm, onCancel}}
+    />
+  );
+}
+
+/** Shows the one scenario sheet or dialog that `modal`, `{type, scenario?}`, names. A dialog replaces the sheet. */
+export function ScenarioModals({modal, setModal, data, editor, onExport}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {patientId} = data.target;
+  const close = () => setModal(null);
+  const showList = () => setModal({type: 'list'});
+  const open = (scenario) => {
+    editor.loadScenario(scenario);
+    close();
+  };
+  const exportFromList = (scenario) => {
+    close();
+    onExport(scenario);
+  };
+  switch (modal.type) {
+    case 'save':
+    case 'saveAndExport':
+      return (
+        <SaveDialog data={data} editor={editor} onExport={modal.type === 'save' ? null : onExport} onClose={close} />
+      );
+    case 'rename':
+      return (
+        <NameDialog
+          title={t('vto.scenarios.renameTitle')}
+          confirmLabel={t('vto.scenarios.rename')}
+          initialName={modal.scenario.name}
+          onSubmit={(name) => dispatch(renameScenario({patientId, scenarioId: modal.scenario.id, name})).unwrap()}
+          onClose={showList}
+        />
+      );
+    case 'delete':
+      return <DeleteDialog patientId={patientId} scenario={modal.scenario} onClose={showList} />;
+    case 'discardAndOpen':
+      return <DiscardDialog onConfirm={() => open(modal.scenario)} onCancel={close} />;
+    default:
+      return (
+        <ScenarioSheet
+          scenarios={data.scenarios}
+          openScenarioId={editor.openScenario?.id}
+          subtitle={data.subtitle}
+          isViewOnly={data.isViewOnly}
+          onOpen={(scenario) =>
+            editor.hasUnsavedMoves ? setModal({type: 'discardAndOpen', scenario}) : open(scenario)
+          }
+          onExport={exportFromList}
+          onRename={(scenario) => setModal({type: 'rename', scenario})}
+          onDelete={(scenario) => setModal({type: 'delete', scenario})}
+          onClose={close}
+        />
+      );
+  }
+}

@@ -1,0 +1,44 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {ShapeCanvas} from '../../../components/ShapeCanvas';
+import {getVtoStyles} from '../../../core/vto/vtoFigure';
+import {colors, darkPalette} from '../../../theme/colors';
+import {radii, spacing} from '../../../theme/spacing';
+
+const SAMPLE_SIZE = {width: 18, height: 8};
+const ENTRIES = ['before', 'after', 'profile'].map((id) => ({
+  id,
+  shapes: [{type: 'path', d: 'M1 4H17', ...getVtoStyles(darkPalette)[id]}],
+}));
+
+/** Names the three kinds of line. */
+export const Legend = memo(function Legend() {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.legend}>
+      {ENTRIES.map(({id, shapes}) => (
+        <View key={id} style={styles.entry}>
+          <ShapeCanvas shapes={shapes} {...SAMPLE_SIZE} />
+          <AppText variant="caption" maxFontSizeMultiplier={1}>
+            {t(`vto.legend.${id}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    gap: spacing.medium,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.tiny,
+    borderRadius: radii.thumbnail,
+    backgroundColor: `${colors.darkBackground}99`,
+    pointerEvents: 'none',
+  },
+  entry: {flexDirection: 'row', alignItems: 'center', gap: 6},
+});
