@@ -32,7 +32,13 @@ function buildFaceShapes(
   const requests = [
     ...drawings
       .filter(({label}) => label)
-      .map(({label, labelAnchor, measurementId}) => ({kind: 'value', text: label, anchor: labelAnchor, measurementId})),
+      .map(({label, labelAnchor, measurementId}) => ({
+        kind: 'value',
+        text: label,
+        anchor: labelAnchor,
+        leaderTarget: labelAnchor,
+        measurementId,
+      })),
     ...[...tags, ...markers].map(({text, point}) => ({kind: 'point', text, anchor: toView(point)})),
   ];
   const guideLines = guides.flatMap((points) =>
@@ -58,7 +64,7 @@ function buildFaceShapes(
         viewport,
         rings,
         drawings: avoidedDrawings,
-        toothPoints: [],
+        outlinePoints: [],
         obstacles: [],
         textScale: 1,
       }),

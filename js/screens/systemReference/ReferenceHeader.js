@@ -1,7 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {PillButton} from '../../components/PillButton';
 import {SectionPanel} from '../../components/SectionPanel';
 import {SystemSketch} from '../../components/SystemSketch';
 import {useLayout} from '../../hooks/useLayout';
@@ -10,6 +12,7 @@ import {radii, spacing} from '../../theme/spacing';
 
 export function ReferenceHeader({system, reference}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {isTablet} = useLayout();
   const origin = [reference.author, reference.year].filter(Boolean).join(', ');
   return (
@@ -31,6 +34,14 @@ export function ReferenceHeader({system, reference}) {
         </View>
       </View>
       <AppText style={styles.intro}>{reference.intro}</AppText>
+      {system.isProvisional && (
+        <PillButton
+          variant="outlined"
+          icon="playlist-edit"
+          label={t('systems.blum.edit')}
+          onPress={() => navigation.navigate('blumEditor')}
+        />
+      )}
       <SectionPanel title={t('library.reference.population')} style={styles.population}>
         <AppText variant="small">{reference.population}</AppText>
       </SectionPanel>
