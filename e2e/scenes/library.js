@@ -1,4 +1,4 @@
-import {buildRoutes, fillSearch} from '../support/patients';
+import {buildRoutes, fillSearch, scrollToMeasurement} from '../support/patients';
 import {pressControl} from '../support/queries';
 
 const showRoute = (name, params) => ({routes: buildRoutes([name, params])});
@@ -10,6 +10,13 @@ export const scenes = [
   {name: 'library-landmark', scenario: showRoute('landmark', {code: 'Me'})},
   {name: 'library-constructed-point', scenario: showRoute('landmark', {code: 'Xi'})},
   {name: 'reference-for-patient', scenario: showRoute('systemReference', {systemId: 'steiner', patientId: 'adam'})},
+  {
+    name: 'reference-age-table',
+    scenario: showRoute('systemReference', {systemId: 'mcnamara'}),
+    prepare: (page) => scrollToMeasurement(page, 'midfacialLength'),
+  },
+  {name: 'reference-yearly-change', scenario: showRoute('systemReference', {systemId: 'ricketts'})},
+  {name: 'reference-provisional', scenario: showRoute('systemReference', {systemId: 'blum'})},
   {
     name: 'reference-expanded',
     scenario: showRoute('systemReference', {systemId: 'posture-growth-class'}),

@@ -30,3 +30,15 @@ export async function chooseFile(page, file, controlName = 'Files') {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, controlName)]);
   await fileChooser.setFiles(file);
 }
+
+/** Scrolls a reference's virtualised list until the card of `measurementId` is at its top, and returns the card. */
+export async function scrollToMeasurement(page, measurementId) {
+  const card = page.getByTestId(`measurement-${measurementId}`);
+  await page.waitForFunction((id) => {
+    const findCards = (suffix) => [...document.querySelectorAll(`[data-testid^="measurement-${suffix}"]`)];
+    const [target] = findCards(id);
+    (target ?? findCards('').at(-1))?.scrollIntoView();
+    return target;
+  }, measurementId);
+  return card;
+}

@@ -1,11 +1,13 @@
 import systemSketches from '../../json/systemSketches.json';
 import {ATLAS_CROPS, getCropAround} from '../core/anatomy/sketchView';
 import {intersectLines} from '../core/geometry/lines';
+import {measureDistance} from '../core/geometry/vectors';
 import {ATLAS_CASE} from './anatomy';
 import {getConstructedPoint} from './landmarks';
 import {getConstructedPoints, getMeasurement, getMeasurementGeometry} from './measurements';
 
 const DEFAULT_MEASUREMENT_COUNT = 3;
+const SAME_POINT_TOLERANCE_MM = 0.01;
 const SIGNATURE_ANGLE_RADIUS_MM = 25;
 
 const getAtlasGeometry = (measurementId) => getMeasurementGeometry(measurementId, ATLAS_CASE);
@@ -79,7 +81,10 @@ export function getConstructionSketch(code) {
   return {geometry: {points}, crop: getCropAround([...points, getAtlasPoint(code)]), landmarkCodes};
 }
 
-/** Returns whether the measurement is drawn through the constructed point `code`. */
+/** Returns whether the measurement is drawn through the constructed point `code`, or on an arc around it. */
 export function usesConstructedPoint(measurementId, code) {
-  return getAtlasGeometry(measurementId)?.points.some((point) => point.code === code) ?? false;
+  const {points = [], arcs = []} = getAtlasGeometry(measurementId) ?? {};
+  const isCenteredOnPoint = ({kind, center}) =>
+    kind === 'curve' && measureDistance(center, getAtlasPoint(code)) < SAME_POINT_TOLERANCE_MM;
+  return points.some((point) => point.code === code) || arcs.some(isCenteredOnPoint);
 }

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
@@ -10,23 +9,18 @@ import {PillButton} from '../../components/PillButton';
 import {ReportCard} from '../../components/ReportCard';
 import {SectionHeading} from '../../components/SectionHeading';
 import {getSystem} from '../../catalog/systems';
-import {selectPatientReports, shareReport} from '../../state/reports';
+import {selectPatientReports} from '../../state/reports';
 import {spacing} from '../../theme/spacing';
+import {useReportActions} from '../hooks/useReportActions';
 
 const MAX_REPORT_COUNT = 3;
 
 /** The patient's latest reports, with a link to all of them. */
 export function ReportSection({patientId}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const reports = useSelector((state) => selectPatientReports(state, patientId));
-  const [errorCode, setErrorCode] = useState(null);
-
-  async function shareFile(reportId) {
-    const {error} = await dispatch(shareReport(reportId));
-    setErrorCode(error?.code);
-  }
+  const {shareFile, banner} = useReportActions();
 
   const renderReport = (report) => {
     const systemName = getSystem(report.systemId).name;
@@ -41,7 +35,7 @@ export function ReportSection({patientId}) {
           size={22}
           color="primary"
           label={t('patients.report.share', {system: systemName})}
-          onPress={() => shareFile(report.id)}
+          onPress={() => shareFile(report)}
         />
       </ReportCard>
     );
@@ -61,7 +55,7 @@ export function ReportSection({patientId}) {
         )}
       </SectionHeading>
       <View style={styles.cards}>
-        {errorCode && <Banner variant="error" message={t(`errors.${errorCode}`)} />}
+        {banner && <Banner {...banner} />}
         {reports.slice(0, MAX_REPORT_COUNT).map(renderReport)}
         {reports.length === 0 && (
           <EmptyState

@@ -21,12 +21,14 @@ export function ImagePreview({newImage, patient, isLoading}) {
   }
   if (!shownImage) {
     return (
-      <EmptyState
-        icon="image-plus-outline"
-        title={t('patients.editor.noImageTitle')}
-        message={t('patients.editor.noImageMessage')}
-        style={styles.empty}
-      />
+      <View style={styles.empty}>
+        <EmptyState
+          icon="image-plus-outline"
+          title={t('patients.editor.noImageTitle')}
+          message={t('patients.editor.noImageMessage')}
+          style={styles.emptyContent}
+        />
+      </View>
     );
   }
   const sizeText = t(shownImage.isDownsized ? 'patients.editor.downsizedImageSize' : 'patients.editor.imageSize', {
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.darkBackground,
   },
-  empty: {flexGrow: 1, justifyContent: 'center'},
+  empty: {flexGrow: 1, justifyContent: 'center', borderRadius: radii.card, backgroundColor: colors.surfaceVariant},
+  emptyContent: {alignSelf: 'center', width: '100%', maxWidth: 340},
 });

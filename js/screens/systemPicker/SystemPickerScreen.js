@@ -15,7 +15,10 @@ import {useStartAnalysis} from '../hooks/useStartAnalysis';
 import {FeaturedTile} from './FeaturedTile';
 import {SystemTile} from './SystemTile';
 
-const [FEATURED_SYSTEM, ...AUTHOR_SYSTEMS] = SYSTEMS;
+const [FEATURED_SYSTEM, ...AUTHOR_SYSTEMS] = [
+  ...SYSTEMS.filter(({isProvisional}) => !isProvisional),
+  ...SYSTEMS.filter(({isProvisional}) => isProvisional),
+];
 const MAX_PAGE_WIDTH = 1200;
 const MIN_TILE_WIDTH = {phone: 114, tablet: 170};
 // These counts divide twelve tiles into full rows.

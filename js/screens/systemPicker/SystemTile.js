@@ -9,13 +9,16 @@ import {spacing} from '../../theme/spacing';
 import {ReferenceButton} from './ReferenceButton';
 import {useTileStatus} from './useTileStatus';
 
-const SKETCH_SIZE = {phone: {width: 78, height: 74}, tablet: {width: 136, height: 136}};
+const SKETCH_SIZE = {phone: {width: 78, height: 72}, tablet: {width: 128, height: 124}};
 
 export function SystemTile({onChoose, onShowReference, ...statusOptions}) {
   const {t} = useTranslation();
   const {isTablet} = useLayout();
-  const {system, isTraced, pointsText, placedText, accessibleName} = useTileStatus(statusOptions);
-  const detailVariant = isTablet ? 'small' : 'caption';
+  const {system, isTraced, pointsText, fractionText, accessibleName} = useTileStatus(statusOptions);
+  const pointsDetail = fractionText
+    ? {text: fractionText, color: 'primary'}
+    : {text: pointsText, color: 'textSecondary'};
+  const detail = system.isProvisional ? {text: t('patients.picker.provisional'), color: 'warning'} : pointsDetail;
   return (
     <View style={styles.tile}>
       <Card
@@ -33,15 +36,10 @@ export function SystemTile({onChoose, onShowReference, ...statusOptions}) {
           </AppText>
         )}
         <View style={styles.details}>
-          <AppText variant={detailVariant} color={system.isProvisional ? 'warning' : 'textSecondary'}>
-            {system.isProvisional ? t('patients.picker.provisional') : pointsText}
+          <AppText variant={isTablet ? 'small' : 'caption'} color={detail.color}>
+            {detail.text}
           </AppText>
           {isTraced && <Icon name="check-circle" size={14} color="success" />}
-          {placedText && (
-            <AppText variant={detailVariant} weight={500} color="primary">
-              {placedText}
-            </AppText>
-          )}
         </View>
       </Card>
       <ReferenceButton system={system} onShowReference={onShowReference} />

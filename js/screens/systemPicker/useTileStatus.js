@@ -11,6 +11,9 @@ export function useTileStatus({patientId, systemId, hasProgress}) {
   const hasPlacedPoints = hasProgress && !isTraced && tracing.placedCount > 0;
   const pointsText = t('library.points', {count: tracing.requiredCount});
   const placedText = hasPlacedPoints ? t('patients.picker.placed', {count: tracing.placedCount}) : null;
+  const fractionText = hasPlacedPoints
+    ? t('patients.picker.placedOf', {placed: tracing.placedCount, required: tracing.requiredCount})
+    : null;
   const nameParts = [
     system.name,
     system.isProvisional && t('patients.picker.provisional'),
@@ -18,5 +21,5 @@ export function useTileStatus({patientId, systemId, hasProgress}) {
     placedText,
     isTraced && t('patients.picker.traced'),
   ];
-  return {system, isTraced, pointsText, placedText, accessibleName: nameParts.filter(Boolean).join(', ')};
+  return {system, isTraced, pointsText, placedText, fractionText, accessibleName: nameParts.filter(Boolean).join(', ')};
 }

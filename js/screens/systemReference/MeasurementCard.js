@@ -41,6 +41,7 @@ export const MeasurementCard = memo(function MeasurementCard({measurement}) {
   const {isTablet, hasLargeText} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const isStacked = hasLargeText && !isTablet;
+  const hasWideFigures = !isTablet && measurement.norms.filter(({scaledText}) => scaledText).length > 1;
   return (
     <Card testID={`measurement-${measurement.measurementId}`} style={styles.card}>
       <Touchable
@@ -58,9 +59,10 @@ export const MeasurementCard = memo(function MeasurementCard({measurement}) {
           <AppText variant="small" color="textSecondary">
             {measurement.definition}
           </AppText>
-          <NormFigures norms={measurement.norms} />
+          {!hasWideFigures && <NormFigures norms={measurement.norms} />}
         </View>
       </Touchable>
+      {hasWideFigures && <NormFigures norms={measurement.norms} style={styles.wideFigures} />}
       <NormTables norms={measurement.norms} />
       <NormNotes norms={measurement.norms} />
       {isExpanded && <MeasurementDetails measurement={measurement} />}
@@ -75,5 +77,6 @@ const styles = StyleSheet.create({
   texts: {flexGrow: 1, flexShrink: 1, gap: 2},
   titleRow: {flexDirection: 'row', gap: spacing.tiny},
   title: {flex: 1},
+  wideFigures: {marginTop: 0, paddingHorizontal: spacing.medium, paddingBottom: 10},
   details: {gap: 6, padding: spacing.medium, borderTopWidth: 1, borderColor: colors.divider},
 });

@@ -21,7 +21,7 @@ function NormLabel({norm}) {
 }
 
 /** The `norms` that are not tables, side by side. */
-export function NormFigures({norms}) {
+export function NormFigures({norms, style}) {
   const {t} = useTranslation();
   const renderFigure = (norm, index) => (
     <View key={index} style={styles.figure}>
@@ -37,7 +37,7 @@ export function NormFigures({norms}) {
     </View>
   );
   return (
-    <View style={styles.figures}>
+    <View style={[styles.figures, style]}>
       {norms.filter(({table}) => !table).map(renderFigure)}
       {norms.length === 0 && (
         <AppText variant="small" weight={500} color="textSecondary">
@@ -54,14 +54,14 @@ function TableRow({cells, isHeader}) {
       key={index}
       variant={isHeader ? 'caption' : 'small'}
       color={isHeader || index === 0 ? 'textSecondary' : 'primary'}
-      weight={isHeader ? 500 : 600}
+      weight={500}
       isTabular
       maxFontSizeMultiplier={1.4}
       style={index === 0 ? styles.keyCell : styles.valueCell}>
       {cell}
     </AppText>
   );
-  return <View style={styles.tableRow}>{cells.map(renderCell)}</View>;
+  return <View style={[styles.tableRow, !isHeader && styles.ruledRow]}>{cells.map(renderCell)}</View>;
 }
 
 /** The `norms` that vary with age or with another measurement. */
@@ -105,8 +105,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.surfaceVariant,
   },
-  tableRow: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.tiny},
+  tableRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny},
+  ruledRow: {paddingTop: 2, borderTopWidth: 1, borderColor: colors.divider},
   keyCell: {flex: 1},
-  valueCell: {flex: 2, textAlign: 'right'},
+  valueCell: {flex: 2.6, textAlign: 'right'},
   notes: {paddingHorizontal: spacing.medium, paddingBottom: 10},
 });
