@@ -5,6 +5,7 @@ export const DEFAULT_SWITCHES = {
   isPermissionDenied: false,
   hasMailAccount: true,
   isOffline: false,
+  isPdfStalled: false,
   languageTag: 'en-GB',
 };
 

@@ -7,12 +7,18 @@ export function extractHtml(fileText) {
 }
 
 /** Fakes the PDF library. Its file is the HTML between a PDF's first and last lines, which the fake viewer shows. */
-export function createFakePdfGenerator({calls}, fileSystem) {
+export function createFakePdfGenerator({calls, switches}, fileSystem) {
   return {
     async generatePdf(options) {
       calls.pdf.push(options);
+      if (switches.isPdfStalled) {
+        await new Promise(() => {});
+      }
       const bytes = new TextEncoder().encode(PDF_HEADER + options.html + PDF_TRAILER);
-      return {uri: fileSystem.writeTemporaryFile('report.pdf', bytes), pageCount: 1};
+      return {
+        uri: fileSystem.writeTemporaryFile('report.pdf', bytes),
+        pageCount: Math.max(1, options.html.split('class="page"').length - 1),
+      };
     },
   };
 }

@@ -1,10 +1,18 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
+import {useMeasuredSize} from '../../js/hooks/useMeasuredSize';
 import {extractHtml} from '../pdfGenerator.fake';
+
+const SHEET_WIDTH = 840;
+
+// A PDF viewer fits the sheets to its width and separates them.
+const getViewerStyle = (width) =>
+  `<style>html{zoom:${Math.min(1, width / SHEET_WIDTH)}}body{background:none}.page{margin:20px 0;background:white}</style>`;
 
 /** Shows the HTML that the fake PDF generator stored at `uri`. */
 export function FakePdfViewer({uri, style, onLoad, onError}) {
   const [html, setHtml] = useState('');
+  const [size, onLayout] = useMeasuredSize();
   const reportLoad = useEffectEvent(() => onLoad?.(1));
   const reportError = useEffectEvent((error) => onError?.(error));
 
@@ -23,10 +31,10 @@ export function FakePdfViewer({uri, style, onLoad, onError}) {
   }, [uri]);
 
   return (
-    <View style={style}>
-      <iframe title="PDF" srcDoc={html} style={frameStyle} />
+    <View style={style} onLayout={onLayout}>
+      {size && <iframe title="PDF" srcDoc={html + getViewerStyle(size.width)} style={frameStyle} />}
     </View>
   );
 }
 
-const frameStyle = {flex: 1, width: '100%', border: 0, background: 'white'};
+const frameStyle = {flex: 1, width: '100%', border: 0};

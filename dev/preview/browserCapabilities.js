@@ -33,9 +33,12 @@ async function renderBytes(bytes, {maxSidePx, format, quality}) {
   return {bytes: await readBlob(await canvas.convertToBlob({type: `image/${format}`, quality})), widthPx, heightPx};
 }
 
-function captureView(ref, {widthPx, heightPx, format, quality = 1}) {
-  const size = widthPx && heightPx ? {width: widthPx, height: heightPx} : {};
-  return captureRef(ref, {...size, format: format === 'jpeg' ? 'jpg' : format, quality, result: 'data-uri'});
+function captureView(ref, {format, quality = 1}) {
+  // The browser's capture draws each SVG as an image, in which the page's web fonts are unavailable.
+  for (const text of ref.current.querySelectorAll('text')) {
+    text.style.font = `600 ${getComputedStyle(text).fontSize} sans-serif`;
+  }
+  return captureRef(ref, {format: format === 'jpeg' ? 'jpg' : format, quality, result: 'data-uri'});
 }
 
 /** The browser's versions of the options of `createFakeServices`. */

@@ -65,6 +65,23 @@ export const saveReport = createThunk('reports/save', async (options, {dispatch,
   }
 });
 
+/** Prints `html` at the given page size and stores it as a report. Resolves to the report's id. */
+export const createReport = createThunk('reports/create', async (options, {dispatch, getState, extra}) => {
+  const {html, pageWidthPt, pageHeightPt, ...report} = options;
+  assertCanTrace(getState(), report.patientId);
+  const {uri, pageCount} = await extra.pdfGenerator
+    .generatePdf({html, pageWidthPt, pageHeightPt})
+    .catch(async (error) => {
+      await Promise.allSettled([extra.fileSystem.clearTemporaryFiles()]);
+      throw await createWriteError(extra.fileSystem, 'pdfFailed', error);
+    });
+  const {payload: reportId, error} = await dispatch(saveReport({...report, temporaryUri: uri, pageCount}));
+  if (error) {
+    throw new AppError(error.code, error.message);
+  }
+  return reportId;
+});
+
 export const deleteReport = createThunk('reports/delete', async (reportId, {dispatch, getState, extra}) => {
   assertCanTrace(getState(), requireReport(getState(), reportId).patientId);
   await dispatch(deleteRecords([{type: 'report', id: reportId}]));

@@ -13,8 +13,20 @@ import {ShapeCanvas} from '../ShapeCanvas';
  * `layers`, `selectedDrawing` and `obstacles` are those of buildTracingFigure, and `label` is the text equivalent.
  */
 export const TracingFigure = memo(function TracingFigure(props) {
-  const {model, source, imageSize, width, height, layers, selectedDrawing, obstacles, label, onImageLoad, style} =
-    props;
+  const {
+    model,
+    source,
+    imageSize,
+    width,
+    height,
+    layers,
+    selectedDrawing,
+    obstacles,
+    label,
+    onImageLoad,
+    onImageError,
+    style,
+  } = props;
   const palette = usePalette();
   const viewport = {width, height};
   const image = {width: imageSize.widthPx, height: imageSize.heightPx};
@@ -29,7 +41,9 @@ export const TracingFigure = memo(function TracingFigure(props) {
           source={source}
           alt=""
           contentFit="fill"
+          cachePolicy="memory"
           onLoad={onImageLoad}
+          onError={onImageError}
           style={[styles.image, imageFrame, {opacity}]}
         />
       )}

@@ -1,0 +1,67 @@
+import {pressControl, waitForText} from '../support/queries';
+import {createExportScenario, exportReport, MIXED_SCRIPT_LABEL} from '../support/reports';
+
+const REPORTS = ['steiner', 'posture-growth-class'].map((systemId, index) => ({
+  id: `report${index}`,
+  patientId: 'own',
+  systemId,
+  fileName: 'Maria Keller – Steiner report 2027-01-08',
+}));
+
+function createReportsScenario(overrides) {
+  const routes = [{name: 'home'}, {name: 'reports', params: {patientId: 'own'}}];
+  return createExportScenario({tracings: [], scenarios: [], reports: REPORTS, routes, ...overrides});
+}
+
+async function startExport(page, expectedText) {
+  await pressControl(page, 'Save and share');
+  await waitForText(page, expectedText);
+}
+
+async function clearSections(page) {
+  for (const name of [/^Patient/, /^Image/, /^Table/, /^Diagram/, /^Conclusions/]) {
+    await pressControl(page, name, 'checkbox');
+  }
+}
+
+async function mailWithoutAccount(page) {
+  await exportReport(page);
+  await pressControl(page, 'Mail this report');
+}
+
+export const scenes = [
+  {name: 'export', scenario: createExportScenario()},
+  {
+    name: 'export-long-text',
+    scenario: createExportScenario({
+      systemId: 'posture-growth-class',
+      patient: {label: MIXED_SCRIPT_LABEL},
+      scenarioNames: ['Extractions', 'Mandibular advancement after alignment'],
+    }),
+  },
+  {name: 'export-no-section', scenario: createExportScenario({scenarioNames: []}), prepare: clearSections},
+  {
+    name: 'export-progress',
+    scenario: createExportScenario({switches: {isPdfStalled: true}}),
+    prepare: (page) => startExport(page, 'Writing the PDF'),
+  },
+  {
+    name: 'export-storage-full',
+    scenario: createExportScenario({switches: {isStorageFull: true}}),
+    prepare: (page) => startExport(page, 'Free some space'),
+  },
+  {name: 'export-view-only', scenario: createExportScenario({isUnlocked: false, isRevoked: true})},
+  {name: 'report-viewer', scenario: createExportScenario(), prepare: exportReport},
+  {
+    name: 'report-no-mail-account',
+    scenario: createExportScenario({switches: {hasMailAccount: false}}),
+    prepare: mailWithoutAccount,
+  },
+  {name: 'reports', scenario: createReportsScenario()},
+  {name: 'reports-empty', scenario: createReportsScenario({reports: []})},
+  {
+    name: 'reports-delete',
+    scenario: createReportsScenario(),
+    prepare: (page) => pressControl(page, 'Delete Steiner report'),
+  },
+];

@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {BottomBar} from '../../components/BottomBar';
+import {PillButton} from '../../components/PillButton';
+import {ProgressBar} from '../../components/ProgressBar';
+import {ScrollContent} from '../../components/ScrollContent';
+import {selectScenarios} from '../../state/scenarios';
+import {colors} from '../../theme/colors';
+import {READING_WIDTH, spacing} from '../../theme/spacing';
+import {useResults} from '../results/useResults';
+import {CaptureStage} from './CaptureStage';
+import {ReportCover} from './ReportCover';
+import {SectionChoices} from './SectionChoices';
+import {useExport} from './useExport';
+
+const ALL_SECTIONS = {patient: true, image: true, table: true, diagram: true, conclusions: true, vto: true};
+const STEP_FRACTIONS = {figures: 0.3, pdf: 0.75};
+
+function ExportStatus({step, errorKey, hasContent}) {
+  const {t} = useTranslation();
+  if (step) {
+    return (
+      <View role="status" aria-live="polite" style={styles.status}>
+        <AppText variant="small" color="textSecondary">
+          {t(`reports.export.steps.${step}`)}
+        </AppText>
+        <ProgressBar fraction={STEP_FRACTIONS[step]} />
+      </View>
+    );
+  }
+  const banner = hasContent
+    ? errorKey && {variant: 'error', message: t(errorKey)}
+    : {message: t('reports.export.noSection')};
+  return banner ? (
+    <View style={styles.status}>
+      <Banner {...banner} />
+    </View>
+  ) : null;
+}
+
+export function ExportForm({params}) {
+  const {patientId, systemId, isReference} = params;
+  const {t} = useTranslation();
+  const results = useResults(params);
+  const scenarios = useSelector((state) => selectScenarios(state, patientId, systemId, isReference));
+  const [sections, setSections] = useState(ALL_SECTIONS);
+  const [scenarioId, setScenarioId] = useState(params.scenarioId);
+  const {step, errorKey, captureHandlers, startExport} = useExport(results);
+  const scenario = scenarios.find(({id}) => id === scenarioId) ?? scenarios[0];
+  const includedScenario = sections.vto ? scenario : undefined;
+  const hasContent = Boolean(
+    sections.image || sections.table || sections.diagram || sections.conclusions || includedScenario,
+  );
+
+  return (
+    <View style={styles.form}>
+      {captureHandlers && <CaptureStage results={results} sections={sections} {...captureHandlers} />}
+      <View style={[styles.form, styles.opaque]}>
+        <ScrollContent contentStyle={styles.content}>
+          {results.isViewOnly && (
+            <Banner icon="lock-outline" title={t('patients.viewOnly')} message={t('reports.export.viewOnly')} />
+          )}
+          <ReportCover results={results} />
+          <SectionChoices
+            sections={sections}
+            onSectionsChange={setSections}
+            scenarios={scenarios}
+            scenario={scenario}
+            onScenarioChange={setScenarioId}
+            isDisabled={step !== null}
+          />
+        </ScrollContent>
+        <ExportStatus step={step} errorKey={errorKey} hasContent={hasContent} />
+        <BottomBar>
+          <PillButton
+            icon="tray-arrow-up"
+            label={t('reports.export.start')}
+            isBusy={step !== null}
+            disabled={!hasContent || results.isViewOnly}
+            onPress={() => startExport(sections, includedScenario)}
+          />
+        </BottomBar>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: {flex: 1},
+  opaque: {backgroundColor: colors.background},
+  content: {gap: spacing.medium},
+  status: {
+    alignSelf: 'center',
+    gap: 6,
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.small,
+  },
+});
