@@ -70,14 +70,14 @@ function countFindings(values, facts, {measurementIds}) {
 }
 
 /** Returns the meaning of the one input row, credited to the source of its norm, or null unless it is outside it. */
-function explainFinding(values, facts) {
+function explainFinding(values, facts, {groupName}) {
   const [measurementId] = Object.keys(values);
   const row = facts.getRow(measurementId);
   if (!isOutsideNorm(row)) {
     return null;
   }
   const {shortName, valueText, flag, norm} = row;
-  const credit = [norm.sourceText, norm.isIndicative && 'indicative'].filter(Boolean).join('; ');
+  const credit = [norm.sourceText ?? groupName, norm.isIndicative && 'indicative'].filter(Boolean).join('; ');
   const meaning = facts.formatFact(measurementId, 'meaning');
   return `${shortName} is ${valueText}, ${flag} its norm of ${norm.text}: ${meaning} (${credit}).`;
 }
@@ -86,6 +86,13 @@ const deriveCount = (id, rows) => ({
   id,
   function: 'countFindings',
   parameters: {measurementIds: rows.map((row) => row.id)},
+});
+
+const deriveFinding = ({row, group}) => ({
+  id: `${row.id}Finding`,
+  function: 'explainFinding',
+  inputs: [row.id],
+  parameters: {groupName: group.name},
 });
 
 function buildGroupCriterion({id, name, rows}) {
@@ -118,7 +125,7 @@ export function buildSelectionModule(selection, template, getSystem) {
       derived: [
         deriveCount('overview', rows),
         ...groups.map((group) => deriveCount(`${group.id}Count`, group.rows)),
-        ...rows.map(({id}) => ({id: `${id}Finding`, function: 'explainFinding', inputs: [id]})),
+        ...entries.map(deriveFinding),
       ],
       criteria: groups.map(buildGroupCriterion),
       authorAnalysis: {...definition.authorAnalysis, paragraphs},

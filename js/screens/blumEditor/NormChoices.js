@@ -19,6 +19,7 @@ export function describeChoice({system, norm}, t) {
 function TypedNormFields({row, unit, showsErrors, onChange}) {
   const {t} = useTranslation();
   const errors = validateDraftRow(row);
+  const firstInvalidField = Object.keys(errors).find((field) => errors[field]);
   const unitText = getUnitSuffix(unit).trim();
   const renderField = (field, textKey, keyboardType) => {
     const label = t(`systems.blum.${field}`);
@@ -29,6 +30,7 @@ function TypedNormFields({row, unit, showsErrors, onChange}) {
         onChangeText={(text) => onChange({[textKey]: text})}
         error={showsErrors && errors[field] && t(`systems.blum.errors.${errors[field]}`, {max: MAX_FIGURE})}
         keyboardType={keyboardType}
+        autoFocus={showsErrors && field === firstInvalidField}
         autoCorrect={false}
         selectTextOnFocus
         style={styles.field}
