@@ -11,8 +11,7 @@ const ROW_IDS = [
   'anteriorFacialHeight',
 ];
 
-/** Returns the polygon's landmarks in image pixels, and the rows that label it by id. */
-export function buildPolygon(_values, {tracedCase, getRow}) {
-  const {N, S, Ar, GoPost, GoInf, Me} = tracedCase.points;
-  return {points: {N, S, Ar, GoPost, GoInf, Me}, rows: Object.fromEntries(ROW_IDS.map((id) => [id, getRow(id)]))};
+/** Returns the patient's `anatomy`, and the rows that label the figure by id. */
+export function buildPolygon(_values, {getRow}, anatomy) {
+  return {anatomy, rows: Object.fromEntries(ROW_IDS.map((id) => [id, getRow(id)]))};
 }

@@ -18,16 +18,18 @@ function lookUpMandibularRange(midfacialLength, facts) {
 }
 
 /** Returns the millimetres by which the mandible exceeds its range, and that range as a difference of the two jaws. */
-export function fitMandibleToMidface({midfacialLength, mandibularLength}, facts) {
+export function fitMandibleToMidface({midfacialLength, mandibularLength, maxillomandibularDifferential}, facts) {
   const range = lookUpMandibularRange(midfacialLength, facts);
   if (range === null) {
     return {isInTable: false};
   }
+  // Co–A as the two shown values imply it, so that rounding cannot give their rows different deviations.
+  const impliedMidfacialLength = mandibularLength - maxillomandibularDifferential;
   return {
     isInTable: true,
     excess: measureExcess(mandibularLength, range),
-    differenceMin: range.min - midfacialLength,
-    differenceMax: range.max - midfacialLength,
+    differenceMin: range.min - impliedMidfacialLength,
+    differenceMax: range.max - impliedMidfacialLength,
   };
 }
 
@@ -56,9 +58,7 @@ export function measureHeightExcess({lowerAnteriorFacialHeight}, {getRow}) {
   return measureExcess(lowerAnteriorFacialHeight, getRow('lowerAnteriorFacialHeight').norm);
 }
 
-/** Returns the points of the triangle and the perpendicular in image pixels, and the rows that label them by id. */
-export function buildTriangle(_values, {tracedCase, getRow}) {
-  const {Po, Or, N, Co, A, ANS, Pog, Gn, Me} = tracedCase.points;
-  const rows = Object.fromEntries(ROW_IDS.map((id) => [id, getRow(id)]));
-  return {points: {Po, Or, N, Co, A, ANS, Pog, Gn, Me}, rows};
+/** Returns the patient's `anatomy`, and the rows that label the figure by id. */
+export function buildTriangle(_values, {getRow}, anatomy) {
+  return {anatomy, rows: Object.fromEntries(ROW_IDS.map((id) => [id, getRow(id)]))};
 }

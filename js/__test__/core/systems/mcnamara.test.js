@@ -5,8 +5,13 @@ const system = getSystem('mcnamara');
 const WOMAN = {sex: 'F', ageYears: 27};
 
 const toTrueSize = (filmLength) => filmLength / 1.08;
-const analyse = (values, patient = WOMAN) => analyseValues(system, values, patient);
 const getPublishedText = (row) => row.norm.publishedText.replace(/\smm$/, '');
+
+function analyse(values, patient = WOMAN) {
+  const {mandibularLength, midfacialLength} = values;
+  const maxillomandibularDifferential = mandibularLength && mandibularLength - midfacialLength;
+  return analyseValues(system, {...values, maxillomandibularDifferential}, patient);
+}
 
 describe('film enlargement', () => {
   const analysis = analyse({midfacialLength: toTrueSize(92), mandibularLength: 110});
@@ -61,6 +66,11 @@ it.each([
 ])('classifies a mandible of %d mm against 108.3–111.1 mm as %s', (mandibularLength, category) => {
   const {skeletalClass} = analyse({midfacialLength: toTrueSize(92), mandibularLength}).conclusionsById;
   expect(skeletalClass.category).toBe(category);
+});
+
+it('gives Co–Gn and the jaw difference the same deviation when they round differently', () => {
+  const {rowsById} = analyse({midfacialLength: 85.34, mandibularLength: 122.36});
+  expect(rowsById.maxillomandibularDifferential.deviationText).toBe(rowsById.mandibularLength.deviationText);
 });
 
 it('names no class when a long lower face masks a long mandible', () => {

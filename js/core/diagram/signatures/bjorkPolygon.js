@@ -1,6 +1,6 @@
-import {intersectLines} from '../../geometry/lines';
+import {createLine} from '../../geometry/lines';
 import {clampNumber} from '../../geometry/scalars';
-import {findMidpoint, interpolatePoints} from '../../geometry/vectors';
+import {findMidpoint, interpolatePoints, rotateVector, subtractVectors} from '../../geometry/vectors';
 import {createText, formatPoint} from '../shapes';
 import {
   buildCasedMark,
@@ -11,18 +11,26 @@ import {
   DASHES,
   describeRows,
 } from './figureParts';
-import {fitPoints} from './fitPoints';
-import {buildAngleSectors, buildCornerRings, buildPolygonShape, buildPolygonTint} from './polygonParts';
+import {
+  buildAngleSectors,
+  buildBoneBackdrop,
+  buildCornerRings,
+  buildPolygonShape,
+  buildPolygonTint,
+} from './polygonParts';
 
 const MAX_WIDTH = 440;
-const MARGINS = {top: 26, right: 50, bottom: 26, left: 64};
-const HEIGHT_PER_WIDTH = 0.72;
+const MARGINS = {top: 12, right: 42, bottom: 14, left: 54};
+const HEIGHT_PER_WIDTH = 0.9;
 // S–N rises towards the front by about this much when the head is level.
-const CRANIAL_BASE_ANGLE = -7;
+const CRANIAL_BASE_ANGLE = 7;
+const CORNER_CODES = ['N', 'S', 'Ar', 'GoC', 'Me'];
 const RATIO_SCALE = {min: 50, max: 76, height: 84};
 
-function getCorners({N, S, Ar, GoPost, GoInf, Me}) {
-  return {N, S, Ar, GoC: intersectLines({start: Ar, end: GoPost}, {start: Me, end: GoInf}), Me};
+function getLevelLine(anatomy) {
+  const {S, N} = anatomy.getPoints();
+  const rotation = anatomy.isFacingLeft() ? -CRANIAL_BASE_ANGLE : CRANIAL_BASE_ANGLE;
+  return createLine(S, rotateVector(subtractVectors(N, S), rotation));
 }
 
 function buildLengthLabels({N, S, Ar, GoC, Me}, rows, palette) {
@@ -103,20 +111,20 @@ function buildRatioScale(row, {left, width, top, palette}) {
 }
 
 /** Draws the patient's polygon facing right, with its angles and sides, above the scale of the height ratio. */
-function buildFigure({points, rows}, {width, palette}) {
+function buildFigure({anatomy, rows}, {width, palette}) {
   const column = centerColumn(width, MAX_WIDTH);
   const frame = {
     x: column.left + MARGINS.left,
     y: MARGINS.top,
     width: column.width - MARGINS.left - MARGINS.right,
-    height: column.width * HEIGHT_PER_WIDTH,
+    maxHeight: column.width * HEIGHT_PER_WIDTH,
   };
-  const axis = {start: points.S, end: points.N};
-  const corners = fitPoints(getCorners(points), {axis, axisAngle: CRANIAL_BASE_ANGLE, lowerPoint: points.Me, frame});
-  const scaleTop = frame.y + frame.height + MARGINS.bottom;
+  const backdrop = buildBoneBackdrop(anatomy, {codes: CORNER_CODES, levelLine: getLevelLine(anatomy), frame, palette});
+  const scaleTop = backdrop.bottom + MARGINS.bottom;
   return {
     shapes: [
-      ...buildPolygon(corners, rows, palette),
+      ...backdrop.shapes,
+      ...buildPolygon(backdrop.points, rows, palette),
       ...buildRatioScale(rows.jarabakRatio, {...column, top: scaleTop, palette}),
     ],
     height: scaleTop + RATIO_SCALE.height,
@@ -125,8 +133,14 @@ function buildFigure({points, rows}, {width, palette}) {
   };
 }
 
-function buildOverlay({points}, {toView, palette}) {
-  return [buildPolygonTint(Object.values(getCorners(points)).map(toView), palette)];
+function buildOverlay({anatomy}, {toView, palette}) {
+  const points = anatomy.getPoints();
+  return [
+    buildPolygonTint(
+      CORNER_CODES.map((code) => toView(points[code])),
+      palette,
+    ),
+  ];
 }
 
 export const bjorkPolygon = {buildFigure, buildOverlay};

@@ -1,12 +1,13 @@
 import {findMidpoint} from '../../geometry/vectors';
 import {createText} from '../shapes';
 import {buildLines, buildRowLabel, buildValueTiles, centerColumn, DASHES, describeRows} from './figureParts';
-import {fitPoints} from './fitPoints';
-import {buildCornerRings, buildPolygonShape, buildPolygonTint} from './polygonParts';
+import {buildBoneBackdrop, buildCornerRings, buildPolygonShape, buildPolygonTint} from './polygonParts';
 
 const MAX_WIDTH = 440;
-const MARGINS = {top: 12, right: 88, bottom: 34, left: 6};
-const HEIGHT_PER_WIDTH = 0.85;
+const SIDE_LABELS_MIN_WIDTH = 300;
+const MARGINS = {top: 0, right: 76, bottom: 18, left: 0};
+const HEIGHT_PER_WIDTH = 0.95;
+const POINT_CODES = ['Po', 'N', 'Co', 'A', 'ANS', 'Pog', 'Gn', 'Me'];
 
 /** Draws Frankfort and the perpendicular, with the offsets of A and Pog from it labelled in the right margin. */
 function buildPerpendicular({Po, N, A, ANS, Pog, Me}, rows, palette) {
@@ -55,24 +56,26 @@ function buildSideLabels({Po, N, Co, A, Gn}, rows, palette) {
 }
 
 /** Draws the patient's jaw lengths and nasion perpendicular with Frankfort level, above the ranges of the lengths. */
-function buildFigure({points: imagePoints, rows}, {width, palette}) {
+function buildFigure({anatomy, rows}, {width, palette}) {
   const column = centerColumn(width, MAX_WIDTH);
   const frame = {
     x: column.left + MARGINS.left,
     y: MARGINS.top,
     width: column.width - MARGINS.left - MARGINS.right,
-    height: column.width * HEIGHT_PER_WIDTH,
+    maxHeight: column.width * HEIGHT_PER_WIDTH,
   };
-  const axis = {start: imagePoints.Po, end: imagePoints.Or};
-  const points = fitPoints(imagePoints, {axis, lowerPoint: imagePoints.Me, frame});
+  const {Po, Or} = anatomy.getPoints();
+  const backdrop = buildBoneBackdrop(anatomy, {codes: POINT_CODES, levelLine: {start: Po, end: Or}, frame, palette});
+  const {points} = backdrop;
   const lengthRows = [rows.midfacialLength, rows.mandibularLength, rows.lowerAnteriorFacialHeight];
-  const tiles = buildValueTiles(lengthRows, {...column, top: frame.y + frame.height + MARGINS.bottom, palette});
+  const tiles = buildValueTiles(lengthRows, {...column, top: backdrop.bottom + MARGINS.bottom, palette});
   return {
     shapes: [
+      ...backdrop.shapes,
       buildPolygonShape([points.Co, points.A, points.Gn], palette),
       ...buildPerpendicular(points, rows, palette),
       ...buildTriangle(points, palette),
-      ...buildSideLabels(points, rows, palette),
+      ...(column.width >= SIDE_LABELS_MIN_WIDTH ? buildSideLabels(points, rows, palette) : []),
       ...tiles.shapes,
     ],
     height: tiles.bottom,
@@ -82,7 +85,8 @@ function buildFigure({points: imagePoints, rows}, {width, palette}) {
   };
 }
 
-function buildOverlay({points: {Co, A, Gn}}, {toView, palette}) {
+function buildOverlay({anatomy}, {toView, palette}) {
+  const {Co, A, Gn} = anatomy.getPoints();
   return [buildPolygonTint([Co, A, Gn].map(toView), palette)];
 }
 

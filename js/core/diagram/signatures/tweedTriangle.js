@@ -1,7 +1,7 @@
 import {findPointOnCircle, toRadians} from '../../geometry/angles';
 import {intersectLines} from '../../geometry/lines';
 import {clampNumber} from '../../geometry/scalars';
-import {addScaledVector, rotateQuarterTurn} from '../../geometry/vectors';
+import {addScaledVector, interpolatePoints, rotateQuarterTurn} from '../../geometry/vectors';
 import {buildPolygonData, createText, formatPoint} from '../shapes';
 import {buildLegend, buildLines, buildValueTiles, centerColumn, DASHES, describeRows} from './figureParts';
 import {buildAngleSectors, buildPolygonTint} from './polygonParts';
@@ -64,6 +64,7 @@ function buildIncisor({lower, depth}, fmia, uprighting, palette) {
 function buildTriangle({backTop, backBottom, front, lower, isCut}, {fma, fmia, impa}, palette) {
   const nameStyle = {fontSize: 11, fontWeight: 600, fill: palette.primary};
   const captionStyle = {fontSize: 10, fontWeight: 500, textAnchor: 'middle', fill: palette.textSecondary};
+  const planePoint = interpolatePoints(backBottom, lower, 0.7);
   const frontAngles = [
     [backTop, front, lower],
     [front, lower, backBottom],
@@ -77,11 +78,7 @@ function buildTriangle({backTop, backBottom, front, lower, isCut}, {fma, fmia, i
     createText(`FMIA ${fmia.valueText}`, {x: front.x, y: front.y - 11}, {...nameStyle, textAnchor: 'end'}),
     createText(`IMPA ${impa.valueText}`, {x: lower.x + 4, y: lower.y + 12}, {...nameStyle, textAnchor: 'end'}),
     createText('Frankfort', {x: (backTop.x + front.x) / 2, y: front.y - 11}, captionStyle),
-    createText(
-      'Mandibular plane',
-      {x: backBottom.x + (lower.x - backBottom.x) * 0.6, y: backBottom.y + (lower.y - backBottom.y) * 0.6 + 13},
-      {...captionStyle, textAnchor: 'end'},
-    ),
+    createText('Mandibular plane', {x: planePoint.x, y: planePoint.y + 13}, {...captionStyle, textAnchor: 'end'}),
   ];
 }
 
