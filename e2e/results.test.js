@@ -2,7 +2,8 @@ import {getSample} from '../js/catalog/samples';
 import {getSystem, SYSTEMS} from '../js/catalog/systems';
 import {loadScenario, openApp} from './support/browser';
 import {getControl, getVisibleText, pressControl, waitForText} from './support/queries';
-import {createResultsScenario, openTab, showInList} from './support/results';
+import {createResultsScenario, openTab, openTypedValues, showInList} from './support/results';
+import {waitForPrompt} from './support/tracing';
 import {createViewerInput} from './support/viewerInput';
 
 const STEINER = getSystem('steiner');
@@ -23,11 +24,8 @@ it('acceptance check 4: a Steiner tracing made by taps shows SNA, SNB and ANB wi
   const page = await openApp({device: 'tablet', scenario: {routes}, reducedMotion: 'reduce'});
   const input = await createViewerInput(page);
   for (const code of STEINER.requiredLandmarkCodes) {
+    await waitForPrompt(page, code);
     await input.finger.tap(await input.locate(REFERENCE_POINTS[code]));
-    await page.waitForFunction(
-      async (placedCode) => (await window.preview.readRecords())['casework/bianca']?.landmarks[placedCode],
-      code,
-    );
   }
   await pressControl(page, 'Results');
 
@@ -58,7 +56,7 @@ it('acceptance check 5: a missing point gives n/a rows and "Not enough data"', a
 it('leads from an n/a row to its missing point, and shows the value once it is placed', async () => {
   const page = await openApp({scenario: createResultsScenario({systemId: 'steiner', omittedCodes: ['A']})});
   await pressControl(page, 'Place the point: SNA');
-  await page.getByTestId('tracingScreen').waitFor();
+  await waitForPrompt(page, 'A');
   const input = await createViewerInput(page);
   await input.finger.tap(await input.locate(REFERENCE_POINTS.A));
   await pressControl(page, 'Results');
@@ -80,6 +78,23 @@ it('leaves every length out of the flags, the chart and the conclusions without 
   await openTab(page, 'Conclusions');
   await showInList(page, 'conclusionList', 'authorAnalysis');
   expect(await page.getByTestId('conclusionList').innerText()).not.toMatch(/\d\smm/);
+});
+
+it('takes a typed condylar inclination with a decimal comma', async () => {
+  const page = await openApp({scenario: createResultsScenario({systemId: 'slavicek'})});
+  await openTypedValues(page);
+  await page.getByLabel('Condylar inclination (°)').fill('47,5');
+  await pressControl(page, 'Save');
+  await page.getByRole('alertdialog').waitFor({state: 'detached'});
+  expect(await readRow(page, 'condylarInclination')).toContain('47.5°');
+});
+
+it('starts tracing an optional group from its invitation', async () => {
+  const page = await openApp({scenario: createResultsScenario({systemId: 'posture-growth-class'})});
+  await (await showInList(page, 'resultsTable', 'invitation-airway')).click();
+  await waitForPrompt(page, 'PhUA');
+  const records = await page.evaluate(() => window.preview.readRecords());
+  expect(records['casework/bianca'].tracings['posture-growth-class'].optionalGroupIds).toEqual(['airway']);
 });
 
 describe('selection', () => {

@@ -1,7 +1,7 @@
+import {getSample} from '../../js/catalog/samples';
 import {SYSTEMS} from '../../js/catalog/systems';
-import {SAMPLES} from '../../js/catalog/samples';
 import {getControl, pressControl} from '../support/queries';
-import {createResultsScenario, openTab, showInList} from '../support/results';
+import {createResultsScenario, openTab, openTypedValues, showInList} from '../support/results';
 
 const POSTURE_SET = 'posture-growth-class';
 const PHONES = ['smallPhone', 'phone', 'phoneLargeText'];
@@ -10,6 +10,10 @@ const OWN_PATIENT = {id: 'own', label: 'Maria Keller', sex: 'F', birthDate: '201
 function createOwnScenario(patient, tracing, scenario) {
   const patients = [{...OWN_PATIENT, sampleId: 'bianca', isCalibrated: true, ...patient}];
   return {...createResultsScenario({patientId: 'own', ...tracing}), isUnlocked: true, patients, ...scenario};
+}
+
+function halveDistances(points) {
+  return Object.fromEntries(Object.entries(points).map(([code, {x, y}]) => [code, {x: x / 2, y: y / 2}]));
 }
 
 const showTab = (name) => (page) => openTab(page, name);
@@ -47,7 +51,8 @@ const showConclusion = (testId) => async (page) => {
 const steiner = createResultsScenario({systemId: 'steiner'});
 const postureSet = createResultsScenario({systemId: POSTURE_SET});
 const incomplete = createResultsScenario({systemId: 'steiner', omittedCodes: ['A'], notVisibleCodes: ['D']});
-const {A: pointA} = SAMPLES.find(({id}) => id === 'bianca').referencePoints;
+const {referencePoints} = getSample('bianca');
+const pointA = referencePoints.A;
 
 const stateScenes = [
   {name: 'results-table', scenario: steiner},
@@ -68,7 +73,7 @@ const stateScenes = [
   {
     name: 'results-optional-groups',
     scenario: postureSet,
-    prepare: (page) => showInList(page, 'resultsTable', 'normNotes'),
+    prepare: (page) => showInList(page, 'resultsTable', 'invitation-maturation'),
   },
   {name: 'results-chevron', scenario: steiner, prepare: showConclusion('signature-chevron')},
   {
@@ -103,6 +108,25 @@ const stateScenes = [
     name: 'results-view-only',
     scenario: createOwnScenario({}, {systemId: 'steiner'}, {isUnlocked: false, isRevoked: true}),
   },
+  {
+    name: 'results-head-position',
+    scenario: createOwnScenario({isNaturalHeadPosition: false}, {systemId: POSTURE_SET, isFullyTraced: true}),
+    prepare: (page) => showInList(page, 'resultsTable', 'resultRow-cvtHor'),
+  },
+  {
+    name: 'results-calibration-query',
+    scenario: createOwnScenario({}, {systemId: 'steiner', points: halveDistances(referencePoints)}),
+  },
+  {
+    name: 'results-typed-value',
+    scenario: createResultsScenario({systemId: 'slavicek'}),
+    prepare: async (page) => {
+      await openTypedValues(page);
+      await page.getByLabel('Condylar inclination (°)').fill('140');
+      await pressControl(page, 'Save');
+    },
+  },
+  {name: 'results-unreadable', scenario: {routes: steiner.routes, records: {'casework/bianca': '{'}}},
   {name: 'results-reference', scenario: createResultsScenario({systemId: 'steiner', pointCount: 0, isReference: true})},
 ];
 

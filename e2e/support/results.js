@@ -28,3 +28,9 @@ export async function showInList(page, listTestId, itemTestId) {
   await item.evaluate((element) => element.scrollIntoView({block: 'nearest'}));
   return item;
 }
+
+/** Opens the dialog for Slavicek's typed angles from its n/a row. */
+export async function openTypedValues(page) {
+  const row = await showInList(page, 'resultsTable', 'resultRow-condylarInclination');
+  await row.getByRole('button', {name: /^Enter value/}).click();
+}

@@ -11,11 +11,15 @@ import {IconButton} from './IconButton';
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 const RISE_ANIMATION = FadeInDown.duration(240);
 
-/** A scrolling sheet in the tone of its screen. Without `hasScrim` the screen behind it stays undimmed. */
-export function BottomSheet({isVisible, title, subtitle, hasScrim = true, onClose, testID, children}) {
+/**
+ * A scrolling sheet in the tone of its screen. Without `hasScrim` the screen behind it stays undimmed. `rightInset`
+ * moves it from the centre to that distance from the right edge.
+ */
+export function BottomSheet({isVisible, title, subtitle, hasScrim = true, rightInset, onClose, testID, children}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const sideStyle = rightInset !== undefined && {alignSelf: 'flex-end', marginRight: rightInset};
   if (!isVisible) {
     return null;
   }
@@ -31,7 +35,7 @@ export function BottomSheet({isVisible, title, subtitle, hasScrim = true, onClos
         <Animated.View
           entering={RISE_ANIMATION}
           testID={testID}
-          style={[styles.sheet, {backgroundColor: palette.surface}]}>
+          style={[styles.sheet, sideStyle, {backgroundColor: palette.surface}]}>
           <View style={styles.header}>
             <View style={styles.titles}>
               <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>

@@ -35,11 +35,25 @@ function sampleStrokes({lines, arcs}) {
   ];
 }
 
+/** Returns the label of `request` with the first of `texts` that has room among `occupiedBoxes`, or null. */
+function fitLabel(request, texts, occupiedBoxes, {viewport, textScale}) {
+  const {fontSize, height, padding, gaps} = LABEL_KINDS[request.kind];
+  const anchor = clampPoint(request.anchor, viewport, 0);
+  for (const text of texts) {
+    const size = {width: (estimateTextWidth(text, fontSize) + 2 * padding) * textScale, height: height * textScale};
+    const [placedLabel] = placeLabels([{...size, gaps, anchor}], {viewport, obstacles: occupiedBoxes});
+    if (placedLabel) {
+      return {...request, ...placedLabel.box, text, fontSize: fontSize * textScale};
+    }
+  }
+  return null;
+}
+
 /**
- * Places `requests`, each `{kind, text, anchor, measurementId?}`, in order, and returns them with their boxes. A label
- * stays inside `viewport` and clear of the `rings`, the `obstacles` and earlier labels, and where it can, of the
- * strokes of `drawings` and the `outlinePoints`. A label without room is left out, and so is one whose anchor is out of
- * view, unless it is the selected value.
+ * Places `requests`, each `{kind, text, shortText?, anchor, mayCoverLines?}`, in order, and returns those that fit, with
+ * their boxes. A label stays inside `viewport` and clear of the `rings`, the `obstacles` and earlier labels. It covers
+ * the strokes of `drawings` or the `outlinePoints` only as a last resort, with its shorter text, unless `mayCoverLines`
+ * is false. A label whose anchor is out of view is left out, unless it is the selected value.
  */
 export function placeTracingLabels(requests, {viewport, rings, drawings, outlinePoints, obstacles, textScale}) {
   if (requests.length === 0) {
@@ -47,19 +61,17 @@ export function placeTracingLabels(requests, {viewport, rings, drawings, outline
   }
   const occupiedBoxes = [...obstacles, ...rings.map((ring) => createBox(ring, 2 * RING_CLEARANCE, 2 * RING_CLEARANCE))];
   const strokeBoxes = [...drawings.flatMap(sampleStrokes), ...outlinePoints.map((point) => createBox(point, 2, 2))];
+  const frame = {viewport, textScale};
   const labels = [];
   for (const request of requests.filter(({kind, anchor}) => kind === 'selected' || containsPoint(viewport, anchor))) {
-    const {fontSize, height, padding, gaps} = LABEL_KINDS[request.kind];
-    const size = {
-      width: (estimateTextWidth(request.text, fontSize) + 2 * padding) * textScale,
-      height: height * textScale,
-    };
-    const label = {...size, gaps, anchor: clampPoint(request.anchor, viewport, 0)};
-    const findBox = (boxes) => placeLabels([label], {viewport, obstacles: boxes})[0]?.box;
-    const box = findBox([...occupiedBoxes, ...strokeBoxes]) ?? findBox(occupiedBoxes);
-    if (box) {
-      occupiedBoxes.push(box);
-      labels.push({...request, ...box, fontSize: fontSize * textScale});
+    const {text, shortText, mayCoverLines = true} = request;
+    const texts = shortText ? [text, shortText] : [text];
+    const label =
+      fitLabel(request, texts, [...occupiedBoxes, ...strokeBoxes], frame) ??
+      fitLabel(request, mayCoverLines ? texts.slice(-1) : [], occupiedBoxes, frame);
+    if (label) {
+      occupiedBoxes.push(label);
+      labels.push(label);
     }
   }
   return labels;

@@ -21,17 +21,10 @@ export function TabContent({results, actions, view, width, bottomPadding, onPres
       />
     );
   }
-  const listProps = {actions, width, bottomPadding};
+  const listProps = {results, actions, width, bottomPadding};
   if (view.tab === 'conclusions') {
-    const notices = <ResultsNotices results={results} actions={actions} />;
-    return (
-      <ConclusionList
-        {...listProps}
-        analysis={results.analysis}
-        header={notices}
-        onOpenMeasurement={view.openDetails}
-      />
-    );
+    const notices = <ResultsNotices results={results} actions={actions} style={styles.headerItem} />;
+    return <ConclusionList {...listProps} header={notices} onOpenMeasurement={view.openDetails} />;
   }
   const header = (
     <View style={{paddingHorizontal: margin}}>
@@ -43,15 +36,7 @@ export function TabContent({results, actions, view, width, bottomPadding, onPres
       <ResultsNotices results={results} actions={actions} style={styles.headerItem} />
     </View>
   );
-  return (
-    <ResultsTable
-      {...listProps}
-      results={results}
-      header={header}
-      selectedId={view.selectedId}
-      onPressRow={onPressRow}
-    />
-  );
+  return <ResultsTable {...listProps} header={header} selectedId={view.selectedId} onPressRow={onPressRow} />;
 }
 
 const styles = StyleSheet.create({headerItem: {marginBottom: spacing.medium}});

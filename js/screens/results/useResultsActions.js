@@ -15,7 +15,7 @@ function findRemedy({reason, landmarkCodes}, actions, t) {
     degenerate: {icon: 'crosshairs-question', labelKey: 'checkPoints', onPress: openLandmarks},
     uncalibrated: {icon: 'ruler', labelKey: 'calibrate', onPress: actions.openCalibration},
     headPosition: {icon: 'head-outline', labelKey: 'headPosition', onPress: actions.openPatientEditor},
-    needsInput: {icon: 'numeric', labelKey: 'enterValue', onPress: actions.editTypedValues},
+    needsInput: {icon: 'keyboard-outline', labelKey: 'enterValue', onPress: actions.editTypedValues},
   }[reason];
   return remedy?.onPress
     ? {icon: remedy.icon, label: t(`results.remedies.${remedy.labelKey}`), onPress: remedy.onPress}

@@ -7,23 +7,22 @@ import {AuthorAnalysisCard} from './AuthorAnalysisCard';
 import {ConclusionCard} from './ConclusionCard';
 import {SignatureCard} from './SignatureCard';
 
-/** Returns the findings, then the figures and the author's analysis, and last the criteria that lack data. */
-function buildItems({conclusions, signatures, authorAnalysis}) {
-  const listConclusions = (isAvailable) =>
-    conclusions
-      .filter((item) => item.isAvailable === isAvailable)
-      .map((conclusion) => ({key: conclusion.id, conclusion}));
+/** Returns the criteria, the figures and the author's analysis. Criteria that wait for optional points come last. */
+function buildItems({system, analysis: {conclusions, signatures, authorAnalysis}}) {
+  const lacksOptionalPoints = ({unavailable}) =>
+    Boolean(unavailable?.landmarkCodes.some((code) => !system.requiredLandmarkCodes.includes(code)));
+  const createItem = (conclusion) => ({key: conclusion.id, conclusion});
   return [
-    ...listConclusions(true),
+    ...conclusions.filter((conclusion) => !lacksOptionalPoints(conclusion)).map(createItem),
     ...signatures.filter(hasSignatureFigure).map((signature) => ({key: `signature-${signature.type}`, signature})),
     {key: 'authorAnalysis', authorAnalysis},
-    ...listConclusions(false),
+    ...conclusions.filter(lacksOptionalPoints).map(createItem),
   ];
 }
 
-export function ConclusionList({analysis, actions, width, header, bottomPadding = 0, onOpenMeasurement}) {
+export function ConclusionList({results, actions, width, header, bottomPadding = 0, onOpenMeasurement}) {
   const {margin} = useLayout();
-  const items = useMemo(() => buildItems(analysis), [analysis]);
+  const items = useMemo(() => buildItems(results), [results]);
   const renderItem = ({item: {conclusion, signature, authorAnalysis}}) => {
     if (conclusion) {
       return (
@@ -33,7 +32,7 @@ export function ConclusionList({analysis, actions, width, header, bottomPadding 
     return signature ? (
       <SignatureCard signature={signature} width={width - 2 * margin} />
     ) : (
-      <AuthorAnalysisCard authorAnalysis={authorAnalysis} />
+      <AuthorAnalysisCard authorAnalysis={authorAnalysis} isProvisional={results.system.isProvisional} />
     );
   };
   return (
@@ -43,9 +42,14 @@ export function ConclusionList({analysis, actions, width, header, bottomPadding 
       renderItem={renderItem}
       initialNumToRender={4}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       contentContainerStyle={[styles.list, {paddingHorizontal: margin, paddingBottom: bottomPadding + spacing.large}]}
     />
   );
 }
 
-const styles = StyleSheet.create({list: {gap: spacing.small}});
+const styles = StyleSheet.create({
+  list: {gap: spacing.small},
+  // Cancels the gap after a header that is empty; notices bring a margin of their own.
+  header: {marginBottom: -spacing.small},
+});

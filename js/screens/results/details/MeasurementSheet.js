@@ -11,6 +11,7 @@ import {useLayout} from '../../../hooks/useLayout';
 import {getImageSource} from '../../../image/getImageSource';
 import {radii, spacing} from '../../../theme/spacing';
 import {ToneProvider} from '../../../theme/ToneProvider';
+import {useSheetInset} from '../useSheetInset';
 import {DetailSection, MeaningSection, SourceSection} from './DetailSections';
 import {LandmarkLinks} from './LandmarkLinks';
 import {ValueSummary} from './ValueSummary';
@@ -46,6 +47,7 @@ export function MeasurementSheet({results, actions, view, isDrawingInView}) {
   const {t} = useTranslation();
   const {selectedRow: row, selectedDrawing} = view;
   const {landmarkCodes, typedValueNames} = getMeasurement(row.measurementId);
+  const rightInset = useSheetInset();
   const remedy = actions.getRemedy(row.unavailable);
   const canChangeValues = typedValueNames.length > 0 && !remedy && actions.editTypedValues;
   const showOnDiagram = () => {
@@ -56,6 +58,7 @@ export function MeasurementSheet({results, actions, view, isDrawingInView}) {
     <BottomSheet
       isVisible
       testID="measurementSheet"
+      rightInset={rightInset}
       title={row.shortName}
       subtitle={row.name === row.shortName ? null : row.name}
       onClose={view.closeDetails}>

@@ -9,6 +9,7 @@ import {ToggleRow} from '../../../components/ToggleRow';
 import {getTracingStyles} from '../../../core/diagram/tracingStyles';
 import {spacing} from '../../../theme/spacing';
 import {usePalette} from '../../../theme/ToneProvider';
+import {useSheetInset} from '../useSheetInset';
 
 const LAYER_NAMES = ['radiograph', 'outline', 'lines', 'labels'];
 const LEGEND_STYLE_NAMES = ['outline', 'estimated', 'line', 'extension', 'selected'];
@@ -18,7 +19,7 @@ function Legend() {
   const tracingStyles = getTracingStyles(usePalette());
   const renderEntry = (name) => (
     <View key={name} style={styles.legendEntry}>
-      <ShapeCanvas shapes={[{type: 'path', d: 'M1 4H27', ...tracingStyles[name]}]} width={28} height={8} />
+      <ShapeCanvas shapes={[{type: 'path', d: 'M1 4.5H27', ...tracingStyles[name]}]} width={28} height={8} />
       <AppText variant="small" color="textSecondary" style={styles.legendText}>
         {t(`results.diagram.legend.${name}`)}
       </AppText>
@@ -30,6 +31,7 @@ function Legend() {
 /** The drawing's switches and legend. `onTraceOutline` adds the way to replace the estimated structures. */
 export function LayersSheet({layers, onChange, onTraceOutline, onClose}) {
   const {t} = useTranslation();
+  const rightInset = useSheetInset();
   const isOn = (name) => layers[name] && !(name === 'radiograph' && layers.isWhite);
   const setLayer = (name, value) =>
     onChange({...layers, [name]: value, ...(name === 'radiograph' && {isWhite: false})});
@@ -38,7 +40,12 @@ export function LayersSheet({layers, onChange, onTraceOutline, onClose}) {
     onTraceOutline();
   };
   return (
-    <BottomSheet isVisible hasScrim={false} title={t('results.diagram.layers')} onClose={onClose}>
+    <BottomSheet
+      isVisible
+      hasScrim={false}
+      rightInset={rightInset}
+      title={t('results.diagram.layers')}
+      onClose={onClose}>
       <ListGroup>
         {LAYER_NAMES.map((name) => (
           <ToggleRow

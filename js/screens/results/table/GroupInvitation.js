@@ -15,6 +15,7 @@ export function GroupInvitation({invitation, onAdd}) {
   const size = t('results.table.groupSize', {measurements, count: missingCodes.length});
   return (
     <ListRow
+      testID={`invitation-${group.id}`}
       title={group.name}
       subtitle={size}
       leading={onAdd && <IconDisc name="plus" size={32} />}

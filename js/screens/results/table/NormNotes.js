@@ -11,7 +11,7 @@ export function NormNotes({notes}) {
   const {margin} = useLayout();
   const texts = [t('results.table.scaleNote'), ...notes.filter((note) => !isNoticeNote(note)).map((note) => note.text)];
   return (
-    <View testID="normNotes" style={[styles.notes, {padding: margin}]}>
+    <View style={[styles.notes, {padding: margin}]}>
       <AppText variant="overline" color="textSecondary" role="heading">
         {t('results.table.notes')}
       </AppText>

@@ -11,8 +11,8 @@ import {CompactCells, StackedCells, WideCells} from './RowCells';
 import {columnStyles} from './tableColumns';
 
 const LAYOUTS = {
-  compact: {Cells: CompactCells, minHeight: 52, direction: 'row', remedyStyle: columnStyles.deviation},
-  wide: {Cells: WideCells, minHeight: 45, direction: 'row', remedyStyle: columnStyles.wideDeviation},
+  compact: {Cells: CompactCells, minHeight: 52, direction: 'row', remedyStyle: columnStyles.compactRemedy},
+  wide: {Cells: WideCells, minHeight: 45, direction: 'row', remedyStyle: columnStyles.remedy},
   stacked: {Cells: StackedCells, minHeight: 52, direction: 'column'},
 };
 

@@ -118,7 +118,7 @@ export function WideCells({row, hasRemedy}) {
   const {t} = useTranslation();
   return (
     <View style={columnStyles.line}>
-      <Name row={row} subtitle={row.unavailable && describeUnavailable(row.unavailable, t)} />
+      <Name row={row} />
       <Value row={row} variant="label" />
       <View style={columnStyles.norm}>
         <AppText variant="small" color="textSecondary" isTabular style={columnStyles.rightAligned}>
@@ -133,8 +133,9 @@ export function WideCells({row, hasRemedy}) {
           <FlagLabel flag={row.flag} style={columnStyles.flag} />
         </>
       )}
-      {row.gaugePosition === null && !hasRemedy && (
-        <View style={columnStyles.wideDeviation}>
+      {row.gaugePosition === null && (
+        <View style={hasRemedy ? columnStyles.reason : columnStyles.wideDeviation}>
+          {row.unavailable && <Caption>{describeUnavailable(row.unavailable, t)}</Caption>}
           <DifferenceFromMean row={row} />
         </View>
       )}
