@@ -29,7 +29,7 @@ export function emulateFontScale(fontScale) {
   }
   Dimensions.get('window').fontScale = fontScale;
   const scaleNewText = () =>
-    [...document.querySelectorAll(':is([dir="auto"], [dir="ltr"]):not(html, [data-font-scale])')]
+    [...document.querySelectorAll(':is([dir="auto"], [dir="ltr"], [dir="auto"] > span):not(html, [data-font-scale])')]
       .reverse()
       .forEach((element) => scaleText(element, fontScale));
   new MutationObserver(scaleNewText).observe(document.body, {childList: true, subtree: true});

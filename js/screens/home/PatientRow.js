@@ -13,7 +13,13 @@ export const PatientRow = memo(function PatientRow({patient, onOpen}) {
   const {describePatient} = usePatientText();
   return (
     <Card testID="patientRow" onPress={() => onOpen(patient.id)} style={styles.card}>
-      <Image source={getThumbnailSource(patient)} recyclingKey={patient.id} alt="" style={styles.thumbnail} />
+      <Image
+        source={getThumbnailSource(patient)}
+        recyclingKey={patient.id}
+        cachePolicy="memory"
+        alt=""
+        style={styles.thumbnail}
+      />
       <View style={styles.texts}>
         <AppText variant="label" numberOfLines={2}>
           {patient.label}

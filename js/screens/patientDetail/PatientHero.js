@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {useLayout} from '../../hooks/useLayout';
-import {getImageSource, getThumbnailSource} from '../../image/getImageSource';
+import {getImageSource} from '../../image/getImageSource';
 import {radii, spacing} from '../../theme/spacing';
 
 // The jaws lie below the middle of a cephalogram.
@@ -18,8 +18,6 @@ export function PatientHero({patient, width, height}) {
     <>
       <Image
         source={getImageSource(patient)}
-        placeholder={getThumbnailSource(patient)}
-        placeholderContentFit="cover"
         cachePolicy="memory"
         contentPosition={FACE_POSITION}
         alt={t('patients.detail.image', {label: patient.label})}
