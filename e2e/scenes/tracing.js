@@ -1,15 +1,10 @@
 import {getSample} from '../../js/catalog/samples';
 import {pressControl, waitForText} from '../support/queries';
+import {createTracingScenario, readPromptCode} from '../support/tracing';
 import {createViewerInput, offsetPoint} from '../support/viewerInput';
 
 const {referencePoints, calibPoints} = getSample('adam');
 const PATIENT = {id: 'p1', label: 'Case 014', sex: 'F', birthDate: '2010-03-02', takenAt: '2026-05-11'};
-
-function createTracingScenario(tracing, {params, ...scenario} = {}) {
-  const target = {patientId: tracing.patientId ?? 'adam', systemId: 'steiner'};
-  const routes = [{name: 'home'}, {name: 'tracing', params: {...target, ...params}}];
-  return {tracings: [{...target, ...tracing}], routes, ...scenario};
-}
 
 function createCalibrationScenario(isCalibrated, scenario) {
   const routes = [{name: 'home'}, {name: 'calibration', params: {patientId: 'p1'}}];
@@ -18,7 +13,7 @@ function createCalibrationScenario(isCalibrated, scenario) {
 
 async function holdOnNextLandmark(page) {
   const input = await createViewerInput(page);
-  const code = await page.getByTestId('promptCode').innerText();
+  const code = await readPromptCode(page);
   await input.finger.down(await input.locate(referencePoints[code]));
   await page.waitForTimeout(500);
 }
@@ -61,6 +56,14 @@ export const scenes = [
   {
     name: 'tracing-not-visible',
     scenario: createTracingScenario({pointCount: 8, notVisibleCodes: ['A']}, {params: {landmarkCode: 'A'}}),
+  },
+  {name: 'tracing-long-prompt', scenario: createTracingScenario({}, {params: {landmarkCode: 'GoPost'}})},
+  {
+    name: 'tracing-calibration-query',
+    scenario: createTracingScenario(
+      {patientId: 'p1', pointCount: 0, points: {S: referencePoints.S, N: offsetPoint(referencePoints.S, 400, -40)}},
+      {patients: [PATIENT]},
+    ),
   },
   {name: 'tracing-complete', scenario: createTracingScenario({})},
   {

@@ -18,5 +18,6 @@ export const selectNotVisibleCodes = createSelector([selectLandmarks], (landmark
 
 export const selectTypedValues = (state, patientId) => selectCasework(state, patientId).typedValues;
 
-export const selectCanUndo = (state, patientId) => selectCasework(state, patientId).undoSteps?.length > 0;
-export const selectCanRedo = (state, patientId) => selectCasework(state, patientId).redoSteps?.length > 0;
+/** Returns the code of the landmark that an undo would change, or null when there is nothing to undo. */
+export const selectUndoCode = (state, patientId) => selectCasework(state, patientId).undoSteps?.at(-1)?.code ?? null;
+export const selectRedoCode = (state, patientId) => selectCasework(state, patientId).redoSteps?.at(-1)?.code ?? null;

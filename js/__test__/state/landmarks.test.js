@@ -1,6 +1,6 @@
 import {selectAutosaveError} from '../../state/appSlice';
 import {openPatient} from '../../state/casework';
-import {selectCanRedo, selectCanUndo, selectLandmarks, selectPoints} from '../../state/landmarkSelectors';
+import {selectLandmarks, selectPoints, selectRedoCode, selectUndoCode} from '../../state/landmarkSelectors';
 import {markLandmarkNotVisible, placeLandmark, redoLandmark, undoLandmark} from '../../state/landmarkThunks';
 import {createTestApp} from '../support/createTestApp';
 
@@ -38,7 +38,7 @@ it('undoes a move, then the placement', async () => {
   await app.run(undoLandmark(patientId));
   expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1, y: 0}});
   await app.run(undoLandmark(patientId));
-  expect([app.select(selectPoints, patientId), app.select(selectCanUndo, patientId)]).toEqual([{}, false]);
+  expect([app.select(selectPoints, patientId), app.select(selectUndoCode, patientId)]).toEqual([{}, null]);
 });
 
 it('redoes an undone step and names its landmark', async () => {
@@ -52,7 +52,7 @@ it('cannot redo after a new edit', async () => {
   await app.run(place('S', 1));
   await app.run(undoLandmark(patientId));
   await app.run(place('N', 2));
-  expect(app.select(selectCanRedo, patientId)).toBe(false);
+  expect(app.select(selectRedoCode, patientId)).toBeNull();
 });
 
 it('restores a point when "not visible" is undone', async () => {
@@ -67,7 +67,7 @@ it('rolls back every unsaved point and its undo step when storage is full', asyn
   app.services.setSwitches({isStorageFull: true});
   await Promise.all([app.store.dispatch(place('S', 1)), app.store.dispatch(place('N', 2))]);
   expect(app.select(selectPoints, patientId)).toEqual({});
-  expect(app.select(selectCanUndo, patientId)).toBe(false);
+  expect(app.select(selectUndoCode, patientId)).toBeNull();
   expect(app.select(selectAutosaveError)).toBe('storageFull');
 });
 

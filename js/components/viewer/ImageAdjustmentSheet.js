@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {DEFAULT_ADJUSTMENTS, hasAdjustments} from '../../core/viewer/imageAdjustments';
+import {DEFAULT_ADJUSTMENTS, hasAdjustments, MAX_LEVEL} from '../../core/viewer/imageAdjustments';
 import {useFormat} from '../../hooks/useFormat';
 import {MIN_TARGET_SIZE, spacing} from '../../theme/spacing';
 import {usePalette} from '../../theme/ToneProvider';
@@ -15,6 +15,7 @@ const LEVELS = [
   {name: 'contrast', icon: 'contrast-circle'},
 ];
 
+// The slider treats a value of 0 as absent, so its range starts at 0 instead of being centred there.
 function LevelSlider({label, icon, value, onChange}) {
   const palette = usePalette();
   const {formatNumber} = useFormat();
@@ -31,12 +32,12 @@ function LevelSlider({label, icon, value, onChange}) {
       </View>
       <Slider
         aria-label={label}
-        minimumValue={-100}
-        maximumValue={100}
+        minimumValue={0}
+        maximumValue={2 * MAX_LEVEL}
         step={10}
         tapToSeek
-        value={value}
-        onValueChange={onChange}
+        value={value + MAX_LEVEL}
+        onValueChange={(position) => onChange(position - MAX_LEVEL)}
         minimumTrackTintColor={palette.primary}
         maximumTrackTintColor={palette.outline}
         thumbTintColor={palette.primary}

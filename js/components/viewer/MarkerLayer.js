@@ -41,11 +41,11 @@ const Marker = memo(function Marker({id, x, y, label, variant, left, top, width,
 });
 
 /** Draws `markers` at a constant size. They follow `liveView`; their labels are laid out for `settledView`. */
-export const MarkerLayer = memo(function MarkerLayer({markers, liveView, settledView, viewport, cursor}) {
+export const MarkerLayer = memo(function MarkerLayer({markers, liveView, settledView, viewport, cursor, canPlace}) {
   const [initialIds] = useState(() => new Set(markers.map(({id}) => id)));
   const labelBoxes = useMemo(
-    () => layOutMarkerLabels(markers, settledView, viewport),
-    [markers, settledView, viewport],
+    () => layOutMarkerLabels(markers, settledView, viewport, canPlace),
+    [markers, settledView, viewport, canPlace],
   );
   const draggedId = useDerivedValue(() => cursor.get()?.target?.id ?? null);
   return markers.map((marker) => (

@@ -15,8 +15,8 @@ import {ViewerStage} from './ViewerStage';
  * Drawing: `buildOverlay(view, viewport)` returns shapes in screen points; `markers` are {id, x, y, label?, variant?}.
  * Input: `onTap(point, view)`; `canPlace` with `onPlace(point)`; `onMoveMarker(id, point)`; `onSelectMarker(id)`;
  * `inputMode`, `onStylusDetected` and `isLeftHanded`. The loupe briefly shows each new `inspectedPoint`.
- * Handles: `handles` are {id, x, y, icon}, reported by `onHandleDrag(id, point, phase)`. The shared values `dragValue`
- * and `viewValue` receive the drag and the view on the UI thread.
+ * Handles: `handles` are undrawn drag targets {id, x, y}, reported by `onHandleDrag(id, point, phase)`. The shared
+ * values `dragValue` and `viewValue` receive the drag and the view on the UI thread.
  * `children` lie above the image and below the loupe; `bottomInset` raises the scale bar.
  */
 export function RadiographViewer({

@@ -24,9 +24,11 @@ export function ViewerNotice({icon, color = 'primary', title, message, onPress, 
           <AppText variant="small" weight={600} {...TEXT_PROPS}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
-            {message}
-          </AppText>
+          {Boolean(message) && (
+            <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
+              {message}
+            </AppText>
+          )}
         </View>
       </Content>
       {Boolean(actionLabel) && (

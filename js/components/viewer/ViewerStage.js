@@ -6,7 +6,6 @@ import {DEFAULT_ADJUSTMENTS} from '../../core/viewer/imageAdjustments';
 import {getCenter, toImagePoint} from '../../core/viewer/viewTransform';
 import {ShapeCanvas} from '../ShapeCanvas';
 import {CursorMarker} from './CursorMarker';
-import {DragHandle} from './DragHandle';
 import {FollowingLayer} from './FollowingLayer';
 import {ImageLayer} from './ImageLayer';
 import {Loupe} from './Loupe';
@@ -98,10 +97,7 @@ export function ViewerStage({
                 <ShapeCanvas shapes={shapes} {...viewport} />
               </FollowingLayer>
             )}
-            <MarkerLayer {...{markers, liveView, settledView, viewport, cursor}} />
-            {handles.map((handle) => (
-              <DragHandle key={handle.id} {...handle} liveView={liveView} cursor={cursor} />
-            ))}
+            <MarkerLayer {...{markers, liveView, settledView, viewport, cursor, canPlace}} />
             {Boolean(mmPerPx) && <ScaleBar scale={settledView.scale} {...{mmPerPx, liveView, bottomInset}} />}
             {isEditable && <CursorMarker cursor={cursor} liveView={liveView} />}
           </View>

@@ -3,7 +3,7 @@ import {Gesture, PointerType} from 'react-native-gesture-handler';
 import {cancelAnimation, ReduceMotion, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {endsEdit} from '../../core/viewer/gestureEditing';
-import {HOLD_DURATION_MS, reduceGesture} from '../../core/viewer/gestureMachine';
+import {HOLD_DURATION_MS, IDLE_GESTURE, reduceGesture} from '../../core/viewer/gestureMachine';
 import {containsPoint, toImagePoint} from '../../core/viewer/viewTransform';
 
 // Android reports a stylus's eraser end as OTHER.
@@ -47,6 +47,7 @@ function createTouchGesture({rules, liveView, gesture, cursor, holdTimer, onActi
   function startGesture(event, stateManager) {
     'worklet';
     cancelAnimation(liveView);
+    gesture.set(IDLE_GESTURE);
     cursor.set(null);
     stateManager.activate();
     holdTimer.set(0);

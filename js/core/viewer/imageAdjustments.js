@@ -1,7 +1,9 @@
-/** `brightness` and `contrast` run from −100 to 100, and each 100 is a factor of 3. */
+export const MAX_LEVEL = 100;
+
+/** `brightness` and `contrast` run from −MAX_LEVEL to MAX_LEVEL, which is a factor of 3. */
 export const DEFAULT_ADJUSTMENTS = {brightness: 0, contrast: 0, isInverted: false};
 
-const toFactor = (level) => 3 ** (level / 100);
+const toFactor = (level) => 3 ** (level / MAX_LEVEL);
 
 export function hasAdjustments({brightness, contrast, isInverted}) {
   return brightness !== 0 || contrast !== 0 || isInverted;

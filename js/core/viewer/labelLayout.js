@@ -1,10 +1,12 @@
-import {containsPoint, toScreenPoint} from './viewTransform';
+import {estimateTextWidth} from '../diagram/estimateTextWidth';
+import {containsPoint, getCenter, toScreenPoint} from './viewTransform';
 
 export const LABEL_HEIGHT = 20;
 
 const LABEL_FONT_SIZE = 12;
 const LABEL_PADDING = 12;
 const RING_SIZE = 16;
+const CLEAR_CENTER_SIZE = 64;
 const DEFAULT_GAPS = [10, 18];
 const DIRECTIONS = [
   [1, 0],
@@ -16,18 +18,6 @@ const DIRECTIONS = [
   [0, -1],
   [0, 1],
 ];
-// Approximate advance widths of Inter SemiBold, in ems.
-const CHARACTER_WIDTHS = [
-  [/[iIjlt1.,:'′°\s]/, 0.38],
-  [/[mwMW%]/, 0.92],
-  [/[A-Z]/, 0.7],
-  [/./, 0.62],
-];
-
-export function estimateTextWidth(text, fontSize) {
-  const getWidth = (character) => CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))[1];
-  return Math.ceil([...text].reduce((sum, character) => sum + getWidth(character), 0) * fontSize);
-}
 
 export function createBox(center, width, height) {
   return {x: center.x - width / 2, y: center.y - height / 2, width, height};
@@ -77,8 +67,12 @@ export function placeLabels(labels, {viewport, ringCenters = [], obstacles = []}
   return placedLabels;
 }
 
-/** Returns `{[id]: {left, top, width}}`: the label box of each marker that is in view, relative to that marker. */
-export function layOutMarkerLabels(markers, view, viewport) {
+/**
+ * Returns `{[id]: {left, top, width}}`: the label box of each marker that is in view, relative to that marker.
+ * `keepsCenterClear` leaves the middle of the viewport uncovered, where the guided view puts the next landmark,
+ * unless an active marker is already there.
+ */
+export function layOutMarkerLabels(markers, view, viewport, keepsCenterClear) {
   const isEmphasized = (marker) => marker.variant === 'active' || marker.variant === 'suspect';
   const visibleMarkers = markers
     .map((marker) => ({...marker, anchor: toScreenPoint(marker, view)}))
@@ -87,10 +81,18 @@ export function layOutMarkerLabels(markers, view, viewport) {
     .filter(({label}) => label)
     .sort((first, second) => isEmphasized(second) - isEmphasized(first))
     .map(({id, anchor, label}) => {
-      return {id, anchor, width: estimateTextWidth(label, LABEL_FONT_SIZE) + LABEL_PADDING, height: LABEL_HEIGHT};
+      return {
+        id,
+        anchor,
+        width: Math.ceil(estimateTextWidth(label, LABEL_FONT_SIZE)) + LABEL_PADDING,
+        height: LABEL_HEIGHT,
+      };
     });
+  const isCenterClear = keepsCenterClear && !markers.some(({variant}) => variant === 'active');
+  const obstacles = isCenterClear ? [createBox(getCenter(viewport), CLEAR_CENTER_SIZE, CLEAR_CENTER_SIZE)] : [];
+  const ringCenters = visibleMarkers.map(({anchor}) => anchor);
   return Object.fromEntries(
-    placeLabels(labels, {viewport, ringCenters: visibleMarkers.map(({anchor}) => anchor)}).map(({id, anchor, box}) => [
+    placeLabels(labels, {viewport, ringCenters, obstacles}).map(({id, anchor, box}) => [
       id,
       {left: Math.round(box.x - anchor.x), top: Math.round(box.y - anchor.y), width: box.width},
     ]),

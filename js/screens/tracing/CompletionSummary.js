@@ -26,7 +26,7 @@ export function CompletionSummary({session, isStacked}) {
           horizontal={!isStacked}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.groups}>
-          <OptionalGroups session={session} />
+          <OptionalGroups session={session} hasDescriptions={isStacked} />
         </ScrollView>
       )}
     </View>
@@ -34,7 +34,7 @@ export function CompletionSummary({session, isStacked}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: spacing.medium},
+  summary: {gap: spacing.medium, paddingTop: spacing.tiny},
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.medium},
   texts: {flex: 1},
   groups: {gap: spacing.small},

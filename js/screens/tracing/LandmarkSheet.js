@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {BottomSheet} from '../../components/BottomSheet';
+import {PillButton} from '../../components/PillButton';
 import {spacing} from '../../theme/spacing';
 import {LandmarkRow} from './LandmarkRow';
 import {OptionalGroups} from './OptionalGroups';
@@ -18,12 +19,17 @@ export function LandmarkSheet({session, onClose}) {
     session.toggleGroup(group);
     onClose();
   };
+  const openResults = () => {
+    onClose();
+    session.openResults();
+  };
   const subtitle = t('tracing.list.progress', {
     placed: codes.filter((code) => points[code]).length,
     total: codes.length,
   });
   return (
     <BottomSheet isVisible title={t('tracing.list.title')} subtitle={subtitle} onClose={onClose}>
+      <PillButton variant="tonal" icon="table-large" label={t(session.resultsLabelKey)} onPress={openResults} />
       <View style={styles.rows}>
         {codes.map((code) => (
           <LandmarkRow
@@ -40,7 +46,7 @@ export function LandmarkSheet({session, onClose}) {
           <AppText variant="overline" color="textSecondary">
             {t('tracing.groups.title')}
           </AppText>
-          <OptionalGroups session={session} onToggle={toggleGroup} />
+          <OptionalGroups session={session} hasDescriptions onToggle={toggleGroup} />
         </>
       )}
     </BottomSheet>

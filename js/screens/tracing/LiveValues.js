@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   values: {flexDirection: 'row'},
   roomyValues: {minHeight: 54},
   value: {flexDirection: 'row', alignItems: 'center', gap: 5},
-  empty: {flex: 1},
+  empty: {flex: 1, alignSelf: 'center'},
 });

@@ -7,7 +7,7 @@ import {radii, spacing} from '../../theme/spacing';
 import {usePalette} from '../../theme/ToneProvider';
 
 /** One checkbox chip for each optional group of the system. The parent arranges them. */
-export function OptionalGroups({session, onToggle = session.toggleGroup}) {
+export function OptionalGroups({session, hasDescriptions, onToggle = session.toggleGroup}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const renderChip = (group) => {
@@ -28,6 +28,11 @@ export function OptionalGroups({session, onToggle = session.toggleGroup}) {
           <AppText variant="caption" color="textSecondary">
             {count > 0 ? t('tracing.groups.morePoints', {count}) : t('tracing.groups.placed')}
           </AppText>
+          {hasDescriptions && Boolean(group.description) && (
+            <AppText variant="caption" color="textSecondary">
+              {group.description}
+            </AppText>
+          )}
         </View>
       </Touchable>
     );

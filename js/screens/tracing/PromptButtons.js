@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {PillButton} from '../../components/PillButton';
-import {useLayout} from '../../hooks/useLayout';
+import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 
 export function NotVisibleButton({session, hasIcon = true, style}) {
@@ -11,7 +11,7 @@ export function NotVisibleButton({session, hasIcon = true, style}) {
   return (
     <PillButton
       variant={isMarked ? 'tonal' : 'outlined'}
-      icon={hasIcon ? 'eye-off-outline' : undefined}
+      icon={hasIcon && (isMarked ? 'eye-outline' : 'eye-off-outline')}
       label={t(isMarked ? 'tracing.actions.markVisible' : 'tracing.actions.notVisible')}
       onPress={session.toggleNotVisible}
       style={style}
@@ -19,18 +19,37 @@ export function NotVisibleButton({session, hasIcon = true, style}) {
   );
 }
 
-/** The phone's bottom row: Previous, Not visible and Next, or Results at the end of the tracing. */
-export function PromptButtons({session, isNarrow}) {
+export function LandmarkListButton({onPress}) {
   const {t} = useTranslation();
-  const {hasLargeText} = useLayout();
-  const {code, canTrace} = session;
-  const nextProps = {label: t('tracing.actions.next'), disabled: !session.hasNext, onPress: session.showNext};
-  const nextButton =
-    hasLargeText && canTrace ? (
-      <IconButton icon="chevron-right" isFilled style={styles.round} {...nextProps} />
-    ) : (
-      <PillButton trailingIcon="chevron-right" style={styles.next} {...nextProps} />
-    );
+  return (
+    <IconButton
+      icon="format-list-checks"
+      size={22}
+      label={t('tracing.list.title')}
+      isFilled
+      onPress={onPress}
+      style={styles.round}
+    />
+  );
+}
+
+function ForwardButton({session, isRound}) {
+  const {t} = useTranslation();
+  const props =
+    session.code === null
+      ? {label: t('tracing.actions.results'), onPress: session.openResults}
+      : {label: t('tracing.actions.next'), disabled: !session.hasNext, onPress: session.showNext};
+  return isRound ? (
+    <IconButton icon="chevron-right" color="onPrimary" style={[styles.round, styles.primary]} {...props} />
+  ) : (
+    <PillButton trailingIcon="chevron-right" style={styles.next} {...props} />
+  );
+}
+
+/** The phone's bottom row: Previous, Not visible, and Next or Results. `listButton` joins it where height is short. */
+export function PromptButtons({session, listButton, isNarrow}) {
+  const {t} = useTranslation();
+  const canMark = session.code !== null && session.canTrace;
   return (
     <View style={styles.row}>
       <IconButton
@@ -41,19 +60,9 @@ export function PromptButtons({session, isNarrow}) {
         onPress={session.showPrevious}
         style={styles.round}
       />
-      {code !== null && canTrace && (
-        <NotVisibleButton session={session} hasIcon={!isNarrow} style={styles.notVisible} />
-      )}
-      {code === null ? (
-        <PillButton
-          label={t('tracing.actions.results')}
-          trailingIcon="chevron-right"
-          onPress={session.openResults}
-          style={styles.next}
-        />
-      ) : (
-        nextButton
-      )}
+      {listButton}
+      {canMark && <NotVisibleButton session={session} hasIcon={!isNarrow} style={styles.notVisible} />}
+      <ForwardButton session={session} isRound={canMark && Boolean(listButton)} />
     </View>
   );
 }
@@ -61,6 +70,7 @@ export function PromptButtons({session, isNarrow}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
   round: {width: 48, height: 48},
-  notVisible: {flex: 4},
+  primary: {backgroundColor: colors.darkPrimary},
+  notVisible: {flex: 4, paddingHorizontal: spacing.small},
   next: {flex: 3},
 });

@@ -3,42 +3,43 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {getLandmark} from '../../catalog/landmarks';
 import {AppText} from '../../components/AppText';
+import {selectSystem} from '../../state/tracingSelectors';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
-import {selectSystem} from '../../state/tracingSelectors';
 
-const MAX_TITLE_LENGTH = 14;
-const TITLE_MAX_FONT_SCALE = 1.4;
+const TEXT_PROPS = {maxFontSizeMultiplier: 1.4};
 
-/** The prompt's position and status, the landmark's name and code, and how to find it. */
-export function PromptText({session, isRoomy}) {
+/** The prompt's position and status above the landmark's name and code. Longer names use a smaller type. */
+export function PromptTitle({session, maxLargeTitleLength}) {
   const {t} = useTranslation();
   const {code, codes, requiredCodes, statuses, landmarks} = session;
-  const {name, description} = getLandmark(code);
+  const {name} = getLandmark(code);
   const sourceSystem = useSelector((state) => landmarks[code] && selectSystem(state, landmarks[code].systemId));
   const status = statuses[code] === 'missing' && !requiredCodes.includes(code) ? 'optional' : statuses[code];
-  const position = t('tracing.position', {number: codes.indexOf(code) + 1, total: codes.length});
   return (
     <View aria-live="polite" style={styles.texts}>
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
-        {position}
+      <View style={styles.statusRow}>
+        <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
+          {t('tracing.position', {number: codes.indexOf(code) + 1, total: codes.length})}
+        </AppText>
         {status !== 'missing' && (
           <AppText
             variant="caption"
             weight={600}
             color={status === 'suspect' ? 'flagAbove' : 'primary'}
-            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
-            {` · ${t(`tracing.promptStatus.${status}`, {system: sourceSystem?.name})}`}
+            numberOfLines={1}
+            style={styles.shrinking}
+            {...TEXT_PROPS}>
+            {t(`tracing.promptStatus.${status}`, {system: sourceSystem?.name})}
           </AppText>
         )}
-      </AppText>
+      </View>
       <View style={styles.titleRow}>
         <AppText
           role="heading"
-          testID="promptName"
-          variant={isRoomy || name.length <= MAX_TITLE_LENGTH ? 'title' : 'heading'}
-          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
-          style={styles.name}>
+          variant={name.length <= maxLargeTitleLength ? 'title' : 'heading'}
+          style={styles.shrinking}
+          {...TEXT_PROPS}>
           {name}
         </AppText>
         <View style={styles.codeBadge}>
@@ -47,15 +48,24 @@ export function PromptText({session, isRoomy}) {
           </AppText>
         </View>
       </View>
-      <AppText variant={isRoomy ? 'body' : 'small'}>{description}</AppText>
     </View>
   );
 }
 
+export function PromptDescription({code, isRoomy}) {
+  return (
+    <AppText variant={isRoomy ? 'body' : 'small'} style={styles.description}>
+      {getLandmark(code).description}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
-  texts: {gap: 2},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.small, marginBottom: 2},
-  name: {flexShrink: 1},
+  texts: {flexShrink: 1, gap: 2},
+  statusRow: {flexDirection: 'row', gap: spacing.small},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
+  shrinking: {flexShrink: 1},
   codeBadge: {paddingHorizontal: 9, paddingVertical: 3, borderRadius: radii.pill, backgroundColor: colors.highlight},
   code: {color: colors.textPrimary},
+  description: {marginTop: spacing.tiny, marginRight: spacing.tiny},
 });

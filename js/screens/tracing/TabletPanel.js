@@ -10,11 +10,11 @@ import {LiveValues} from './LiveValues';
 import {ProgressSegments} from './ProgressSegments';
 import {NotVisibleButton} from './PromptButtons';
 import {PromptSketch} from './PromptSketch';
-import {PromptText} from './PromptText';
+import {PromptDescription, PromptTitle} from './PromptText';
 
 const SKETCH_WIDTH = 280;
 const SKETCH_HEIGHT_FRACTION = 0.21;
-const PROMPT_TEXT_HEIGHT = 164;
+const MIN_TEXT_HEIGHT = 124;
 
 /** The prompt column of a tablet in landscape. */
 export function TabletPanel({session}) {
@@ -26,14 +26,17 @@ export function TabletPanel({session}) {
       <ProgressSegments session={session} />
       <ScrollView
         key={code}
-        style={[styles.prompt, {height: sketchHeight + PROMPT_TEXT_HEIGHT}]}
-        contentContainerStyle={styles.promptContent}>
+        style={styles.prompt}
+        contentContainerStyle={[styles.promptContent, code !== null && {minHeight: sketchHeight + MIN_TEXT_HEIGHT}]}>
         {code === null ? (
           <CompletionSummary session={session} isStacked />
         ) : (
           <>
             <PromptSketch session={session} width={SKETCH_WIDTH} height={sketchHeight} />
-            <PromptText session={session} isRoomy />
+            <View>
+              <PromptTitle session={session} maxLargeTitleLength={19} />
+              <PromptDescription code={code} isRoomy />
+            </View>
           </>
         )}
       </ScrollView>

@@ -46,7 +46,7 @@ export function TracingRail({session, onAdjustImage, onFitImage}) {
     <>
       <RailItem
         icon="table-large"
-        label={t(session.isComplete ? 'tracing.actions.results' : 'tracing.actions.previewResults')}
+        label={t(session.resultsLabelKey)}
         isSelected={isAtEnd}
         onPress={session.openResults}
       />

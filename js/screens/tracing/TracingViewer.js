@@ -7,16 +7,18 @@ import {NudgePad} from '../../components/viewer/NudgePad';
 import {RadiographViewer} from '../../components/viewer/RadiographViewer';
 import {ViewerControls} from '../../components/viewer/ViewerControls';
 import {useViewerInsets} from '../../components/viewer/ViewerLayout';
+import {ViewerNotice} from '../../components/viewer/ViewerNotice';
 import {buildPolylineData, mergePaths} from '../../core/diagram/shapes';
 import {toScreenPoint} from '../../core/viewer/viewTransform';
 import {useLayout} from '../../hooks/useLayout';
 import {getImageSource} from '../../image/getImageSource';
 import {colors} from '../../theme/colors';
 import {useViewerInput} from '../hooks/useViewerInput';
-import {FirstUseHint} from './FirstUseHint';
 import {TracingNotice} from './TracingNotice';
+import {useFirstUseHint} from './useFirstUseHint';
 import {useGuidedView} from './useGuidedView';
 
+const MIN_WIDTH_FOR_PAD_AND_SCALE_BAR = 380;
 const LINE_STYLE = {stroke: colors.darkPrimary, strokeWidth: 1, strokeOpacity: 0.6};
 
 function useMeasurementLines(system, points) {
@@ -29,7 +31,9 @@ function useMeasurementLines(system, points) {
   );
   return useCallback(
     (view) => {
-      const paths = segments.map(({start, end}) => buildPolylineData([start, end].map((p) => toScreenPoint(p, view))));
+      const paths = segments.map(({start, end}) =>
+        buildPolylineData([start, end].map((point) => toScreenPoint(point, view))),
+      );
       return mergePaths([...new Set(paths)], LINE_STYLE);
     },
     [segments],
@@ -38,7 +42,7 @@ function useMeasurementLines(system, points) {
 
 export function TracingViewer({session, viewerRef, adjustments}) {
   const {t} = useTranslation();
-  const {isTablet} = useLayout();
+  const {isTablet, width} = useLayout();
   const {onInputModeChange, ...inputProps} = useViewerInput();
   const {patient, system, codes, points, statuses, code, selectedCode, canTrace} = session;
   const source = useMemo(() => getImageSource(patient), [patient]);
@@ -63,14 +67,16 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       onMove={session.nudgeSelectedPoint}
     />
   );
-  const hint = canPlace && <FirstUseHint placedCount={markers.length} inputMode={inputProps.inputMode} />;
+  const hint = useFirstUseHint(markers.length, inputProps.inputMode);
+  const footer = nudgePad || (canPlace && hint && <ViewerNotice {...hint} />);
+  const hasRoomForScaleBar = isTablet || !footer || (Boolean(nudgePad) && width >= MIN_WIDTH_FOR_PAD_AND_SCALE_BAR);
   return (
     <RadiographViewer
       ref={viewerRef}
       source={source}
       imageSize={patient}
       label={t('tracing.viewer.label', {name: patient.label})}
-      mmPerPx={patient.mmPerPx}
+      mmPerPx={hasRoomForScaleBar ? patient.mmPerPx : null}
       adjustments={adjustments}
       focusRectangle={useGuidedView(viewerRef, session, session.prompt)}
       buildOverlay={useMeasurementLines(system, points)}
@@ -82,7 +88,7 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       onMoveMarker={canTrace ? session.movePoint : undefined}
       onSelectMarker={canSelect ? session.selectPoint : undefined}
       {...(canTrace && inputProps)}>
-      <ViewerControls viewerRef={viewerRef} hasFitButton={!isTablet} footer={nudgePad || hint}>
+      <ViewerControls viewerRef={viewerRef} hasFitButton={!isTablet} footer={footer}>
         {canTrace && <InputModeSwitch inputMode={inputProps.inputMode} onChange={onInputModeChange} />}
         <TracingNotice session={session} />
       </ViewerControls>

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {findPromptAfterAnswer} from '../../core/tracing/promptOrder';
 import {useServices} from '../../hooks/useServices';
-import {selectCanRedo, selectCanUndo, selectLandmarks} from '../../state/landmarkSelectors';
+import {selectLandmarks, selectRedoCode, selectUndoCode} from '../../state/landmarkSelectors';
 import {
   markLandmarkNotVisible,
   placeLandmark,
@@ -19,8 +19,9 @@ export function useLandmarkEditing(data, prompt) {
   const {patient, system, points, landmarks, codes, canTrace} = data;
   const {code, request, showPrompt} = prompt;
   const target = {patientId: patient.id, systemId: system.id};
-  const canUndo = useSelector((state) => selectCanUndo(state, patient.id));
-  const canRedo = useSelector((state) => selectCanRedo(state, patient.id));
+  // The history belongs to the patient. A step on a landmark that this tracing does not show would change it unseen.
+  const canUndo = useSelector((state) => codes.includes(selectUndoCode(state, patient.id)));
+  const canRedo = useSelector((state) => codes.includes(selectRedoCode(state, patient.id)));
   // A point other than the prompted one stays selected until the prompt changes.
   const [selection, setSelection] = useState(null);
   const [nudgedPoint, setNudgedPoint] = useState(null);

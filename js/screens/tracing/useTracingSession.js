@@ -40,6 +40,7 @@ export function useTracingSession(params) {
     hasNext: nextCode !== code,
     showPrevious: () => showPrompt(previousCode),
     showNext: () => showPrompt(nextCode),
+    resultsLabelKey: data.isComplete ? 'tracing.actions.results' : 'tracing.actions.previewResults',
     openResults: () => navigation.navigate('results', target),
   };
 }

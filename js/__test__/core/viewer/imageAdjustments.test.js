@@ -1,0 +1,40 @@
+import {buildBlendLayers, buildFilters, DEFAULT_ADJUSTMENTS} from '../../../core/viewer/imageAdjustments';
+
+const clampLevel = (level) => Math.min(Math.max(level, 0), 1);
+
+// The formulas of the W3C's Compositing and Blending and Filter Effects specifications.
+const BLEND_MODES = {
+  normal: (backdrop, grey) => grey,
+  multiply: (backdrop, grey) => backdrop * grey,
+  difference: (backdrop, grey) => Math.abs(backdrop - grey),
+  'color-dodge': (backdrop, grey) => Math.min(1, backdrop / (1 - grey)),
+  'color-burn': (backdrop, grey) => 1 - Math.min(1, (1 - backdrop) / grey),
+};
+const FILTERS = {
+  brightness: (level, amount) => level * amount,
+  contrast: (level, amount) => (level - 0.5) * amount + 0.5,
+  invert: (level, amount) => level + amount * (1 - 2 * level),
+};
+
+const applyLayer = (level, {blendMode, grey, opacity}) =>
+  level + opacity * (BLEND_MODES[blendMode](level, grey) - level);
+const applyFilter = (level, [[name, amount]]) => clampLevel(FILTERS[name](level, amount));
+
+test('the default setting adds no layer', () => {
+  expect(buildBlendLayers(DEFAULT_ADJUSTMENTS)).toEqual([]);
+});
+
+test.each([
+  [60, 0, false],
+  [-60, 0, false],
+  [0, 100, false],
+  [0, -50, false],
+  [0, 0, true],
+  [30, 70, true],
+])('blend layers and filters agree at brightness %d, contrast %d and invert %s', (brightness, contrast, isInverted) => {
+  const adjustments = {brightness, contrast, isInverted};
+  for (const level of [0, 0.1, 0.35, 0.5, 0.62, 0.9, 1]) {
+    const filteredLevel = buildFilters(adjustments).map(Object.entries).reduce(applyFilter, level);
+    expect(buildBlendLayers(adjustments).reduce(applyLayer, level)).toBeCloseTo(filteredLevel, 6);
+  }
+});

@@ -1,0 +1,38 @@
+import {ATLAS} from '../../../catalog/anatomy';
+import {createBox, doBoxesOverlap, LABEL_HEIGHT, layOutMarkerLabels} from '../../../core/viewer/labelLayout';
+import {toScreenPoint} from '../../../core/viewer/viewTransform';
+
+const VIEWPORT = {width: 756, height: 820};
+const VIEW = {scale: 4, x: 300, y: 150};
+const MARKERS = Object.entries(ATLAS.points).map(([id, point]) => ({id, label: id, ...point}));
+
+function listLabelBoxes(markers, keepsCenterClear) {
+  const labels = layOutMarkerLabels(markers, VIEW, VIEWPORT, keepsCenterClear);
+  return markers
+    .filter(({id}) => labels[id])
+    .map((marker) => {
+      const {x, y} = toScreenPoint(marker, VIEW);
+      const {left, top, width} = labels[marker.id];
+      // Rounding moves a box by up to half a point.
+      return {id: marker.id, x: x + left + 0.5, y: y + top + 0.5, width: width - 1, height: LABEL_HEIGHT - 1};
+    });
+}
+
+test('most of the landmarks get a label', () => {
+  expect(listLabelBoxes(MARKERS).length).toBeGreaterThan(MARKERS.length / 2);
+});
+
+test('no two labels overlap', () => {
+  const boxes = listLabelBoxes(MARKERS);
+  expect(boxes.filter((box) => boxes.some((other) => other !== box && doBoxesOverlap(box, other)))).toEqual([]);
+});
+
+test('no label covers a ring', () => {
+  const rings = MARKERS.map((marker) => createBox(toScreenPoint(marker, VIEW), 14, 14));
+  expect(listLabelBoxes(MARKERS).filter((box) => rings.some((ring) => doBoxesOverlap(box, ring)))).toEqual([]);
+});
+
+test('a label moves aside from the centre, where the next landmark is expected', () => {
+  const [box] = listLabelBoxes([{id: 'B', label: 'B', x: 10, y: 65}], true);
+  expect(box.x + box.width).toBeLessThan(340);
+});
