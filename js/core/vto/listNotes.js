@@ -10,8 +10,8 @@ const INCISOR_LIMITS_MM = {
 };
 // Smaller movements are within tracing error and get no note.
 const TOLERANCE_MM = 0.5;
-// Keeps a move that is exactly at a limit from exceeding it through rounding.
-const ROUNDING_MM = 1e-6;
+// A move that is shown as the limit, to one decimal, does not exceed it.
+const ROUNDING_MM = 0.05;
 
 function listIncisorNotes(setup, placements) {
   return Object.entries(INCISOR_LIMITS_MM).flatMap(([segment, limits]) => {

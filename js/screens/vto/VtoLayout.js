@@ -10,7 +10,7 @@ const MAX_SIDE_PANEL_FRACTION = 0.58;
 // The panel's height does not follow its content, so that a note that appears during a drag cannot resize the viewer.
 const BOTTOM_PANEL_FRACTIONS = {phone: 0.51, tablet: 0.34};
 
-function Panel({controls, table}) {
+function Panel({strip, controls, table}) {
   const {isTablet, isLandscape, margin} = useLayout();
   const {bottom} = useSafeAreaInsets();
   const contentStyle = [styles.content, {paddingHorizontal: margin, paddingBottom: bottom + spacing.large}];
@@ -27,19 +27,22 @@ function Panel({controls, table}) {
     );
   }
   return (
-    <ScrollView contentContainerStyle={contentStyle}>
-      {controls}
-      {table}
-    </ScrollView>
+    <>
+      {strip}
+      <ScrollView contentContainerStyle={contentStyle}>
+        {controls}
+        {table}
+      </ScrollView>
+    </>
   );
 }
 
-/** Puts the `controls` and the `table` below the viewer, its child, in portrait, and beside it in landscape. */
-export function VtoLayout({header, controls, table, rail, children}) {
+/** Puts the panel (`strip`, `controls`, `table`) below the viewer, its child, in portrait, and beside it in landscape. */
+export function VtoLayout({header, rail, children, ...panelParts}) {
   const insets = useSafeAreaInsets();
   const {width, height, isTablet, isLandscape} = useLayout();
   const device = isTablet ? 'tablet' : 'phone';
-  const panel = <Panel controls={controls} table={table} />;
+  const panel = <Panel {...panelParts} />;
   const sideWidth = Math.min(SIDE_PANEL_WIDTHS[device], width * MAX_SIDE_PANEL_FRACTION) + insets.left;
   const sideStyle = {width: sideWidth, paddingLeft: insets.left, backgroundColor: colors.darkSurface};
   const bottomStyle = {

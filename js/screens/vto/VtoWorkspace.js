@@ -9,18 +9,24 @@ import {ToneProvider} from '../../theme/ToneProvider';
 import {ComparisonTable} from './panel/ComparisonTable';
 import {MoveControls} from './panel/MoveControls';
 import {ValueEntry} from './panel/ValueEntry';
+import {ValueStrip} from './panel/ValueStrip';
 import {DiscardDialog, ScenarioModals} from './scenarios/ScenarioModals';
 import {useVtoEditor} from './useVtoEditor';
+import {Legend} from './viewer/Legend';
 import {ViewerOverlay} from './viewer/ViewerOverlay';
 import {VtoViewer} from './viewer/VtoViewer';
 import {VtoLayout} from './VtoLayout';
 import {VtoAppBar, VtoRail, VtoTitle} from './VtoToolbars';
 
+// In a lower window the table is out of sight until the panel is scrolled.
+const MIN_HEIGHT_FOR_TABLE = 720;
+const MIN_WIDTH_FOR_FLOATING_LEGEND = 360;
+
 /** The VTO of a tracing that has an outline. `data` comes from useVtoData. */
 export function VtoWorkspace({data, initialScenarioId}) {
   const {patient, system, analysis, outline, isViewOnly, remedies} = data;
   const navigation = useNavigation();
-  const {isTablet} = useLayout();
+  const {width, height, isTablet, hasLargeText} = useLayout();
   const {decimalSeparator} = useFormat();
   const viewerRef = useRef(null);
   const [modal, setModal] = useState(null);
@@ -46,13 +52,20 @@ export function VtoWorkspace({data, initialScenarioId}) {
       editor.hasUnsavedMoves ? setModal({type: 'saveAndExport'}) : openExport(editor.openScenario),
   };
   const toolbarProps = {editor, isViewOnly, actions};
+  const hasStrip = !isTablet && (height < MIN_HEIGHT_FOR_TABLE || hasLargeText);
+  const hasLegend = width >= MIN_WIDTH_FOR_FLOATING_LEGEND;
 
   return (
     <ToneProvider tone="dark">
       <VtoLayout
         header={isTablet ? <VtoTitle editor={editor} subtitle={data.subtitle} /> : <VtoAppBar {...toolbarProps} />}
         rail={isTablet && <VtoRail {...toolbarProps} />}
-        controls={<MoveControls onType={setTypedField} {...{editor, comparison, isViewOnly, remedies}} />}
+        strip={hasStrip && <ValueStrip rows={comparison.rows} />}
+        controls={
+          <MoveControls onType={setTypedField} {...{editor, comparison, isViewOnly, remedies}}>
+            {!hasLegend && <Legend />}
+          </MoveControls>
+        }
         table={<ComparisonTable rows={comparison.rows} />}>
         <VtoViewer
           {...{viewerRef, patient, outline, setup, moves, selectedSegment, focusRectangle}}
@@ -60,7 +73,7 @@ export function VtoWorkspace({data, initialScenarioId}) {
           onEdit={editor.applyEdit}
           onSelect={editor.selectSegment}
         />
-        <ViewerOverlay isMirrored={setup.axis?.rotationSign === 1} {...{editor, comparison, actions}} />
+        <ViewerOverlay isMirrored={setup.axis?.rotationSign === 1} {...{editor, hasLegend, actions}} />
       </VtoLayout>
       {typedField && (
         <ValueEntry

@@ -1,4 +1,4 @@
-import {getSystem} from '../../../catalog/systems';
+import {SYSTEMS, getSystem} from '../../../catalog/systems';
 import {compareScenario, createVtoSetup} from '../../../catalog/vto';
 import {getFrame} from '../../../core/vto/createSetup';
 import {placeSegments} from '../../../core/vto/transforms';
@@ -61,6 +61,22 @@ describe('the comparison rows', () => {
 
   it('has no row for a measurement without its landmarks', () => {
     expect(findRow(compare(ADVANCE, 'steiner', omitLandmarks(CLASS_II_CASE, ['A'])), 'sna')).toBeUndefined();
+  });
+});
+
+describe('with only the required landmarks', () => {
+  const listChangedIds = (moves, system) =>
+    compare(moves, system.id, keepLandmarks(CLASS_II_CASE, system.requiredLandmarkCodes))
+      .rows.filter(({status, isOutcome}) => status === 'changed' && !isOutcome)
+      .map(({id}) => id);
+
+  it.each(SYSTEMS)('changes a value of $id', (system) => {
+    const moves = [...ADVANCE, {segment: 'lowerIncisor', dxMm: 0, dyMm: 0, rotDeg: 5}];
+    expect(listChangedIds(moves, system)).not.toEqual([]);
+  });
+
+  it('leaves Tweed’s angles alone when the mandible is only translated', () => {
+    expect(listChangedIds(ADVANCE, getSystem('tweed'))).toEqual([]);
   });
 });
 

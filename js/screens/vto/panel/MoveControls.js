@@ -20,8 +20,8 @@ function Note({icon, color, text}) {
   );
 }
 
-/** The segment tabs, the selected segment's three fields, and the notes that the moves call for. */
-export function MoveControls({editor, comparison, isViewOnly, remedies, onType}) {
+/** The segment tabs, the selected segment's three fields, the notes that the moves call for, and its children. */
+export function MoveControls({editor, comparison, isViewOnly, remedies, onType, children}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormat();
   const {setup, shownSegment: segment} = editor;
@@ -47,6 +47,7 @@ export function MoveControls({editor, comparison, isViewOnly, remedies, onType})
         />
       ))}
       {isViewOnly && <Note icon="lock-outline" color="textSecondary" text={t('vto.viewOnly')} />}
+      {children}
     </View>
   );
 }

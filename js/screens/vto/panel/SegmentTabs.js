@@ -8,10 +8,12 @@ import {useLayout} from '../../../hooks/useLayout';
 import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/spacing';
 
+const MIN_WIDTH_FOR_LARGER_LABELS = 360;
+
 /** Selects one of the five segments. A dot marks those that have a move of their own in `moves`. */
 export const SegmentTabs = memo(function SegmentTabs({selectedSegment, moves, onSelect}) {
   const {t} = useTranslation();
-  const {hasLargeText} = useLayout();
+  const {width, hasLargeText} = useLayout();
   const renderTab = (segment) => {
     const isSelected = segment === selectedSegment;
     const color = isSelected ? 'onSelectedContainer' : 'textPrimary';
@@ -29,7 +31,7 @@ export const SegmentTabs = memo(function SegmentTabs({selectedSegment, moves, on
           isSelected && styles.selected,
         ]}>
         <AppText
-          variant="small"
+          variant={width < MIN_WIDTH_FOR_LARGER_LABELS ? 'caption' : 'small'}
           weight={isSelected ? 600 : 500}
           color={color}
           maxFontSizeMultiplier={1.6}

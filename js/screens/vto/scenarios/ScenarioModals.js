@@ -1,9 +1,8 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {Banner} from '../../../components/Banner';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {ToggleRow} from '../../../components/ToggleRow';
+import {normaliseLabel} from '../../../core/patients/validatePatient';
 import {deleteScenario, renameScenario, saveScenario} from '../../../state/scenarios';
 import {NameDialog} from './NameDialog';
 import {ScenarioSheet} from './ScenarioSheet';
@@ -18,34 +17,25 @@ function suggestName(scenarios, t) {
   return t('vto.scenarios.defaultName', {number});
 }
 
+/** Under the open scenario's name the moves replace that scenario; under any other they become a new one. */
 function SaveDialog({data, editor, onExport, onClose}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {openScenario, moves} = editor;
-  const [isNew, setIsNew] = useState(!openScenario);
+  const {openScenario, moves, frame} = editor;
   const save = async (name) => {
-    const scenario = {
-      ...data.target,
-      scenarioId: isNew ? undefined : openScenario.id,
-      name,
-      moves,
-      frame: editor.frame,
-    };
-    const scenarioId = await dispatch(saveScenario(scenario)).unwrap();
-    editor.markSaved(scenarioId);
-    onExport?.({id: scenarioId});
+    const replacedId = normaliseLabel(name) === openScenario?.name ? openScenario.id : undefined;
+    const id = await dispatch(saveScenario({...data.target, scenarioId: replacedId, name, moves, frame})).unwrap();
+    editor.markSaved(id);
+    onExport?.({id});
   };
   return (
     <NameDialog
-      title={t('vto.scenarios.saveTitle')}
-      confirmLabel={t(onExport ? 'vto.scenarios.saveAndExport' : 'common.save')}
+      title={t(onExport ? 'vto.scenarios.saveAndExport' : 'vto.scenarios.saveTitle')}
+      hint={openScenario && t('vto.scenarios.replaceHint')}
       initialName={openScenario?.name ?? suggestName(data.scenarios, t)}
       onSubmit={save}
-      onClose={onClose}>
-      {openScenario && (
-        <ToggleRow role="checkbox" title={t('vto.scenarios.saveAsNew')} isOn={isNew} onChange={setIsNew} />
-      )}
-    </NameDialog>
+      onClose={onClose}
+    />
   );
 }
 
@@ -109,7 +99,6 @@ export function ScenarioModals({modal, setModal, data, editor, onExport}) {
       return (
         <NameDialog
           title={t('vto.scenarios.renameTitle')}
-          confirmLabel={t('vto.scenarios.rename')}
           initialName={modal.scenario.name}
           onSubmit={(name) => dispatch(renameScenario({patientId, scenarioId: modal.scenario.id, name})).unwrap()}
           onClose={showList}

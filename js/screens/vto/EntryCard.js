@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Modal, Portal} from 'react-native-paper';
+import {AppText} from '../../components/AppText';
+import {IconButton} from '../../components/IconButton';
+import {PillButton} from '../../components/PillButton';
+import {TextField} from '../../components/TextField';
+import {colors} from '../../theme/colors';
+import {radii, spacing} from '../../theme/spacing';
+import {ToneProvider} from '../../theme/ToneProvider';
+
+const TEXT_PROPS = {maxFontSizeMultiplier: 1.4};
+
+/**
+ * Asks for one line of text, with its `error`, or else its `hint`, underneath. It stands at the top of the screen and
+ * is low enough to stay clear of the keyboard in landscape too. Other props go to the field.
+ */
+export function EntryCard({title, leading, hint, error, submitLabel, isBusy, onSubmit, onClose, ...fieldProps}) {
+  const {t} = useTranslation();
+  return (
+    <Portal>
+      <Modal visible onDismiss={onClose} style={styles.frame} contentContainerStyle={styles.card}>
+        <ToneProvider tone="dark">
+          <View role="dialog" aria-label={title}>
+            <View style={styles.row}>
+              <AppText variant="heading" role="heading" style={styles.title} {...TEXT_PROPS}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label={t('common.cancel')} onPress={onClose} />
+            </View>
+            <View style={styles.row}>
+              {leading}
+              <TextField
+                autoFocus
+                selectTextOnFocus
+                disableFullscreenUI
+                submitBehavior="submit"
+                onSubmitEditing={onSubmit}
+                style={styles.field}
+                {...TEXT_PROPS}
+                {...fieldProps}
+              />
+              <PillButton label={submitLabel} isBusy={isBusy} onPress={onSubmit} style={styles.submit} />
+            </View>
+            {Boolean(error || hint) && (
+              <AppText
+                variant="small"
+                color={error ? 'error' : 'textSecondary'}
+                role={error ? 'alert' : undefined}
+                style={styles.message}
+                {...TEXT_PROPS}>
+                {error || hint}
+              </AppText>
+            )}
+          </View>
+        </ToneProvider>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {alignItems: 'center', justifyContent: 'flex-start'},
+  card: {
+    width: '94%',
+    maxWidth: 480,
+    marginTop: spacing.small,
+    paddingHorizontal: spacing.large,
+    paddingTop: spacing.tiny,
+    paddingBottom: spacing.large,
+    borderWidth: 1,
+    borderRadius: radii.panel,
+    borderColor: colors.darkDivider,
+    backgroundColor: colors.darkSurface,
+  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
+  title: {flex: 1},
+  field: {flex: 1, minWidth: 0},
+  submit: {minWidth: 64},
+  message: {marginTop: spacing.small},
+});
