@@ -1,5 +1,5 @@
 import {clampNumber} from '../geometry/scalars';
-import {buildScaleLabels, createDeviationScale, getShortDeviationText, SCALE_LIMIT} from './deviationScale';
+import {buildScaleLabels, createDeviationScale, getShortDeviationText, hasSdRows, SCALE_LIMIT} from './deviationScale';
 import {estimateTextWidth, truncateText} from './estimateTextWidth';
 import {buildMarkData, FLAGS, getMarkColorRole} from './marks';
 import {buildPolygonData, createText, mergePaths} from './shapes';
@@ -120,7 +120,7 @@ export function buildDeviationChart(rows, {width, palette, labels, rowHeight = 2
     rowHeight,
     axisShapes: [
       ...buildScaleLabels(toX, {y: axisHeight / 2, fontSize: Math.min(fontSize - 1, 12), palette}),
-      createText(labels.sd, {x: columns.deviationRight, y: axisHeight / 2}, axisStyle),
+      ...(hasSdRows(rows) ? [createText(labels.sd, {x: columns.deviationRight, y: axisHeight / 2}, axisStyle)] : []),
     ],
     axisHeight,
   };

@@ -1,7 +1,7 @@
 import {toRadians} from '../geometry/angles';
 import {clampNumber} from '../geometry/scalars';
 import {interpolatePoints, measureDistance} from '../geometry/vectors';
-import {createBox, placeLabels} from '../viewer/labelLayout';
+import {createBox, doBoxesOverlap, placeLabels} from '../viewer/labelLayout';
 import {clampPoint, containsPoint} from '../viewer/viewTransform';
 import {estimateTextWidth} from './estimateTextWidth';
 import {buildPolylineData, createText, findArcPoint, mergePaths} from './shapes';
@@ -41,7 +41,9 @@ function fitLabel(request, texts, occupiedBoxes, {viewport, textScale}) {
   const anchor = clampPoint(request.anchor, viewport, 0);
   for (const text of texts) {
     const size = {width: (estimateTextWidth(text, fontSize) + 2 * padding) * textScale, height: height * textScale};
-    const [placedLabel] = placeLabels([{...size, gaps, anchor}], {viewport, obstacles: occupiedBoxes});
+    const reach = createBox(anchor, 2 * (gaps.at(-1) + size.width), 2 * (gaps.at(-1) + size.height));
+    const obstacles = occupiedBoxes.filter((box) => doBoxesOverlap(box, reach));
+    const [placedLabel] = placeLabels([{...size, gaps, anchor}], {viewport, obstacles});
     if (placedLabel) {
       return {...request, ...placedLabel.box, text, fontSize: fontSize * textScale};
     }

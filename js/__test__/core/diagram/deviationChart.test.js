@@ -41,3 +41,9 @@ it('keeps the marker of an extreme value inside the gauge', () => {
   const marker = buildGauge({gaugePosition: 25, flag: 'above'}, {width: 112, palette}).at(-1);
   expect(Math.max(...listXValues(marker))).toBeLessThanOrEqual(112);
 });
+
+it('does not head a chart of published ranges with "SD"', () => {
+  const row = {shortName: 'Beta', flag: 'below', gaugePosition: -1.5, deviationSd: null, deviationText: '−2.0°'};
+  const {axisShapes} = buildDeviationChart([row], {width: 358, palette, labels: LABELS});
+  expect(axisShapes.map((shape) => shape.text)).not.toContain('SD');
+});

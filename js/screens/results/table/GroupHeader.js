@@ -17,8 +17,8 @@ function ColumnTitle({name, style}) {
   );
 }
 
-/** The band above a group of rows. `columns` is "wide", "compact" or "none". */
-export const GroupHeader = memo(function GroupHeader({name, columns}) {
+/** The band above a group of rows. `columns` is "wide", "compact" or "none". A group of ranges has no SD column. */
+export const GroupHeader = memo(function GroupHeader({name, columns, isRangeOnly}) {
   const palette = usePalette();
   const {margin} = useLayout();
   return (
@@ -39,7 +39,7 @@ export const GroupHeader = memo(function GroupHeader({name, columns}) {
             width={GAUGE_WIDTH}
             height={GAUGE_HEIGHT}
           />
-          <ColumnTitle name="sd" style={columnStyles.sd} />
+          <ColumnTitle name={isRangeOnly ? 'excess' : 'sd'} style={columnStyles.sd} />
           <ColumnTitle name="flag" style={columnStyles.flag} />
         </>
       )}

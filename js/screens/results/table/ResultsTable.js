@@ -51,7 +51,13 @@ export function ResultsTable({results, actions, width, header, bottomPadding = 0
   const renderItem = ({item}) => {
     switch (item.type) {
       case 'header':
-        return <GroupHeader name={item.name} columns={layout === 'stacked' ? 'none' : layout} />;
+        return (
+          <GroupHeader
+            name={item.name}
+            isRangeOnly={item.isRangeOnly}
+            columns={layout === 'stacked' ? 'none' : layout}
+          />
+        );
       case 'optionalHeader':
         return <GroupHeader name={t('results.table.optionalGroup')} columns="none" />;
       case 'invitation':

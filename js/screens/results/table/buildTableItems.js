@@ -1,6 +1,11 @@
+import {hasSdRows} from '../../../core/diagram/deviationScale';
+
 const createRowItem = (row) => ({type: 'row', key: row.measurementId, row});
 
-const createHeaderItem = (group) => ({type: 'header', key: `header-${group.id}`, name: group.name});
+function createHeaderItem({id, name, rows}) {
+  const isRangeOnly = rows.some((row) => row.gaugePosition !== null) && !hasSdRows(rows);
+  return {type: 'header', key: `header-${id}`, name, isRangeOnly};
+}
 
 /** Returns the invitation to an optional `group` that the user has not taken, or null when it needs none. */
 function createInvitationItem(group, {system, tracing, measurementCase}) {
