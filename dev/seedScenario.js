@@ -9,6 +9,7 @@ import {saveScenario} from '../js/state/scenarios';
 import {updateSettings} from '../js/state/settings';
 import {selectTracing} from '../js/state/tracingSelectors';
 import {setOptionalGroups} from '../js/state/tracingThunks';
+import {seedPractice} from './seedPractice';
 
 const DEFAULT_SAMPLE_ID = 'adam';
 
@@ -92,6 +93,9 @@ export async function seedScenario(services, scenario, readSampleImages) {
   }
   for (const [index, report] of reports.entries()) {
     ids[report.id ?? `report${index}`] = await seedReport(context, resolveIds(report));
+  }
+  if (scenario.practice) {
+    await seedPractice(run, scenario.practice);
   }
   if (isRevoked) {
     await services.billing.revokePurchase();

@@ -2,7 +2,7 @@ import {selectUnreadableRecords} from '../../state/appSlice';
 import {createSeededApp} from '../support/createSeededApp';
 import {flushPromises} from '../support/createTestApp';
 import {countReferencedFiles, describeAppData} from '../support/describeAppData';
-import {WRITE_OPERATIONS} from '../support/writeOperations';
+import {PRACTICE_OPERATIONS, WRITE_OPERATIONS} from '../support/writeOperations';
 
 const WRITE_METHODS = {
   keyValueStorage: ['setMany', 'removeMany'],
@@ -30,7 +30,7 @@ function maskGeneratedValues(data) {
 }
 
 async function runOperation(createThunk, runStep) {
-  const app = await createSeededApp();
+  const app = await createSeededApp({practice: {attemptCount: 2}});
   const oldData = await describeAppData(app);
   const thunk = await createThunk(app);
   const methodNames = [];
@@ -52,7 +52,7 @@ async function restartAndDescribe(app) {
   return data;
 }
 
-describe.each(Object.entries(WRITE_OPERATIONS))('%s', (operationName, createThunk) => {
+describe.each(Object.entries({...WRITE_OPERATIONS, ...PRACTICE_OPERATIONS}))('%s', (operationName, createThunk) => {
   let stepIndexes;
   let commitIndex;
   let newData;

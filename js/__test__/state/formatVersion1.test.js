@@ -5,6 +5,7 @@ import {openPatient} from '../../state/casework';
 import {selectIsUnlocked} from '../../state/entitlementSlice';
 import {selectPoints} from '../../state/landmarkSelectors';
 import {selectPatient} from '../../state/patientSelectors';
+import {openPractice, selectPracticeProgress, selectPracticeSchedule} from '../../state/practice';
 import {selectPatientReports} from '../../state/reports';
 import {selectScenarios} from '../../state/scenarios';
 import {selectSettings} from '../../state/settings';
@@ -23,6 +24,7 @@ beforeAll(async () => {
   app = await createTestApp({device: createFakeDevice({records, documents, switches: {isOffline: true}})});
   await app.run(openPatient(PATIENT_ID));
   await app.run(openPatient('adam'));
+  await app.run(openPractice());
 });
 
 it('reads every record', () => {
@@ -85,6 +87,21 @@ it('opens the image, thumbnail and report files', async () => {
 
 it('opens the settings', () => {
   expect(app.select(selectSettings)).toMatchObject(fixture.records['settings/app'].value);
+});
+
+it('opens the practice schedule', () => {
+  expect(app.select(selectPracticeSchedule).Po.review).toEqual({step: 0, dueOn: '2026-03-02'});
+});
+
+it('opens the practice history', () => {
+  expect(app.select(selectPracticeProgress)).toMatchObject({
+    landmarks: [
+      {code: 'Po', isOnTarget: false, attemptCount: 2, meanErrorMm: 5},
+      {code: 'S', isOnTarget: true, attemptCount: 1, meanErrorMm: 0.5},
+    ],
+    trendMm: [2.75],
+    tests: [{systemId: 'steiner', score: 82, durationSeconds: 245, takenOn: '2026-03-02'}],
+  });
 });
 
 it('opens the entitlement', () => {

@@ -15,11 +15,11 @@ const SCENARIO = {
 
 /**
  * Starts an unlocked test app that holds one calibrated user patient with a complete Steiner tracing, a scenario and a
- * report. The result also has `patientId`, `scenarioId` and `reportId`.
+ * report, and any `practice` of a scenario. The result also has `patientId`, `scenarioId` and `reportId`.
  */
-export async function createSeededApp(options) {
+export async function createSeededApp({practice, ...options} = {}) {
   const device = createFakeDevice();
-  const ids = await seedScenario(createFakeServices({device}), SCENARIO);
+  const ids = await seedScenario(createFakeServices({device}), {...SCENARIO, practice});
   return {...(await createTestApp({device, ...options})), ...ids};
 }
 

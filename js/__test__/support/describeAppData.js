@@ -1,6 +1,7 @@
 import {openPatient, selectCasework} from '../../state/casework';
 import {selectIsUnlocked} from '../../state/entitlementSlice';
 import {selectSamplePatients, selectUserPatients} from '../../state/patientSelectors';
+import {openPractice, selectPracticeProgress, selectPracticeSchedule} from '../../state/practice';
 import {selectPatientReports} from '../../state/reports';
 import {selectSettings} from '../../state/settings';
 
@@ -21,7 +22,9 @@ export async function describeAppData(app) {
   for (const patient of [...app.select(selectSamplePatients), ...app.select(selectUserPatients)]) {
     patients[patient.id] = await describePatient(app, patient);
   }
-  return {patients, settings: app.select(selectSettings), isUnlocked: app.select(selectIsUnlocked)};
+  await app.run(openPractice());
+  const practice = {schedule: app.select(selectPracticeSchedule), progress: app.select(selectPracticeProgress)};
+  return {patients, practice, settings: app.select(selectSettings), isUnlocked: app.select(selectIsUnlocked)};
 }
 
 /** Returns the number of stored files that the result of `describeAppData` refers to. */

@@ -1,3 +1,5 @@
+import {scorePoint} from '../../catalog/practice';
+import {getSample} from '../../catalog/samples';
 import {markLandmarkNotVisible, placeLandmark, removeLandmark, setTypedValue} from '../../state/landmarkThunks';
 import {
   calibratePatient,
@@ -6,6 +8,7 @@ import {
   deletePatient,
   updatePatient,
 } from '../../state/patientThunks';
+import {resetPractice, saveAttempts} from '../../state/practice';
 import {deleteReport} from '../../state/reports';
 import {deleteScenario, renameScenario, saveScenario} from '../../state/scenarios';
 import {setResumeCode, resetTracing} from '../../state/tracingThunks';
@@ -36,4 +39,11 @@ export const WRITE_OPERATIONS = {
   'delete a scenario': ({patientId, scenarioId}) => deleteScenario({patientId, scenarioId}),
   'save a report': (app) => prepareReport(app, app.patientId),
   'delete a report': ({reportId}) => deleteReport(reportId),
+};
+
+/** Each way to change the practice progress, in the same form. Practice is free, so these need no unlock. */
+export const PRACTICE_OPERATIONS = {
+  'save a practice attempt': () =>
+    saveAttempts({roundId: 'next', attempts: [scorePoint(getSample('adam'), 'S', {x: 1, y: 2})]}),
+  'reset practice': () => resetPractice(),
 };

@@ -10,6 +10,13 @@ const isSelectionEntry = (entry) =>
 const isCephalogram = (value) =>
   isString(value?.imagePath) && isString(value.thumbnailPath) && value.widthPx > 0 && value.heightPx > 0;
 
+const isListOf = (value, isValidItem) => Array.isArray(value) && value.every(isValidItem);
+
+const isReview = (review) => review === null || (Number.isInteger(review.step) && isString(review.dueOn));
+
+const isAttempt = ({grade, offset}) =>
+  isString(grade) && (offset === null || [offset.forwardMm, offset.upMm].every(Number.isFinite));
+
 /**
  * The kinds of stored record. docs/storage.md describes their fields.
  * - `isValid(value)`: whether a stored value has the shape that the app relies on.
@@ -41,6 +48,16 @@ export const RECORD_TYPES = {
     isValid: ({dismissedHintIds, blumSelection = null}) =>
       Array.isArray(dismissedHintIds) &&
       (blumSelection === null || (Array.isArray(blumSelection) && blumSelection.every(isSelectionEntry))),
+  },
+  practiceSchedule: {
+    isValid: (schedule) => isMapOf(schedule, ({practisedOn, review}) => isString(practisedOn) && isReview(review)),
+  },
+  practiceHistory: {
+    isLoadedOnDemand: true,
+    isValid: ({landmarks, rounds, tests}) =>
+      isMapOf(landmarks, ({recentAttempts}) => isListOf(recentAttempts, isAttempt)) &&
+      isListOf(rounds, ({pointCount, errorSumMm}) => pointCount > 0 && Number.isFinite(errorSumMm)) &&
+      isListOf(tests, ({score, durationSeconds, takenOn}) => score >= 0 && durationSeconds >= 0 && isString(takenOn)),
   },
   entitlement: {
     isValid: ({owned}) => typeof owned === 'boolean',

@@ -1,0 +1,32 @@
+import {analyseSample} from '../../../catalog/practice';
+import {getSample} from '../../../catalog/samples';
+import {getSystem} from '../../../catalog/systems';
+import {addVectors, rotateVector, subtractVectors} from '../../../core/geometry/vectors';
+import {compareConclusions, compareValues} from '../../../core/practice/compareAnalyses';
+
+const sample = getSample('adam');
+const {A, N} = sample.referencePoints;
+const analyse = (changes) =>
+  analyseSample(getSystem('steiner'), sample, {...sample.referencePoints, ...changes}, {decimalSeparator: '.'});
+const reference = analyse();
+// Turning A about N changes SNA by exactly that angle.
+const protruded = analyse({A: addVectors(N, rotateVector(subtractVectors(A, N), -8))});
+
+const findValue = (analysis, id) => compareValues(analysis, reference).find(({row}) => row.measurementId === id);
+
+it('gives the signed difference from the reference', () => {
+  expect(findValue(protruded, 'sna')).toMatchObject({difference: expect.closeTo(8), isFlagChanged: true});
+});
+
+it('leaves a value that does not use the point unchanged', () => {
+  expect(findValue(protruded, 'snb')).toMatchObject({difference: 0, isFlagChanged: false});
+});
+
+it('gives no difference for a value that the tracing lacks', () => {
+  expect(findValue(analyse({A: undefined}), 'sna')).toMatchObject({difference: null, isFlagChanged: false});
+});
+
+it('reports the conclusion that differs', () => {
+  const isSameById = Object.fromEntries(compareConclusions(protruded, reference).map(({id, isSame}) => [id, isSame]));
+  expect(isSameById).toMatchObject({skeletalClass: false, growthPattern: true});
+});

@@ -1,0 +1,13 @@
+import {scoreTest} from '../../../core/practice/summarizeAttempts';
+
+const EXPECTED_CALLS = {skeletalClass: 'classII', growthPattern: 'average'};
+
+it.each([
+  [['onTarget', 'onTarget'], EXPECTED_CALLS, 100],
+  [['onTarget', 'nearMiss'], EXPECTED_CALLS, 80],
+  [['onTarget', 'onTarget'], {skeletalClass: 'classI', growthPattern: 'average'}, 90],
+  [['offTarget', 'skipped'], {skeletalClass: 'classI', growthPattern: 'vertical'}, 0],
+])('scores the grades %j and the calls %j as %d', (grades, calls, score) => {
+  const attempts = grades.map((grade) => ({grade}));
+  expect(scoreTest(attempts, calls, EXPECTED_CALLS)).toBe(score);
+});

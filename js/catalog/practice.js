@@ -1,0 +1,63 @@
+import feedbackByCode from '../../json/practice/feedback.json';
+import toleranceByCode from '../../json/practice/tolerances.json';
+import {compareConclusions} from '../core/practice/compareAnalyses';
+import {scoreAttempt} from '../core/practice/scoreAttempt';
+import {analyseCase} from './analysis';
+import {LANDMARK_GROUPS, LANDMARKS} from './landmarks';
+import {getMeasurement, measureCase} from './measurements';
+import {getSystem, SYSTEMS} from './systems';
+
+const OVERVIEW_SYSTEM_ID = 'posture-growth-class';
+const MAIN_CONCLUSION_IDS = ['skeletalClass', 'growthPattern', 'maturation'];
+
+const countSystems = (code) => SYSTEMS.filter((system) => system.requiredLandmarkCodes.includes(code)).length;
+
+/** Every landmark code in the order of learning: the ones that most analyses need come first. */
+export const CURRICULUM_CODES = LANDMARKS.map(({code}) => ({code, systemCount: countSystems(code)}))
+  .sort((first, second) => second.systemCount - first.systemCount)
+  .map(({code}) => code);
+
+/** The anatomical regions, each `{id, name, codes}`. */
+export const PRACTICE_REGIONS = LANDMARK_GROUPS.map((group) => ({
+  ...group,
+  codes: LANDMARKS.filter((landmark) => landmark.group === group.id).map(({code}) => code),
+}));
+
+/** Returns `{alongMm, acrossMm, contourDegrees?, basis}`; docs/practice.md explains the fields. */
+export const getTolerance = (code) => toleranceByCode[code];
+
+export const getTypicalMistake = (code) => feedbackByCode[code].mistake;
+
+/** Returns the attempt that scoreAttempt describes, scored with the landmark's own tolerance. */
+export function scorePoint(sample, code, point) {
+  return scoreAttempt(sample, code, point, getTolerance(code));
+}
+
+/** Analyses `points` as a tracing of `sample`. `options` are those of analyseCase. */
+export function analyseSample(system, sample, points, options) {
+  return analyseCase(system, {...sample, points}, options);
+}
+
+/**
+ * Returns `{measurement, referenceValue, value}` for the reference tracing with only the attempt's point exchanged, or
+ * null when the point gives no value or no measurement uses the landmark.
+ */
+export function measureEffect(sample, {code, point}) {
+  const {measurementId} = feedbackByCode[code];
+  if (!measurementId || !point) {
+    return null;
+  }
+  const measure = (points) => measureCase({...sample, points}, [measurementId])[measurementId];
+  const value = measure({...sample.referencePoints, [code]: point});
+  const referenceValue = measure(sample.referencePoints);
+  return value === null ? null : {measurement: getMeasurement(measurementId), referenceValue, value};
+}
+
+/** Returns the class, growth pattern or maturation stage that the attempt's point alone changes, or undefined. */
+export function findChangedConclusion(sample, {code, point}, options) {
+  const analyse = (points) => analyseSample(getSystem(OVERVIEW_SYSTEM_ID), sample, points, options);
+  const points = point ? {...sample.referencePoints, [code]: point} : sample.referencePoints;
+  return compareConclusions(analyse(points), analyse(sample.referencePoints)).find(
+    ({id, isSame}) => !isSame && MAIN_CONCLUSION_IDS.includes(id),
+  );
+}

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {getTypicalMistake} from '../../catalog/practice';
+import {GRADES} from '../../core/practice/scoreAttempt';
+import {radii, spacing} from '../../theme/spacing';
+import {usePalette} from '../../theme/ToneProvider';
+import {AppText} from '../AppText';
+import {PillButton} from '../PillButton';
+import {AttemptRow} from '../practice/AttemptRow';
+import {GradeSummary} from '../practice/GradeSummary';
+
+function compareWorstFirst(first, second) {
+  return GRADES.indexOf(second.grade) - GRADES.indexOf(first.grade) || second.distanceMm - first.distanceMm;
+}
+
+function SelectedPoint({attempt, scrollRef, onClose, onMovePoint}) {
+  const {t} = useTranslation();
+  const scrollIntoView = ({nativeEvent}) => scrollRef.current?.scrollTo({y: nativeEvent.layout.y, animated: false});
+  return (
+    <View onLayout={scrollIntoView} style={[styles.item, {backgroundColor: usePalette().surfaceVariant}]}>
+      <AttemptRow attempt={attempt} aria-expanded onPress={onClose} style={styles.row} />
+      <View style={styles.details}>
+        <AppText variant="overline" color="textSecondary">
+          {t('practice.typicalMistake')}
+        </AppText>
+        <AppText variant="small">{getTypicalMistake(attempt.code)}</AppText>
+        {onMovePoint && (
+          <PillButton
+            variant="outlined"
+            isCompact
+            label={t('practice.comparison.move')}
+            onPress={() => onMovePoint(attempt.code)}
+            style={styles.button}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Lists `attempts`, worst first, as direct children of the scroll view `scrollRef`. The selected one is expanded. */
+export function PointList({attempts, selectedCode, scrollRef, onSelect, onMovePoint}) {
+  const renderAttempt = (attempt) =>
+    attempt.code === selectedCode ? (
+      <SelectedPoint key={attempt.code} {...{attempt, scrollRef, onMovePoint}} onClose={() => onSelect(null)} />
+    ) : (
+      <AttemptRow
+        key={attempt.code}
+        attempt={attempt}
+        aria-expanded={false}
+        onPress={() => onSelect(attempt.code)}
+        style={[styles.item, styles.row]}
+      />
+    );
+  return (
+    <>
+      <GradeSummary attempts={attempts} />
+      {[...attempts].sort(compareWorstFirst).map(renderAttempt)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {marginHorizontal: -spacing.small, marginVertical: -spacing.tiny, borderRadius: radii.chip},
+  row: {paddingHorizontal: spacing.small, paddingVertical: 6, borderRadius: radii.chip},
+  details: {gap: 2, padding: spacing.medium, paddingTop: spacing.tiny},
+  button: {marginTop: spacing.small},
+});

@@ -1,0 +1,47 @@
+// A round is a list of items `{code, sampleId}`. `random` returns numbers from 0 up to 1, as Math.random does.
+
+export const ROUND_LENGTH = 10;
+
+const MAX_LEADING_WEAK_COUNT = 3;
+const MAX_DRILL_REPEAT_COUNT = 5;
+
+/** Returns one of `sampleIds` that is not among `usedIds`, or any of them when all are. */
+export function pickSampleId(sampleIds, usedIds, random) {
+  const unusedIds = sampleIds.filter((id) => !usedIds.includes(id));
+  const candidateIds = unusedIds.length > 0 ? unusedIds : sampleIds;
+  return candidateIds[Math.floor(random() * candidateIds.length)];
+}
+
+/** Chooses a round's landmarks from `codes`: a few weak ones, then new ones in order, then the least recently seen. */
+export function chooseRoundCodes(codes, schedule) {
+  const newCodes = codes.filter((code) => !schedule[code]);
+  const practisedCodes = codes
+    .filter((code) => schedule[code])
+    .sort((first, second) => schedule[first].practisedOn.localeCompare(schedule[second].practisedOn));
+  const weakCodes = practisedCodes.filter((code) => !schedule[code].isOnTarget);
+  const rankedCodes = [...weakCodes.slice(0, MAX_LEADING_WEAK_COUNT), ...newCodes, ...weakCodes, ...practisedCodes];
+  return [...new Set(rankedCodes)].slice(0, ROUND_LENGTH);
+}
+
+/** Plans `codes` on one patient, on whom none of them was last attempted. */
+export function planGuidedRound(codes, {schedule, sampleIds, random}) {
+  const lastIds = codes.map((code) => schedule[code]?.sampleId);
+  const sampleId = pickSampleId(sampleIds, lastIds, random);
+  return codes.map((code) => ({code, sampleId}));
+}
+
+/** Plans each of `codes`, which may repeat, on a patient other than those of its last attempt and its repeats. */
+export function planMixedRound(codes, {schedule, sampleIds, random}) {
+  const items = [];
+  for (const code of codes.slice(0, ROUND_LENGTH)) {
+    const plannedIds = items.filter((item) => item.code === code).map(({sampleId}) => sampleId);
+    items.push({code, sampleId: pickSampleId(sampleIds, [schedule[code]?.sampleId, ...plannedIds], random)});
+  }
+  return items;
+}
+
+/** Plans a few `codes` in turn, each on several patients. */
+export function planDrill(codes, context) {
+  const repeatCount = Math.min(MAX_DRILL_REPEAT_COUNT, Math.floor(ROUND_LENGTH / codes.length));
+  return planMixedRound(Array.from({length: repeatCount}, () => codes).flat(), context);
+}

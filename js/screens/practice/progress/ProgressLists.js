@@ -1,0 +1,113 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {getLandmark} from '../../../catalog/landmarks';
+import {getSystem} from '../../../catalog/systems';
+import {AppText} from '../../../components/AppText';
+import {EmptyState} from '../../../components/EmptyState';
+import {ListGroup} from '../../../components/ListGroup';
+import {ListRow} from '../../../components/ListRow';
+import {joinPair} from '../../../components/practice/attemptTexts';
+import {SectionHeading} from '../../../components/SectionHeading';
+import {formatDuration} from '../../../core/format/formatDuration';
+import {useFormat} from '../../../hooks/useFormat';
+import {useLayout} from '../../../hooks/useLayout';
+import {spacing} from '../../../theme/spacing';
+import {StatusMark} from './StatusMark';
+
+const COLLAPSED_ROW_COUNT = 4;
+
+/** A row that ends with `figure`, which moves into the subtitle when text is large. */
+function FigureRow({figure, subtitle, ...rowProps}) {
+  const {hasLargeText} = useLayout();
+  const figureText = (
+    <AppText variant="label" isTabular>
+      {figure}
+    </AppText>
+  );
+  return (
+    <ListRow
+      subtitle={hasLargeText && figure ? `${figure} · ${subtitle}` : subtitle}
+      trailing={!hasLargeText && figureText}
+      hasChevron
+      style={styles.row}
+      {...rowProps}
+    />
+  );
+}
+
+function LandmarkRow({landmark, onPractise}) {
+  const {t} = useTranslation();
+  const {formatQuantity} = useFormat();
+  const {code, isOnTarget, biasDirections, onTargetCount, recentCount, meanErrorMm} = landmark;
+  const directionTexts = biasDirections.map((direction) => t(`practice.directions.${direction}`));
+  return (
+    <FigureRow
+      testID={`progress-${code}`}
+      accessibilityHint={t('practice.progress.practiseHint')}
+      leading={<StatusMark isOnTarget={isOnTarget} />}
+      title={getLandmark(code).name}
+      subtitle={
+        directionTexts.length > 0
+          ? t('practice.progress.bias', {directions: joinPair(directionTexts, t)})
+          : t('practice.progress.recent', {onTargetCount, total: recentCount})
+      }
+      figure={meanErrorMm === null ? '' : formatQuantity(meanErrorMm, 'mm')}
+      onPress={() => onPractise([code])}
+    />
+  );
+}
+
+/** What to practise next, the recent tests, and the other landmarks from the weakest on. */
+export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPractise}) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const otherLandmarks = landmarks.slice(nextLandmarks.length);
+  const shownLandmarks = isExpanded ? otherLandmarks : otherLandmarks.slice(0, COLLAPSED_ROW_COUNT);
+  const renderLandmark = (landmark) => <LandmarkRow key={landmark.code} landmark={landmark} onPractise={onPractise} />;
+  const renderTest = ({systemId, score, durationSeconds, takenOn}, index) => (
+    <FigureRow
+      key={index}
+      title={getSystem(systemId).name}
+      subtitle={`${formatDate(takenOn)} · ${formatDuration(durationSeconds)}`}
+      figure={t('practice.test.score', {score})}
+    />
+  );
+  return (
+    <>
+      <SectionHeading title={t('practice.progress.next')} />
+      {nextLandmarks.length > 0 ? (
+        <ListGroup>{nextLandmarks.map(renderLandmark)}</ListGroup>
+      ) : (
+        <EmptyState
+          icon="check"
+          title={t('practice.progress.nothingWeakTitle')}
+          message={t('practice.progress.nothingWeakMessage')}
+        />
+      )}
+      {tests.length > 0 && (
+        <>
+          <SectionHeading title={t('practice.progress.tests')} />
+          <ListGroup>{tests.map(renderTest)}</ListGroup>
+        </>
+      )}
+      {otherLandmarks.length > 0 && (
+        <>
+          <SectionHeading title={t('practice.progress.others')} />
+          <ListGroup>
+            {shownLandmarks.map(renderLandmark)}
+            {shownLandmarks.length < otherLandmarks.length && (
+              <ListRow
+                title={t('practice.progress.showAll', {total: otherLandmarks.length})}
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
+          </ListGroup>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({row: {paddingVertical: spacing.small}});

@@ -1,0 +1,113 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {findChangedConclusion, getTypicalMistake, measureEffect} from '../../../catalog/practice';
+import {AppText} from '../../../components/AppText';
+import {describeFeedback} from '../../../components/practice/attemptTexts';
+import {GradeBadge} from '../../../components/practice/GradeBadge';
+import {getFractionDigits} from '../../../core/norms/rounding';
+import {useFormat} from '../../../hooks/useFormat';
+import {useLayout} from '../../../hooks/useLayout';
+import {colors} from '../../../theme/colors';
+import {radii, spacing} from '../../../theme/spacing';
+import {SketchRow} from './SketchRow';
+
+function Figure({label, text, color, style}) {
+  return (
+    <View accessible style={[styles.figure, style]}>
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+      <AppText variant="heading" color={color} isTabular maxFontSizeMultiplier={1.3}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+function Effect({sample, attempt}) {
+  const {t} = useTranslation();
+  const {formatQuantity, decimalSeparator} = useFormat();
+  const effect = useMemo(() => measureEffect(sample, attempt), [sample, attempt]);
+  const conclusion = useMemo(
+    () => findChangedConclusion(sample, attempt, {decimalSeparator}),
+    [sample, attempt, decimalSeparator],
+  );
+  if (!effect) {
+    return null;
+  }
+  const {measurement, value, referenceValue} = effect;
+  const {unit, shortName} = measurement;
+  const formatValue = (number, hasPlusSign) =>
+    formatQuantity(number, unit, {hasPlusSign, fractionDigits: getFractionDigits(unit)});
+  return (
+    <View testID="practiceEffect" style={styles.effect}>
+      <View style={styles.figures}>
+        <Figure
+          label={t('practice.round.effect', {name: shortName})}
+          text={formatValue(value - referenceValue, true)}
+          color="highlight"
+          style={styles.mainFigure}
+        />
+        <Figure label={t('practice.figure.reference')} text={formatValue(referenceValue)} />
+        <Figure label={t('practice.figure.learner')} text={formatValue(value)} />
+      </View>
+      {conclusion && (
+        <AppText variant="caption" color="highlight">
+          {t('practice.round.changedConclusion', {title: conclusion.title, referenceTitle: conclusion.referenceTitle})}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** Explains a scored attempt: how far off and in which direction, the typical mistake, and the effect on a value. */
+export function Feedback({sample, attempt}) {
+  const {t} = useTranslation();
+  const {formatQuantity} = useFormat();
+  const {isTablet} = useLayout();
+  const {title, detail} = describeFeedback(attempt, {t, formatQuantity});
+  return (
+    <>
+      <View testID="practiceFeedback" role="status" aria-live="polite">
+        <View style={styles.titleRow}>
+          <AppText variant="title" weight={700} role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+            {title}
+          </AppText>
+          <GradeBadge grade={attempt.grade} />
+        </View>
+        <AppText variant="small" color="textSecondary">
+          {detail}
+        </AppText>
+      </View>
+      <SketchRow sample={sample} code={attempt.code} size={88}>
+        <AppText variant="overline" color="textSecondary">
+          {t(attempt.grade === 'onTarget' ? 'practice.round.watchFor' : 'practice.typicalMistake')}
+        </AppText>
+        <AppText variant={isTablet ? 'body' : 'small'}>{getTypicalMistake(attempt.code)}</AppText>
+      </SketchRow>
+      <Effect sample={sample} attempt={attempt} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.tiny,
+  },
+  title: {flexShrink: 1},
+  effect: {
+    gap: spacing.tiny,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+    backgroundColor: colors.darkSurfaceVariant,
+  },
+  figures: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.medium},
+  figure: {flexGrow: 1},
+  mainFigure: {flexShrink: 1},
+});

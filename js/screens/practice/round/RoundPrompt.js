@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {getLandmark} from '../../../catalog/landmarks';
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
+import {PillButton} from '../../../components/PillButton';
+import {LandmarkHeading} from '../../../components/viewer/LandmarkHeading';
+import {useLayout} from '../../../hooks/useLayout';
+import {selectSettings} from '../../../state/settings';
+import {spacing} from '../../../theme/spacing';
+import {SketchRow} from './SketchRow';
+
+function GestureHint() {
+  const {t} = useTranslation();
+  const tool = useSelector(selectSettings).inputMode === 'stylus' ? 'stylus' : 'finger';
+  return (
+    <View style={styles.gestureHint}>
+      <Icon name={tool === 'stylus' ? 'pen' : 'gesture-tap'} size={20} color="textSecondary" />
+      <AppText variant="caption" color="textSecondary" style={styles.gestureText}>
+        {`${t(`tracing.hint.${tool}.title`)}. ${t(`tracing.hint.${tool}.message`)}`}
+      </AppText>
+    </View>
+  );
+}
+
+/** Asks for a landmark. The sketch and definition of one that the learner already knows appear only on request. */
+export function RoundPrompt({step: {sample, code, isKnown}, isRetry}) {
+  const {t} = useTranslation();
+  const {isTablet} = useLayout();
+  const [isHintShown, setIsHintShown] = useState(!isKnown);
+  const heading = (
+    <View aria-live="polite">
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        {t(isRetry ? 'practice.round.retry' : 'practice.round.find')}
+      </AppText>
+      <LandmarkHeading code={code} maxLargeTitleLength={isTablet || !isHintShown ? undefined : 14} />
+    </View>
+  );
+  return (
+    <>
+      {isHintShown ? (
+        <SketchRow sample={sample} code={code} size={124}>
+          {heading}
+          <AppText variant={isTablet ? 'body' : 'small'}>{getLandmark(code).description}</AppText>
+        </SketchRow>
+      ) : (
+        <View style={styles.recall}>
+          {heading}
+          <AppText>{t('practice.round.fromMemory')}</AppText>
+          <PillButton
+            variant="tonal"
+            isCompact
+            icon="lightbulb-outline"
+            label={t('practice.round.showHint')}
+            onPress={() => setIsHintShown(true)}
+          />
+        </View>
+      )}
+      <GestureHint />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  recall: {alignItems: 'flex-start', gap: spacing.small},
+  gestureHint: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 'auto', marginBottom: spacing.tiny},
+  gestureText: {flex: 1},
+});

@@ -1,0 +1,84 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {analyseSample} from '../../../catalog/practice';
+import {AppText} from '../../../components/AppText';
+import {ComparisonView} from '../../../components/comparison/ComparisonView';
+import {GradeSummary} from '../../../components/practice/GradeSummary';
+import {VerdictRow} from '../../../components/practice/VerdictRow';
+import {formatDuration} from '../../../core/format/formatDuration';
+import {CALL_OPTIONS} from '../../../core/practice/summarizeAttempts';
+import {useFormat} from '../../../hooks/useFormat';
+import {spacing} from '../../../theme/spacing';
+
+function Score({test: {sample, calls, result}}) {
+  const {t} = useTranslation();
+  const {teachingNote} = sample;
+  const renderCall = (topic) => {
+    const isCorrect = calls[topic] === teachingNote[topic];
+    const names = {
+      call: t(`practice.test.calls.${calls[topic]}`),
+      expected: t(`practice.test.calls.${teachingNote[topic]}`),
+    };
+    return (
+      <VerdictRow
+        key={topic}
+        topic={t(`practice.test.topics.${topic}`)}
+        text={t(isCorrect ? 'practice.test.correct' : 'practice.test.incorrect', names)}
+        isCorrect={isCorrect}
+      />
+    );
+  };
+  return (
+    <>
+      <View role="status" aria-live="polite" style={styles.header}>
+        <AppText testID="testScore" variant="display" color="primary" maxFontSizeMultiplier={1.3} style={styles.score}>
+          {t('practice.test.score', {score: result.score})}
+        </AppText>
+        <AppText variant="small" color="textSecondary" style={styles.detail}>
+          {t('practice.test.scoreDetail', {time: formatDuration(result.durationSeconds)})}
+        </AppText>
+      </View>
+      <GradeSummary attempts={result.attempts} />
+      <View>{Object.keys(CALL_OPTIONS).map(renderCall)}</View>
+      <View>
+        <AppText variant="label">{`${sample.label}: ${teachingNote.title}`}</AppText>
+        <AppText variant="small" color="textSecondary">
+          {teachingNote.text}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+/** The score of a finished test, followed by the review of its points and values. */
+export function TestResult({test}) {
+  const {t} = useTranslation();
+  const {decimalSeparator} = useFormat();
+  const {system, sample, points, result} = test;
+  const analyses = useMemo(
+    () => ({
+      analysis: analyseSample(system, sample, points, {decimalSeparator}),
+      referenceAnalysis: analyseSample(system, sample, sample.referencePoints, {decimalSeparator}),
+    }),
+    [system, sample, points, decimalSeparator],
+  );
+  return (
+    <ComparisonView
+      testID="practiceTestScreen"
+      isModal
+      title={t('practice.test.title', {system: system.name})}
+      subtitle={sample.label}
+      sample={sample}
+      attempts={result.attempts}
+      firstTab={{label: t('practice.test.scoreTab'), content: <Score test={test} />}}
+      {...analyses}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.large},
+  score: {fontSize: 40, lineHeight: 46},
+  detail: {flex: 1},
+});

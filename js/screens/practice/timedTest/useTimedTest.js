@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import uuid from 'react-native-uuid';
+import {useDispatch} from 'react-redux';
+import {scorePoint} from '../../../catalog/practice';
+import {scoreTest} from '../../../core/practice/summarizeAttempts';
+import {saveAttempts} from '../../../state/practice';
+
+export const getElapsedSeconds = (startTime) => Math.max(0, Math.floor((Date.now() - startTime) / 1000));
+
+/** Runs a test of `system` on `sample`. `code` is undefined while the learner makes the calls; `result` ends it. */
+export function useTimedTest(system, sample) {
+  const dispatch = useDispatch();
+  const [startTime] = useState(Date.now);
+  const [index, setIndex] = useState(0);
+  const [points, setPoints] = useState({});
+  const [calls, setCalls] = useState({});
+  const [result, setResult] = useState(null);
+  const codes = system.requiredLandmarkCodes;
+  const code = codes[index];
+
+  const submitTest = () => {
+    const attempts = codes.map((attemptCode) => scorePoint(sample, attemptCode, points[attemptCode] ?? null));
+    const score = scoreTest(attempts, calls, sample.teachingNote);
+    const test = {systemId: system.id, score, durationSeconds: getElapsedSeconds(startTime)};
+    setResult({...test, attempts});
+    dispatch(saveAttempts({roundId: uuid.v4(), attempts, test}));
+  };
+
+  return {
+    system,
+    sample,
+    startTime,
+    codes,
+    index,
+    code,
+    points,
+    calls,
+    result,
+    submitTest,
+    setPoint: (point) => setPoints({...points, [code]: point}),
+    setCall: (topic, category) => setCalls({...calls, [topic]: category}),
+    showPrevious: () => setIndex(index - 1),
+    showNext: () => setIndex(index + 1),
+  };
+}

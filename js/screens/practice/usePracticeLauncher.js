@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import {sortLandmarkCodes} from '../../catalog/landmarks';
+import {CURRICULUM_CODES} from '../../catalog/practice';
+import {SAMPLES} from '../../catalog/samples';
+import {
+  chooseRoundCodes,
+  pickSampleId,
+  planDrill,
+  planGuidedRound,
+  planMixedRound,
+} from '../../core/practice/planRound';
+import {selectPracticeSchedule} from '../../state/practice';
+
+const SAMPLE_IDS = SAMPLES.map(({id}) => id);
+
+/** Returns the functions that plan and open a round or a test. `method` is "navigate" or "replace". */
+export function usePracticeLauncher(method = 'navigate') {
+  const navigation = useNavigation();
+  const schedule = useSelector(selectPracticeSchedule);
+  const context = {schedule, sampleIds: SAMPLE_IDS, random: Math.random};
+  const openRound = (mode, items, poolCodes) => navigation[method]('practiceRound', {mode, items, poolCodes});
+  return {
+    startGuidedRound(poolCodes = CURRICULUM_CODES) {
+      const codes = sortLandmarkCodes(chooseRoundCodes(poolCodes, schedule));
+      openRound('guided', planGuidedRound(codes, context), poolCodes);
+    },
+    startReview: (codes) => openRound('review', planMixedRound(codes, context)),
+    startDrill: (codes) => openRound('review', planDrill(codes, context)),
+    startTest({id: systemId, requiredLandmarkCodes}) {
+      const lastIds = requiredLandmarkCodes.map((code) => schedule[code]?.sampleId);
+      navigation[method]('practiceTest', {systemId, sampleId: pickSampleId(SAMPLE_IDS, lastIds, Math.random)});
+    },
+  };
+}
