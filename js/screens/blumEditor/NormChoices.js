@@ -5,6 +5,7 @@ import {TextField} from '../../components/TextField';
 import {ToggleRow} from '../../components/ToggleRow';
 import {getUnitSuffix} from '../../core/format/formatNumber';
 import {MAX_FIGURE, NO_NORM, TYPED_NORM, validateDraftRow} from '../../core/systems/selectionDraft';
+import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 
@@ -18,6 +19,7 @@ export function describeChoice({system, norm}, t) {
 
 function TypedNormFields({row, unit, showsErrors, onChange}) {
   const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
   const errors = validateDraftRow(row);
   const firstInvalidField = Object.keys(errors).find((field) => errors[field]);
   const unitText = getUnitSuffix(unit).trim();
@@ -33,12 +35,12 @@ function TypedNormFields({row, unit, showsErrors, onChange}) {
         autoFocus={showsErrors && field === firstInvalidField}
         autoCorrect={false}
         selectTextOnFocus
-        style={styles.field}
+        style={!hasLargeText && styles.column}
       />
     );
   };
   return (
-    <View style={styles.fields}>
+    <View style={[styles.fields, !hasLargeText && styles.row]}>
       {renderField('mean', 'meanText', SIGNED_KEYBOARD)}
       {renderField('sd', 'sdText', 'decimal-pad')}
     </View>
@@ -78,6 +80,7 @@ export function NormChoices({row, measurement, choices, showsErrors, onChange}) 
 const styles = StyleSheet.create({
   panel: {borderTopWidth: 1, borderColor: colors.divider},
   definition: {paddingHorizontal: spacing.medium, paddingTop: spacing.medium},
-  fields: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small, padding: spacing.medium, paddingTop: 0},
-  field: {flexGrow: 1, flexBasis: 120},
+  fields: {gap: spacing.small, padding: spacing.medium, paddingTop: 0},
+  row: {flexDirection: 'row'},
+  column: {flex: 1},
 });
