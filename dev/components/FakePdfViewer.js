@@ -7,7 +7,7 @@ const SHEET_WIDTH = 840;
 
 // A PDF viewer fits the sheets to its width and separates them.
 const getViewerStyle = (width) =>
-  `<style>html{zoom:${Math.min(1, width / SHEET_WIDTH)}}body{background:none}.page{margin:20px 0;background:white}</style>`;
+  `<style>html{width:${Math.max(width, SHEET_WIDTH)}px;height:0;transform-origin:0 0;transform:scale(${Math.min(1, width / SHEET_WIDTH)})}body{background:none}.page{margin:20px 0;background:white}</style>`;
 
 /** Shows the HTML that the fake PDF generator stored at `uri`. */
 export function FakePdfViewer({uri, style, onLoad, onError}) {

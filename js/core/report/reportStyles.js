@@ -35,7 +35,7 @@ footer{position:absolute;left:${PAGE_MARGIN}px;right:${PAGE_MARGIN}px;bottom:${P
 .overline{font-size:10px;font-weight:600;letter-spacing:.5px;text-transform:uppercase;color:${palette.textSecondary}}
 .muted{color:${palette.textSecondary}}
 .warning{font-size:10px;font-weight:600;color:${palette.warning};white-space:nowrap}
-.marked{display:inline-flex;align-items:center;gap:4px;white-space:nowrap}
+.marked{display:inline-flex;vertical-align:top;align-items:center;gap:4px;white-space:nowrap}
 .panel{padding:${PANEL_INSET - 1}px;border:1px solid ${palette.brand};border-radius:12px}
 .panel.plain{border-color:${palette.divider}}
 .panel.notice{border-color:${palette.warningContainer};background:${palette.warningContainer};color:${palette.warning}}
