@@ -77,12 +77,19 @@ test('an interrupted gesture places nothing, and the next one works', async () =
   await waitForPrompt(page, 'N');
 });
 
-test('a hovering stylus shows the loupe, places nothing and leaves the input mode', async () => {
-  const {page, stylus, center} = await openTablet('auto');
+test('a hovering stylus previews the position in the loupe and places nothing', async () => {
+  const {page, stylus, center} = await openTablet('stylus');
   await stylus.hover(center);
   await stylus.hover(offsetPoint(center, 5, 5));
   await readLoupeBox(page);
   expect(await readStoredPoints(page)).toEqual({});
+});
+
+test('a hovering stylus does not turn stylus mode on', async () => {
+  const {page, finger, stylus, center} = await openTablet('auto');
+  await stylus.hover(center);
+  await finger.tap(center);
+  await waitForPrompt(page, 'N');
   expect(await readInputMode(page)).toBe('auto');
 });
 

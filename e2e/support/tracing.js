@@ -11,6 +11,23 @@ export function createTracingScenario(tracing, {params, ...scenario} = {}) {
   return {tracings: [{...target, ...tracing}], routes: buildRoutes(['tracing', {...target, ...params}]), ...scenario};
 }
 
+/** Waits for two frames, in which input is handled and drawn, and then until no task is left. */
+function waitForIdle(page) {
+  return page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  });
+}
+
+/** Runs in the page. A read of the preview's IndexedDB store completes after every write that has started. */
+async function waitForWrites() {
+  const awaitRequest = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const database = await awaitRequest(indexedDB.open('turcica-preview-records'));
+  await awaitRequest(database.transaction('records').objectStore('records').count());
+  database.close();
+}
+
 export function readPromptCode(page) {
   return page.getByTestId('promptCode').innerText();
 }
@@ -19,9 +36,10 @@ export function waitForPrompt(page, code) {
   return page.getByTestId('promptCode').getByText(code, {exact: true}).waitFor();
 }
 
-/** Returns the stored points by code, once the writes in progress have finished. A point not visible is null. */
+/** Returns the stored points by code, once the page has handled all input. A point that is not visible is null. */
 export async function readStoredPoints(page, patientId = 'adam') {
-  await page.waitForTimeout(100);
+  await waitForIdle(page);
+  await page.evaluate(waitForWrites);
   const records = await page.evaluate(() => window.preview.readRecords());
   const {landmarks} = records[`casework/${patientId}`];
   return Object.fromEntries(Object.entries(landmarks).map(([code, {point}]) => [code, point]));
@@ -40,7 +58,7 @@ export async function openTracing(page, tracing, options) {
 export async function readLoupeBox(page) {
   const loupe = page.getByTestId('loupe');
   await page.waitForFunction((element) => getComputedStyle(element).opacity === '1', await loupe.elementHandle());
-  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+  await waitForIdle(page);
   return loupe.boundingBox();
 }
 

@@ -100,7 +100,10 @@ function createHoverGesture({rules, liveView, gesture, cursor}) {
   return Gesture.Hover()
     .onUpdate(({x, y, pointerType}) => {
       'worklet';
-      if (rules.canPlace && TOOLS[pointerType] === 'stylus' && gesture.get().phase === 'idle') {
+      // A hovering stylus can be reported as a mouse.
+      const tool = TOOLS[pointerType];
+      const isStylus = tool === 'stylus' || (tool === 'mouse' && rules.inputMode === 'stylus');
+      if (rules.canPlace && isStylus && gesture.get().phase === 'idle') {
         const point = toImagePoint({x, y}, liveView.get());
         cursor.set(containsPoint(rules.bounds.image, point) ? {edit: 'hover', point, touch: {x, y}} : null);
       }

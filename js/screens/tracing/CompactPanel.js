@@ -5,7 +5,7 @@ import {Touchable} from '../../components/Touchable';
 import {useLayout} from '../../hooks/useLayout';
 import {radii, spacing} from '../../theme/spacing';
 import {LiveValues} from './LiveValues';
-import {ProgressSegments} from './ProgressSegments';
+import {TracingProgress} from './TracingProgress';
 import {LandmarkListButton, NotVisibleButton, PromptButtons} from './PromptButtons';
 import {PromptCard} from './PromptCard';
 
@@ -54,7 +54,7 @@ export function CompactPanel({session, onOpenList}) {
   const hasValues = size.valueCount > 0;
   return (
     <View style={[styles.panel, isLandscape && styles.fill, {paddingHorizontal: margin}]}>
-      <ProgressSegments session={session} />
+      <TracingProgress session={session} />
       <PromptCard
         session={session}
         size={size}

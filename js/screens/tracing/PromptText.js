@@ -3,17 +3,16 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {getLandmark} from '../../catalog/landmarks';
 import {AppText} from '../../components/AppText';
+import {LandmarkHeading} from '../../components/viewer/LandmarkHeading';
 import {selectSystem} from '../../state/tracingSelectors';
-import {colors} from '../../theme/colors';
-import {radii, spacing} from '../../theme/spacing';
+import {spacing} from '../../theme/spacing';
 
 const TEXT_PROPS = {maxFontSizeMultiplier: 1.4};
 
-/** The prompt's position and status above the landmark's name and code. Longer names use a smaller type. */
+/** The prompt's position and status above the landmark's name and code. */
 export function PromptTitle({session, maxLargeTitleLength}) {
   const {t} = useTranslation();
   const {code, codes, requiredCodes, statuses, landmarks} = session;
-  const {name} = getLandmark(code);
   const sourceSystem = useSelector((state) => landmarks[code] && selectSystem(state, landmarks[code].systemId));
   const status = statuses[code] === 'missing' && !requiredCodes.includes(code) ? 'optional' : statuses[code];
   return (
@@ -34,20 +33,7 @@ export function PromptTitle({session, maxLargeTitleLength}) {
           </AppText>
         )}
       </View>
-      <View style={styles.titleRow}>
-        <AppText
-          role="heading"
-          variant={name.length <= maxLargeTitleLength ? 'title' : 'heading'}
-          style={styles.shrinking}
-          {...TEXT_PROPS}>
-          {name}
-        </AppText>
-        <View style={styles.codeBadge}>
-          <AppText testID="promptCode" variant="caption" weight={700} allowFontScaling={false} style={styles.code}>
-            {code}
-          </AppText>
-        </View>
-      </View>
+      <LandmarkHeading code={code} maxLargeTitleLength={maxLargeTitleLength} />
     </View>
   );
 }
@@ -63,9 +49,6 @@ export function PromptDescription({code, isRoomy}) {
 const styles = StyleSheet.create({
   texts: {flexShrink: 1, gap: 2},
   statusRow: {flexDirection: 'row', gap: spacing.small},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
   shrinking: {flexShrink: 1},
-  codeBadge: {paddingHorizontal: 9, paddingVertical: 3, borderRadius: radii.pill, backgroundColor: colors.highlight},
-  code: {color: colors.textPrimary},
   description: {marginTop: spacing.tiny, marginRight: spacing.tiny},
 });

@@ -7,7 +7,7 @@ import {spacing} from '../../theme/spacing';
 import {CompletionSummary} from './CompletionSummary';
 import {LandmarkColumn} from './LandmarkColumn';
 import {LiveValues} from './LiveValues';
-import {ProgressSegments} from './ProgressSegments';
+import {TracingProgress} from './TracingProgress';
 import {NotVisibleButton} from './PromptButtons';
 import {PromptSketch} from './PromptSketch';
 import {PromptDescription, PromptTitle} from './PromptText';
@@ -23,7 +23,7 @@ export function TabletPanel({session}) {
   const {code, canTrace} = session;
   return (
     <View style={styles.panel}>
-      <ProgressSegments session={session} />
+      <TracingProgress session={session} />
       <ScrollView
         key={code}
         style={styles.prompt}
