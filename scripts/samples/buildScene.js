@@ -1,9 +1,11 @@
 import {rotateVector, scaleVector} from '../../js/core/geometry/vectors';
-import machines from './data/machines/machines.json';
 import {buildAnatomy} from './geometry/buildAnatomy';
 import {createFixtureLayers, locateRulerEnds} from './geometry/createFixtureLayers';
 import {mapValues, moveLayer, toPoint} from './geometry/points';
 import {deriveLandmarks} from './landmarks/deriveLandmarks';
+import {readDefinitions} from './readDefinitions';
+
+const MACHINES = readDefinitions('machines');
 
 /** Returns the machine's field of view, placed with its margins in front of the face and below the lowest landmark. */
 function frameLandmarks(landmarks, {widthPx, heightPx, mmPerPx, noseMargin, chinMargin}) {
@@ -17,7 +19,7 @@ function frameLandmarks(landmarks, {widthPx, heightPx, mmPerPx, noseMargin, chin
  * `layers`, `landmarks`, `rulerEnds` and `bounds`.
  */
 export function buildScene(patient) {
-  const machine = machines[patient.machine];
+  const machine = MACHINES[patient.machine];
   const anatomy = buildAnatomy(patient);
   const positionHead = (point) => rotateVector(scaleVector(point, patient.scale), -patient.headTilt);
   const landmarks = mapValues(deriveLandmarks(anatomy), positionHead);

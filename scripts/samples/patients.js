@@ -1,11 +1,4 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
-const PATIENT_DIRECTORY = path.join(__dirname, 'data/patients');
+import {readDefinitions} from './readDefinitions';
 
 /** The definitions of the sample patients, in the order of their ids. */
-export const PATIENTS = fs
-  .readdirSync(PATIENT_DIRECTORY)
-  .filter((fileName) => fileName.endsWith('.json'))
-  .sort()
-  .map((fileName) => JSON.parse(fs.readFileSync(path.join(PATIENT_DIRECTORY, fileName), 'utf8')));
+export const PATIENTS = Object.values(readDefinitions('patients'));

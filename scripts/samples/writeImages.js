@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import {renderRadiograph} from './render/renderRadiograph';
 
 const IMAGE_DIRECTORY = path.join(__dirname, '../../js/image/samples');
-const IMAGE_QUALITY = 84;
+const IMAGE_QUALITY = 86;
 const THUMBNAIL_QUALITY = 78;
 const THUMBNAIL_WIDTH = 360;
 

@@ -1,36 +1,12 @@
-import airway from '../data/head/airway.json';
-import frontal from '../data/head/frontal.json';
-import mandible from '../data/head/mandible.json';
-import maxilla from '../data/head/maxilla.json';
-import midface from '../data/head/midface.json';
-import noseAndLips from '../data/head/noseAndLips.json';
-import posteriorFossa from '../data/head/posteriorFossa.json';
-import softTissue from '../data/head/softTissue.json';
-import sphenoid from '../data/head/sphenoid.json';
-import temporal from '../data/head/temporal.json';
-import vault from '../data/head/vault.json';
 import permanentTeeth from '../data/teeth/permanentTeeth.json';
-import dentalTraits from '../data/traits/dentalTraits.json';
-import faceTraits from '../data/traits/faceTraits.json';
-import skullTraits from '../data/traits/skullTraits.json';
+import {readDefinitions} from '../readDefinitions';
 
-const REGIONS = [
-  softTissue,
-  noseAndLips,
-  airway,
-  vault,
-  frontal,
-  sphenoid,
-  temporal,
-  posteriorFossa,
-  midface,
-  maxilla,
-  mandible,
-];
 const HEAD_LAYERS = Object.fromEntries(
-  REGIONS.flatMap(({part, layers}) => layers.map((layer) => [layer.name, {...layer, part}])),
+  Object.values(readDefinitions('head')).flatMap(({part, layers}) =>
+    layers.map((layer) => [layer.name, {...layer, part}]),
+  ),
 );
-const TRAITS = {...skullTraits, ...faceTraits, ...dentalTraits};
+const TRAITS = Object.assign({}, ...Object.values(readDefinitions('traits')));
 
 function getTrait(name) {
   if (!TRAITS[name]) {

@@ -29,6 +29,7 @@ export function buildAnatomy(patient) {
   ];
   const getLayer = (layerName) => layers.find(({name}) => name === layerName);
   return {
+    id: patient.id,
     layers,
     teeth,
     spineLandmarks: spine.landmarks,

@@ -1,5 +1,5 @@
 import {clampNumber} from '../../../js/core/geometry/scalars';
-import {rotateVector} from '../../../js/core/geometry/vectors';
+import {rotateVector, scaleVector} from '../../../js/core/geometry/vectors';
 import maturationStages from '../data/spine/maturationStages.json';
 import upperSpine from '../data/spine/upperSpine.json';
 import vertebra from '../data/spine/vertebra.json';
@@ -13,8 +13,8 @@ const SPINOUS_LENGTH_BY_LEVEL = {3: 0.95, 4: 0.9, 5: 1.1, 6: 1.55, 7: 2.1, 8: 2.
 const LAST_LANDMARK_LEVEL = 4;
 const ENDPLATE_SLOPE = 0.12;
 const SPINOLAMINAR_X = -18;
-const C1_INCLINATION_SHARE = 0.5;
-const AXIS_CORNER = toPoint(upperSpine.landmarks.C2.C2lp);
+const C1_INCLINATION_SHARE = 0.6;
+const C2_CORNER = toPoint(upperSpine.landmarks.C2.C2lp);
 const {nominalSize} = vertebra;
 
 /** Returns the depth of a lower border's concavity, as a share of its maximum, at `x` from the posterior wall. */
@@ -26,19 +26,20 @@ function createPart(layers, landmarks, mapPoint) {
   return {layers, landmarks: mapValues(landmarks, toPoint), mapPoint};
 }
 
-function createAtlasPart({neck}) {
+function createC1Part({neck}, {upperSpineScale}) {
   // C1 follows the skull more than the column does.
-  const mapPoint = (point) => rotateVector(point, -(1 - C1_INCLINATION_SHARE) * neck.inclination);
-  return createPart(upperSpine.atlasLayers, upperSpine.landmarks.C1, mapPoint);
+  const mapPoint = (point) =>
+    rotateVector(scaleVector(point, upperSpineScale), -(1 - C1_INCLINATION_SHARE) * neck.inclination);
+  return createPart(upperSpine.c1Layers, upperSpine.landmarks.C1, mapPoint);
 }
 
-function createAxisPart({axisScale, concavities, width}) {
-  return createPart(upperSpine.axisLayers, upperSpine.landmarks.C2, ({x, y}) => {
-    const bodyX = x - AXIS_CORNER.x;
+function createC2Part({upperSpineScale, concavities, width}) {
+  return createPart(upperSpine.c2Layers, upperSpine.landmarks.C2, ({x, y}) => {
+    const bodyX = x - C2_CORNER.x;
     const concavity = concavities[0] * nominalSize.width * getConcavityProfile(bodyX);
-    const lowerBodyOffset = (ENDPLATE_SLOPE * Math.max(0, bodyX) - concavity) * smoothStep(22, AXIS_CORNER.y, y);
-    const scaleX = bodyX > 0 ? width / nominalSize.width : axisScale;
-    return {x: AXIS_CORNER.x + bodyX * scaleX, y: y * axisScale + lowerBodyOffset};
+    const lowerBodyOffset = (ENDPLATE_SLOPE * Math.max(0, bodyX) - concavity) * smoothStep(22, C2_CORNER.y, y);
+    const scaleX = bodyX > 0 ? width / nominalSize.width : upperSpineScale;
+    return {x: C2_CORNER.x + bodyX * scaleX, y: y * upperSpineScale + lowerBodyOffset};
   });
 }
 
@@ -48,7 +49,7 @@ function createVertebraParts(level, top, stage, random) {
   const concavity = width * (stage.concavities[level - 2] ?? 0.8 * stage.concavities.at(-1));
   const taper = stage.taper + sampleSymmetric(random, 0.03);
   const archScale = (stage.height + stage.discHeight) / nominalSize.pitch;
-  const spinousLength = SPINOUS_LENGTH_BY_LEVEL[level] * stage.axisScale ** 3 + sampleSymmetric(random, 0.2);
+  const spinousLength = SPINOUS_LENGTH_BY_LEVEL[level] * stage.upperSpineScale ** 3 + sampleSymmetric(random, 0.2);
   const spinousDroop = sampleSymmetric(random, 0.2);
 
   function mapBodyPoint({x, y}) {
@@ -56,9 +57,9 @@ function createVertebraParts(level, top, stage, random) {
     const upperBorder = widthShare * (1 - taper) * stage.height;
     const lowerBorder = stage.height - concavity * getConcavityProfile(x);
     const bodyY = interpolate(upperBorder, lowerBorder, y / nominalSize.height) + ENDPLATE_SLOPE * x;
-    return {x: AXIS_CORNER.x + widthShare * width, y: top + bodyY};
+    return {x: C2_CORNER.x + widthShare * width, y: top + bodyY};
   }
-  const mapArchPoint = ({x, y}) => ({x: AXIS_CORNER.x + x * stage.axisScale, y: top + y * archScale});
+  const mapArchPoint = ({x, y}) => ({x: C2_CORNER.x + x * stage.upperSpineScale, y: top + y * archScale});
   function mapSpinousPoint({x, y}) {
     const reach = Math.max(0, SPINOLAMINAR_X - x);
     return mapArchPoint({x: x - reach * (spinousLength - 1), y: y + reach * spinousDroop});
@@ -83,10 +84,10 @@ export function buildSpine(patient, bendNeck) {
   const stage = maturationStages[patient.teachingNote.maturationStage];
   const random = createRandom(`${patient.id} spine`);
   const phase = getNoisePhase(`${patient.id} spine shape`);
-  const firstTop = AXIS_CORNER.y * stage.axisScale + stage.discHeight;
+  const firstTop = C2_CORNER.y * stage.upperSpineScale + stage.discHeight;
   const parts = [
-    createAtlasPart(patient),
-    createAxisPart(stage),
+    createC1Part(patient, stage),
+    createC2Part(stage),
     ...Object.keys(SPINOUS_LENGTH_BY_LEVEL).flatMap((level, index) =>
       createVertebraParts(Number(level), firstTop + index * (stage.height + stage.discHeight), stage, random),
     ),

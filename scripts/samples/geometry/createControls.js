@@ -21,11 +21,13 @@ const NECK_CONTROL_POINTS = [
   [52, 150],
 ].map(toPoint);
 const MID_NECK_POINT = {x: 20, y: 55};
+// The staged vertebrae are narrower than the atlas's, so the soft tissue closes up on them by this many mm.
+const NECK_SETBACK = 2;
 const MOLAR_CONTROL_POINT = {x: 0, y: 10};
 const bendAtlasNeck = createNeckFrame(ATLAS.points.C2ap, ATLAS_NECK);
 
 /** Returns the displacements that a control can follow, by the names that controls.json uses. */
-function getDrivers(patient, teeth, bendNeck) {
+function getDrivers(patient, teeth, neckOffset) {
   const getToothOffset = (id, pointName) =>
     subtractVectors(locateToothPoint(teeth[id], pointName), locateToothPoint(ATLAS_TEETH[id], pointName));
   return {
@@ -34,7 +36,7 @@ function getDrivers(patient, teeth, bendNeck) {
     upperApex: getToothOffset('U1', 'apex'),
     lowerIncisor: getToothOffset('L1', 'tip'),
     lowerApex: getToothOffset('L1', 'apex'),
-    neck: subtractVectors(bendNeck(MID_NECK_POINT), bendAtlasNeck(MID_NECK_POINT)),
+    neck: neckOffset,
   };
 }
 
@@ -65,16 +67,17 @@ function createToothControls(teeth) {
   return [...crestControls, ...molarControls];
 }
 
+function createNeckControl({x, y}, bendNeck) {
+  return {warps: ['upperSoft', 'lowerSoft'], source: bendAtlasNeck({x, y}), target: bendNeck({x: x - NECK_SETBACK, y})};
+}
+
 /** Returns the `{source, target}` pairs that turn the atlas into `patient`, each with the `warps` that it steers. */
 export function createControls(patient, teeth, bendNeck) {
-  const drivers = getDrivers(patient, teeth, bendNeck);
+  const midNeck = createNeckControl(MID_NECK_POINT, bendNeck);
+  const drivers = getDrivers(patient, teeth, subtractVectors(midNeck.target, midNeck.source));
   return [
     ...Object.entries(controlDefinitions).map(([name, definition]) => createNamedControl(name, definition, drivers)),
     ...createToothControls(teeth),
-    ...NECK_CONTROL_POINTS.map((point) => ({
-      warps: ['upperSoft', 'lowerSoft'],
-      source: bendAtlasNeck(point),
-      target: bendNeck(point),
-    })),
+    ...NECK_CONTROL_POINTS.map((point) => createNeckControl(point, bendNeck)),
   ];
 }

@@ -1,5 +1,5 @@
 import {addVectors} from '../../../js/core/geometry/vectors';
-import fixtures from '../data/machines/fixtures.json';
+import fixtures from '../data/fixtures.json';
 import {moveLayer, toPoint} from './points';
 import {traceLayer} from './sampleContour';
 

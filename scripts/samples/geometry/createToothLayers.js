@@ -10,33 +10,30 @@ import {isUpperTooth, mapToothPoint} from './toothFrame';
 
 const SIDES = [-0.5, 0.5];
 const FAR_SIDE_DIMMING = 0.3;
-const ROOT_LOSS = {upper: 0.42, lower: 0.33};
+const ENAMEL_FACE_GAIN = 0.3;
+// A root replaces alveolar bone, so only its excess attenuation counts below the crest.
+const ROOT_LOSS = {upper: 0.4, lower: 0.35};
 
-/** Returns the dentine with its enamel cap, and the socket. Their weights depend on the distance from the tip. */
+/** Returns the weights of a tooth's outline at `y` from the tip: its thickness and its enamel cap. */
+function getToothWeights(y, {crownHeight, length, thickness, apexFade, enamelGain}, rootLoss) {
+  const enamel = smoothStep(crownHeight + 1.5, 0.45 * crownHeight, y);
+  const loss =
+    rootLoss * smoothStep(crownHeight - 0.5, crownHeight + 5, y) + apexFade * smoothStep(crownHeight, length, y);
+  return {weight: thickness * (1 + ENAMEL_FACE_GAIN * enamel - loss), edgeWeight: enamelGain * enamel};
+}
+
+function getSocketWeights(y, {crownHeight, socketGain}) {
+  return {weight: 1, edgeWeight: socketGain * smoothStep(crownHeight + 0.8, crownHeight + 2.5, y)};
+}
+
 function createHardTissues(tooth, shape) {
-  const {crownHeight, length} = shape;
-  const outline = traceLayer({type: 'solid', path: shape.path});
-  const setWeights = (getWeights) => outline.points.map((point) => ({...point, ...getWeights(point.y)}));
-  // A root replaces alveolar bone, so only its excess attenuation counts below the crest.
+  const {points} = traceLayer({type: 'solid', path: shape.path});
   const rootLoss = isUpperTooth(tooth) ? ROOT_LOSS.upper : ROOT_LOSS.lower;
-  const toothPoints = setWeights((y) => ({
-    weight:
-      shape.thickness *
-      (1 -
-        rootLoss * smoothStep(crownHeight - 0.5, crownHeight + 5, y) -
-        shape.apexFade * smoothStep(crownHeight, length, y)),
-    edgeWeight: shape.enamelGain * smoothStep(crownHeight + 1.5, 0.45 * crownHeight, y),
-  }));
-  const socketPoints = setWeights((y) => ({
-    edgeWeight: shape.socketGain * smoothStep(crownHeight + 0.8, crownHeight + 2.5, y),
-  }));
+  const toothPoints = points.map(({x, y}) => ({x, y, ...getToothWeights(y, shape, rootLoss)}));
+  const socketPoints = points.map(({x, y}) => ({x, y, ...getSocketWeights(y, shape)}));
+  const rimWidth = shape.enamelWidth / shape.enamelGain;
   return [
-    {
-      ...tissues.dentine,
-      edgeRadius: shape.edgeRadius,
-      rimWidth: shape.enamelWidth / shape.enamelGain,
-      points: toothPoints,
-    },
+    {...tissues.dentine, edgeRadius: shape.edgeRadius, rimWidth, points: toothPoints},
     {...tissues.laminaDura, points: socketPoints},
     {...tissues.ligament, points: socketPoints},
   ];

@@ -6,7 +6,6 @@ import {
   rotateQuarterTurn,
   subtractVectors,
 } from '../../../js/core/geometry/vectors';
-import {findBest} from '../geometry/points';
 import {
   ANTERIOR,
   INFERIOR,
@@ -21,14 +20,14 @@ import {
 import {createLayerProbe} from './createLayerProbe';
 
 const LOWER_POSTERIOR = {x: -1, y: 0.6};
-const INFLECTION_HALF_SPAN = 10;
+const INFLECTION_SLOPE_SHARE = 0.8;
 
-/** Returns the point of the downward `section` that advances fastest: where concave turns into convex. */
+/** Returns the middle of the stretch of the downward `section` that advances fastest: where concave turns convex. */
 function findInflection(section) {
-  const indices = section.map((_, index) => index).slice(INFLECTION_HALF_SPAN, -INFLECTION_HALF_SPAN);
-  const getAdvance = (index) =>
-    normalizeVector(subtractVectors(section[index + INFLECTION_HALF_SPAN], section[index - INFLECTION_HALF_SPAN])).x;
-  return section[findBest(indices, getAdvance)];
+  const slopes = section.slice(1).map((point, index) => normalizeVector(subtractVectors(point, section[index])).x);
+  const threshold = INFLECTION_SLOPE_SHARE * Math.max(...slopes);
+  const steepPoints = section.filter((_, index) => slopes[index] >= threshold);
+  return steepPoints[Math.floor(steepPoints.length / 2)];
 }
 
 function deriveSymphysisLandmarks(anatomy) {

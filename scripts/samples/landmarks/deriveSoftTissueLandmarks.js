@@ -12,10 +12,13 @@ import {
 } from './contourQueries';
 import {createLayerProbe} from './createLayerProbe';
 
+const UPPER_ANTERIOR = {x: 1, y: -1};
+
 function deriveProfileLandmarks(anatomy, {Me}) {
   const skin = createLayerProbe(anatomy, 'skin');
   const Prn = skin.findExtremeNear('Prn', ANTERIOR);
-  const Sn = skin.locate('Sn');
+  const Ls = skin.findExtremeNear('Ls', ANTERIOR, 3);
+  const Sn = findDeepest(selectSection(skin.contour, Prn, Ls), Prn, Ls);
   const Li = skin.findExtremeNear('Li', ANTERIOR, 3);
   const SoftPog = skin.findExtremeNear('SoftPog', ANTERIOR);
   const columella = selectSection(skin.contour, Prn, Sn);
@@ -25,7 +28,7 @@ function deriveProfileLandmarks(anatomy, {Me}) {
     Prn,
     Cm: columella[Math.floor(columella.length / 2)],
     Sn,
-    Ls: skin.findExtremeNear('Ls', ANTERIOR, 3),
+    Ls,
     Sto: findMidpoint(skin.locate('upperStomion'), skin.locate('lowerStomion')),
     Li,
     SoftB: findDeepest(selectSection(skin.contour, Li, SoftPog), Li, SoftPog),
@@ -48,6 +51,6 @@ export function deriveSoftTissueLandmarks(anatomy, mandibleLandmarks) {
   return {
     ...deriveProfileLandmarks(anatomy, mandibleLandmarks),
     ...deriveAirwayLandmarks(anatomy),
-    H: anatomy.locatePoint('H', 'hyoidBody'),
+    H: createLayerProbe(anatomy, 'hyoidBody').findExtremeNear('H', UPPER_ANTERIOR),
   };
 }

@@ -2,6 +2,8 @@ import {createGrid} from './grid';
 
 // Distances interpolate well, so a large structure gets a field that is coarser than the image.
 const SPACING_PER_FOURTH_ROOT_OF_AREA = 0.042;
+const REFINEMENT_RANGE = 2;
+const TANGENT_RANGE = 0.15;
 
 /** Returns, per cell of `grid`, the index of the nearest of `points`, by two sweeps that pass candidates on. */
 function findNearestIndices(points, {left, top, spacing, columnCount, rowCount}) {
@@ -42,6 +44,21 @@ function findNearestIndices(points, {left, top, spacing, columnCount, rowCount})
     }
   }
   return nearestIndices;
+}
+
+/** Returns the index nearest to (x, y) along the contour from `startIndex`; the sweeps see only one point per cell. */
+function refineNearestIndex(points, startIndex, x, y) {
+  const measureSquared = (index) =>
+    points[index] ? (points[index].x - x) ** 2 + (points[index].y - y) ** 2 : Infinity;
+  if (measureSquared(startIndex) > REFINEMENT_RANGE ** 2) {
+    return startIndex;
+  }
+  const step = measureSquared(startIndex + 1) < measureSquared(startIndex) ? 1 : -1;
+  let index = startIndex;
+  while (measureSquared(index + step) < measureSquared(index)) {
+    index += step;
+  }
+  return index;
 }
 
 /** Returns, per row of `grid`, the ascending x values at which the closed `points` cross the row's centre line. */
@@ -86,6 +103,7 @@ export function computeDistanceField(points, isClosed, bounds, finestSpacing) {
     for (let column = 0; column < grid.columnCount; column++) {
       const x = grid.left + (column + 0.5) * spacing;
       const cell = row * grid.columnCount + column;
+      nearestIndices[cell] = refineNearestIndex(points, nearestIndices[cell], x, y);
       const offsetX = x - points[nearestIndices[cell]].x;
       const offsetY = y - points[nearestIndices[cell]].y;
       const normal = normals[nearestIndices[cell]];
@@ -96,7 +114,7 @@ export function computeDistanceField(points, isClosed, bounds, finestSpacing) {
       const isPositive = isClosed ? crossingCount % 2 === 1 : normalOffset >= 0;
       const pointDistance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
       // Beside the contour, the distance to its tangent is free of the ripple that the sampling interval causes.
-      const distance = pointDistance < spacing ? Math.abs(normalOffset) : pointDistance;
+      const distance = pointDistance < TANGENT_RANGE ? Math.abs(normalOffset) : pointDistance;
       grid.values[cell] = isPositive ? distance : -distance;
     }
   }

@@ -5,7 +5,6 @@ import {displacePoint, getNoisePhase} from '../raster/noise';
 import {smoothStep} from '../raster/profiles';
 
 const MAGNIFICATION_DIFFERENCE = 0.012;
-const MIDLINE_MARGIN = 4;
 const MIDLINE_FADE_LENGTH = 35;
 const CLEARANCE_LIMIT = 6;
 
@@ -36,7 +35,7 @@ function roughenLayer(layer, clearances) {
  */
 function offsetToSide(layer, side, {sideOffset, landmarks}) {
   const {points, sideSeparation = 0, meetsAtMidline} = layer;
-  const midlineX = Math.max(...points.map(({x}) => x)) + MIDLINE_MARGIN;
+  const midlineX = Math.max(...points.map(({x}) => x));
   return moveLayer(layer, ({x, y}) => {
     const gain = side * sideSeparation * (meetsAtMidline ? smoothStep(midlineX, midlineX - MIDLINE_FADE_LENGTH, x) : 1);
     return {
