@@ -51,6 +51,7 @@ export function TypedValuesDialog({results: {patient, measurementCase}, onClose}
           hint={t(`results.typedValues.${id}.hint`)}
           error={isSubmitted && !isValidText(texts[id]) ? t('results.typedValues.invalid', ANGLE_LIMITS) : null}
           inputMode="decimal"
+          returnKeyType="done"
           value={texts[id]}
           onChangeText={(text) => setTexts({...texts, [id]: text})}
           onSubmitEditing={saveValues}
