@@ -52,8 +52,9 @@ function findDiscs(outline, axis, segment) {
 }
 
 /**
- * Returns the image points that can be dragged, each `{id, segment, x, y, isRotation, isDisc}` with its index as `id`:
- * the visible discs of `selectedSegment`, and points along every segment's outline, which drag that segment.
+ * Returns the image points that can be dragged, each `{id, segment, x, y, isRotation, isDisc}`: the visible discs of
+ * `selectedSegment`, and points along every segment's outline, which drag that segment. An `id` includes the position,
+ * so it ends with the placement that it was made for.
  */
 export function listHandles({outline, setup, placements}, selectedSegment) {
   if (!setup.axis) {
@@ -75,7 +76,7 @@ export function listHandles({outline, setup, placements}, selectedSegment) {
       .filter((node) => discs.every((disc) => measureDistance(disc, node) > clearance))
       .map(({x, y}) => ({x, y, segment, isRotation: false, isDisc: false})),
   );
-  return [...discs, ...outlineHandles].map((handle, id) => ({...handle, id}));
+  return [...discs, ...outlineHandles].map((handle) => ({...handle, id: Object.values(handle).join('/')}));
 }
 
 /** Returns the image rectangle in which `segment` is edited: the lower face, or for a tooth the dentition and lips. */

@@ -35,12 +35,12 @@ export function buildLivePathData(paths, transform, view) {
 
 /**
  * Returns `{segment, transform}` for the viewer's `drag`, or null without one. A released drag lingers until its move
- * is drawn; its handle has then left the drag's starting point, and the drag no longer counts.
+ * is drawn; its handle is then no longer among `handles`, and the drag no longer counts.
  */
 export function resolveDrag(drag, handles, gestureStarts) {
   'worklet';
-  const handle = drag && handles[drag.id];
-  if (!handle || handle.x !== drag.startX || handle.y !== drag.startY) {
+  const handle = drag && handles.find(({id}) => id === drag.id);
+  if (!handle) {
     return null;
   }
   const start = gestureStarts[handle.segment];

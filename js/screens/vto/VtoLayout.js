@@ -4,17 +4,17 @@ import {Screen} from '../../components/Screen';
 import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
-
-const SIDE_PANEL_WIDTHS = {phone: 370, tablet: 410};
-const MAX_SIDE_PANEL_FRACTION = 0.58;
-// The panel's height does not follow its content, so that a note that appears during a drag cannot resize the viewer.
-const BOTTOM_PANEL_FRACTIONS = {phone: 0.51, tablet: 0.34};
+import {usePanelLayout} from './usePanelLayout';
 
 function Panel({strip, controls, table}) {
-  const {isTablet, isLandscape, margin} = useLayout();
+  const {margin} = useLayout();
+  const {hasColumns, hasStrip} = usePanelLayout();
   const {bottom} = useSafeAreaInsets();
-  const contentStyle = [styles.content, {paddingHorizontal: margin, paddingBottom: bottom + spacing.large}];
-  if (isTablet && !isLandscape) {
+  const contentStyle = [
+    styles.content,
+    {paddingLeft: margin, paddingRight: margin, paddingBottom: bottom + spacing.large},
+  ];
+  if (hasColumns) {
     return (
       <View style={[styles.fill, styles.row]}>
         <ScrollView style={styles.column} contentContainerStyle={[contentStyle, styles.firstColumn]}>
@@ -28,7 +28,7 @@ function Panel({strip, controls, table}) {
   }
   return (
     <>
-      {strip}
+      {hasStrip && strip}
       <ScrollView contentContainerStyle={contentStyle}>
         {controls}
         {table}
@@ -40,13 +40,12 @@ function Panel({strip, controls, table}) {
 /** Puts the panel (`strip`, `controls`, `table`) below the viewer, its child, in portrait, and beside it in landscape. */
 export function VtoLayout({header, rail, children, ...panelParts}) {
   const insets = useSafeAreaInsets();
-  const {width, height, isTablet, isLandscape} = useLayout();
-  const device = isTablet ? 'tablet' : 'phone';
+  const {isTablet, isLandscape} = useLayout();
+  const {sideWidth, bottomHeight} = usePanelLayout();
   const panel = <Panel {...panelParts} />;
-  const sideWidth = Math.min(SIDE_PANEL_WIDTHS[device], width * MAX_SIDE_PANEL_FRACTION) + insets.left;
-  const sideStyle = {width: sideWidth, paddingLeft: insets.left, backgroundColor: colors.darkSurface};
+  const sideStyle = {width: sideWidth + insets.left, paddingLeft: insets.left, backgroundColor: colors.darkSurface};
   const bottomStyle = {
-    height: height * BOTTOM_PANEL_FRACTIONS[device],
+    height: bottomHeight,
     paddingTop: isTablet ? spacing.large : spacing.small,
   };
   return (

@@ -7,8 +7,8 @@ import {NavigationRail, RailItem} from '../../components/NavigationRail';
 import {PillButton} from '../../components/PillButton';
 import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../theme/spacing';
+import {usePanelLayout} from './usePanelLayout';
 
-const MIN_WIDTH_FOR_WORDS = 370;
 const TITLE_TEXT_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: 1.3};
 
 function getTitle({openScenario, hasUnsavedMoves}, t) {
@@ -21,8 +21,8 @@ function getTitle({openScenario, hasUnsavedMoves}, t) {
 /** A phone's title with Reset and Save, which become icons where words would crowd the title. */
 export function VtoAppBar({editor, isViewOnly, actions}) {
   const {t} = useTranslation();
-  const {width, hasLargeText} = useLayout();
-  const hasWords = width >= MIN_WIDTH_FOR_WORDS && !hasLargeText;
+  const {hasLargeText} = useLayout();
+  const hasWords = !usePanelLayout().isNarrow && !hasLargeText;
   const reset = {label: t('common.reset'), disabled: editor.moves.length === 0, onPress: editor.reset};
   const save = {label: t('common.save'), disabled: !editor.hasUnsavedMoves, onPress: actions.saveScenario};
   return (

@@ -11,6 +11,7 @@ import {MoveControls} from './panel/MoveControls';
 import {ValueEntry} from './panel/ValueEntry';
 import {ValueStrip} from './panel/ValueStrip';
 import {DiscardDialog, ScenarioModals} from './scenarios/ScenarioModals';
+import {usePanelLayout} from './usePanelLayout';
 import {useVtoEditor} from './useVtoEditor';
 import {Legend} from './viewer/Legend';
 import {ViewerOverlay} from './viewer/ViewerOverlay';
@@ -18,15 +19,12 @@ import {VtoViewer} from './viewer/VtoViewer';
 import {VtoLayout} from './VtoLayout';
 import {VtoAppBar, VtoRail, VtoTitle} from './VtoToolbars';
 
-// In a lower window the table is out of sight until the panel is scrolled.
-const MIN_HEIGHT_FOR_TABLE = 720;
-const MIN_WIDTH_FOR_FLOATING_LEGEND = 360;
-
 /** The VTO of a tracing that has an outline. `data` comes from useVtoData. */
 export function VtoWorkspace({data, initialScenarioId}) {
   const {patient, system, analysis, outline, isViewOnly, remedies} = data;
   const navigation = useNavigation();
-  const {width, height, isTablet, hasLargeText} = useLayout();
+  const {isTablet} = useLayout();
+  const hasLegend = !usePanelLayout().isNarrow;
   const {decimalSeparator} = useFormat();
   const viewerRef = useRef(null);
   const [modal, setModal] = useState(null);
@@ -52,15 +50,13 @@ export function VtoWorkspace({data, initialScenarioId}) {
       editor.hasUnsavedMoves ? setModal({type: 'saveAndExport'}) : openExport(editor.openScenario),
   };
   const toolbarProps = {editor, isViewOnly, actions};
-  const hasStrip = !isTablet && (height < MIN_HEIGHT_FOR_TABLE || hasLargeText);
-  const hasLegend = width >= MIN_WIDTH_FOR_FLOATING_LEGEND;
 
   return (
     <ToneProvider tone="dark">
       <VtoLayout
         header={isTablet ? <VtoTitle editor={editor} subtitle={data.subtitle} /> : <VtoAppBar {...toolbarProps} />}
         rail={isTablet && <VtoRail {...toolbarProps} />}
-        strip={hasStrip && <ValueStrip rows={comparison.rows} />}
+        strip={<ValueStrip rows={comparison.rows} />}
         controls={
           <MoveControls onType={setTypedField} {...{editor, comparison, isViewOnly, remedies}}>
             {!hasLegend && <Legend />}

@@ -33,7 +33,7 @@ it('offers only the rotation disc without a calibration', () => {
 describe('a drag of the mandible', () => {
   const scene = createScene(CLASS_II_CASE);
   const [disc] = listHandles(scene, 'mandible');
-  const drag = {id: disc.id, startX: disc.x, startY: disc.y, x: disc.x + 20, y: disc.y};
+  const drag = {id: disc.id, x: disc.x + 20, y: disc.y};
   const resolveIn = (currentScene) =>
     resolveDrag(drag, listHandles(currentScene, 'mandible'), {
       mandible: describeGestureStart(currentScene.setup, currentScene.placements, 'mandible'),

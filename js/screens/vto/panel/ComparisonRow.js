@@ -47,7 +47,7 @@ function Row({row, isStacked}) {
         {getComparisonRowName(row, t)}
       </AppText>
       <View style={[tableStyles.value, cellStyle]}>
-        {isChanged && before.flag !== after.flag && <FlagMark kind={before.flag} />}
+        {row.status !== 'unchanged' && <FlagMark kind={before.flag} />}
         <AppText testID="before" color="textSecondary" {...textProps}>
           {before.valueText}
         </AppText>

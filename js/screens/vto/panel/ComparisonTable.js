@@ -4,15 +4,14 @@ import {AppText} from '../../../components/AppText';
 import {PreliminaryLabel} from '../../../components/results/PreliminaryLabel';
 import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../theme/spacing';
+import {usePanelLayout} from '../usePanelLayout';
 import {ComparisonRow, TABLE_TEXT_PROPS, tableStyles} from './ComparisonRow';
-
-const MIN_WIDTH_FOR_NAME_COLUMN = 350;
 
 /** The values before and after the moves. `rows` come sorted, the changed ones first. */
 export function ComparisonTable({rows}) {
   const {t} = useTranslation();
-  const {width, hasLargeText} = useLayout();
-  const isStacked = hasLargeText || width < MIN_WIDTH_FOR_NAME_COLUMN;
+  const {hasLargeText} = useLayout();
+  const isStacked = usePanelLayout().isNarrow || hasLargeText;
   const cellStyle = isStacked && tableStyles.stackedCell;
   const renderHeading = (key) => (
     <View style={[tableStyles.value, cellStyle]}>

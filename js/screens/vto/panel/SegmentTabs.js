@@ -7,13 +7,13 @@ import {SEGMENT_IDS} from '../../../core/vto/moves';
 import {useLayout} from '../../../hooks/useLayout';
 import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/spacing';
-
-const MIN_WIDTH_FOR_LARGER_LABELS = 360;
+import {usePanelLayout} from '../usePanelLayout';
 
 /** Selects one of the five segments. A dot marks those that have a move of their own in `moves`. */
 export const SegmentTabs = memo(function SegmentTabs({selectedSegment, moves, onSelect}) {
   const {t} = useTranslation();
-  const {width, hasLargeText} = useLayout();
+  const {hasLargeText} = useLayout();
+  const {isNarrow} = usePanelLayout();
   const renderTab = (segment) => {
     const isSelected = segment === selectedSegment;
     const color = isSelected ? 'onSelectedContainer' : 'textPrimary';
@@ -31,7 +31,7 @@ export const SegmentTabs = memo(function SegmentTabs({selectedSegment, moves, on
           isSelected && styles.selected,
         ]}>
         <AppText
-          variant={width < MIN_WIDTH_FOR_LARGER_LABELS ? 'caption' : 'small'}
+          variant={isNarrow ? 'caption' : 'small'}
           weight={isSelected ? 600 : 500}
           color={color}
           maxFontSizeMultiplier={1.6}

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.small,
     paddingVertical: spacing.tiny,
     borderRadius: radii.thumbnail,
-    backgroundColor: `${colors.darkBackground}99`,
+    backgroundColor: `${colors.darkBackground}e6`,
     pointerEvents: 'none',
   },
   entry: {flexDirection: 'row', alignItems: 'center', gap: 6},

@@ -27,7 +27,6 @@ export function ViewerOverlay({editor, hasLegend, isMirrored, actions}) {
         )}
       </View>
       <View style={[styles.bottom, isMirrored && styles.mirrored]}>
-        <View>{hasLegend && <Legend />}</View>
         {!isTablet && (
           <FloatingPill style={styles.controls}>
             <IconButton
@@ -39,6 +38,7 @@ export function ViewerOverlay({editor, hasLegend, isMirrored, actions}) {
             <IconButton icon="fit-to-screen-outline" size={20} label={t('vto.actions.fit')} onPress={actions.fitFace} />
           </FloatingPill>
         )}
+        {hasLegend && <Legend />}
       </View>
     </View>
   );
@@ -47,7 +47,8 @@ export function ViewerOverlay({editor, hasLegend, isMirrored, actions}) {
 const styles = StyleSheet.create({
   overlay: {justifyContent: 'space-between', padding: spacing.small, pointerEvents: 'box-none'},
   top: {alignItems: 'center', pointerEvents: 'box-none'},
-  bottom: {flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none'},
-  mirrored: {flexDirection: 'row-reverse'},
+  // Behind the mandible, where they hide the least.
+  bottom: {alignItems: 'flex-start', gap: spacing.tiny, pointerEvents: 'box-none'},
+  mirrored: {alignItems: 'flex-end'},
   controls: {flexDirection: 'column'},
 });

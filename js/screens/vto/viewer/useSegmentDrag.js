@@ -38,7 +38,13 @@ export function useSegmentDrag({outline, setup, moves, selectedSegment, onPrevie
   useEffect(() => profilePaths.set(restingProfile), [profilePaths, restingProfile]);
 
   const onHandleDrag = (id, point, phase) => {
-    const handle = handles[id];
+    const handle = handles.find((candidate) => candidate.id === id);
+    if (!handle) {
+      // The other hand changed the moves or the selection during the drag, which ends it.
+      onPreview(null);
+      profilePaths.set(restingProfile);
+      return;
+    }
     const edit = convertHandleDrag(gestureStarts[handle.segment], handle, point);
     if (phase === 'move') {
       profilePaths.set(createProfilePaths(outline, setup, placeSegments(setup, setMove(moves, edit.move))));
