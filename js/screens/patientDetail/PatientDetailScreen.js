@@ -1,14 +1,13 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {ADD_BUTTON_CLEARANCE, AddButton} from '../../components/AddButton';
 import {HeroLayout} from '../../components/HeroLayout';
 import {useLayout} from '../../hooks/useLayout';
-import {openPatient, selectCaseworkStatus} from '../../state/casework';
 import {selectCanTrace, selectPatient} from '../../state/patientSelectors';
 import {spacing} from '../../theme/spacing';
+import {useCasework} from '../hooks/useCasework';
 import {PatientHero} from './PatientHero';
 import {PatientIdentity} from './PatientIdentity';
 import {ReportSection} from './ReportSection';
@@ -18,22 +17,18 @@ import {TracingSection} from './TracingSection';
 export function PatientDetailScreen({navigation, route}) {
   const {patientId} = route.params;
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const {isTablet, isLandscape, hasLargeText} = useLayout();
   const {bottom} = useSafeAreaInsets();
   const patient = useSelector((state) => selectPatient(state, patientId));
   const canTrace = useSelector((state) => selectCanTrace(state, patientId));
-  const isUnreadable = useSelector((state) => selectCaseworkStatus(state, patientId) === 'unreadable');
-  useEffect(() => {
-    dispatch(openPatient(patientId));
-  }, [dispatch, patientId]);
+  const casework = useCasework(patientId);
   if (!patient) {
     return null;
   }
 
   const hasColumns = isTablet && !isLandscape && !hasLargeText;
   const columnStyle = hasColumns && styles.column;
-  const addButton = canTrace && !isUnreadable && (
+  const addButton = canTrace && casework.status !== 'unreadable' && (
     <AddButton
       label={t('patients.detail.newAnalysis')}
       onPress={() => navigation.navigate('systemPicker', {patientId})}
@@ -48,7 +43,7 @@ export function PatientDetailScreen({navigation, route}) {
       <PatientIdentity patient={patient} />
       <View style={hasColumns && styles.columns}>
         <View style={columnStyle}>
-          <TracingSection patient={patient} canTrace={canTrace} />
+          <TracingSection patient={patient} casework={casework} canTrace={canTrace} />
         </View>
         <View style={columnStyle}>
           {patient.isSample && <SampleSection sample={patient} />}

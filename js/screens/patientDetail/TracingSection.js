@@ -1,12 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
 import {LoadingState} from '../../components/LoadingState';
 import {SectionHeading} from '../../components/SectionHeading';
-import {openPatient, selectCaseworkStatus} from '../../state/casework';
 import {selectTracings} from '../../state/tracingSelectors';
 import {spacing} from '../../theme/spacing';
 import {ResetDialog} from './ResetDialog';
@@ -14,10 +13,8 @@ import {TracingCard} from './TracingCard';
 
 const LOADING_BLOCK_HEIGHTS = [76];
 
-export function TracingSection({patient, canTrace}) {
+export function TracingSection({patient, casework: {status, loadCasework}, canTrace}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const status = useSelector((state) => selectCaseworkStatus(state, patient.id));
   const tracings = useSelector((state) => selectTracings(state, patient.id));
   const [systemIdToReset, setSystemIdToReset] = useState(null);
 
@@ -32,7 +29,7 @@ export function TracingSection({patient, canTrace}) {
             title={t('patients.detail.unreadableTitle')}
             message={t('patients.detail.unreadableMessage')}
             actionLabel={t('common.tryAgain')}
-            onAction={() => dispatch(openPatient(patient.id))}
+            onAction={loadCasework}
           />
         )}
         {status === 'ready' && tracings.length === 0 && (

@@ -1,6 +1,5 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {SYSTEMS} from '../../catalog/systems';
 import {AppBar} from '../../components/AppBar';
 import {Screen} from '../../components/Screen';
@@ -8,9 +7,9 @@ import {ScrollContent} from '../../components/ScrollContent';
 import {SectionHeading} from '../../components/SectionHeading';
 import {TileGrid} from '../../components/TileGrid';
 import {useLayout} from '../../hooks/useLayout';
-import {openPatient} from '../../state/casework';
 import {selectPatient} from '../../state/patientSelectors';
 import {spacing} from '../../theme/spacing';
+import {useCasework} from '../hooks/useCasework';
 import {useStartAnalysis} from '../hooks/useStartAnalysis';
 import {FeaturedTile} from './FeaturedTile';
 import {SystemTile} from './SystemTile';
@@ -33,13 +32,10 @@ function getColumnCount({width, margin, isTablet, fontScale}) {
 export function SystemPickerScreen({navigation, route}) {
   const {patientId, isReference = false} = route.params;
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const layout = useLayout();
   const label = useSelector((state) => selectPatient(state, patientId)?.label);
   const startAnalysis = useStartAnalysis(patientId);
-  useEffect(() => {
-    dispatch(openPatient(patientId));
-  }, [dispatch, patientId]);
+  useCasework(patientId);
 
   const openReferenceResults = (systemId) => navigation.navigate('results', {patientId, systemId, isReference});
   const tileProps = {
