@@ -6,7 +6,7 @@ import {saveAttempts} from '../js/state/practice';
 
 const GOLDEN_ANGLE = 137.5;
 const LOW_CODES = ['Po', 'A'];
-const LOW_OFFSET_MM = 3.4;
+const LOW_OFFSET_MM = 5;
 
 /** Returns a repeatable attempt of a learner whose error shrinks with `progress`, and who marks LOW_CODES too low. */
 function createAttempt(code, index, progress) {

@@ -50,6 +50,12 @@ async function finishRound(page) {
   await pressControl(page, 'Finish');
 }
 
+async function placeSecondPointWithStylus(page) {
+  await checkPoint('adam', {x: 1.2, y: 2.8})(page);
+  await pressAndSettle(page, /^Next/);
+  await placePromptedLandmark(page, 'adam', {tool: 'stylus'});
+}
+
 async function finishTest(page) {
   await placeTestLandmarks(page, TEST_PARAMS, {Po: {x: 2, y: 8}, Me: {x: -4, y: 0}});
   await submitCalls(page, 'Class II', 'Vertical');
@@ -69,8 +75,14 @@ export const scenes = [
   {name: 'practice-round-prompt', scenario: createRoundScenario('adam', ROUND_CODES)},
   {
     name: 'practice-round-recall',
-    scenario: createRoundScenario('cyrus', ['L1A', 'S'], {practice: PRACTICE, settings: {inputMode: 'stylus'}}),
-    prepare: (page) => placePromptedLandmark(page, 'cyrus', {tool: 'stylus'}),
+    scenario: createRoundScenario('cyrus', ['Go', 'S'], {practice: PRACTICE}),
+    prepare: (page) => placePromptedLandmark(page, 'cyrus'),
+  },
+  {
+    name: 'practice-round-stylus',
+    scenario: createRoundScenario('adam', ROUND_CODES),
+    devices: ['tablet', 'tabletPortrait'],
+    prepare: placeSecondPointWithStylus,
   },
   {
     name: 'practice-round-near',

@@ -10,12 +10,16 @@ import {getSystem, SYSTEMS} from './systems';
 const OVERVIEW_SYSTEM_ID = 'posture-growth-class';
 const MAIN_CONCLUSION_IDS = ['skeletalClass', 'growthPattern', 'maturation'];
 
+const FIRST_CODES = ['S', 'N', 'Or', 'Po', 'ANS', 'A', 'B', 'Pog', 'Me', 'Go'];
+
 const countSystems = (code) => SYSTEMS.filter((system) => system.requiredLandmarkCodes.includes(code)).length;
 
-/** Every landmark code in the order of learning: the ones that most analyses need come first. */
-export const CURRICULUM_CODES = LANDMARKS.map(({code}) => ({code, systemCount: countSystems(code)}))
+const codesByUse = LANDMARKS.map(({code}) => ({code, systemCount: countSystems(code)}))
   .sort((first, second) => second.systemCount - first.systemCount)
   .map(({code}) => code);
+
+/** Every landmark code in the order of learning: the classic skeletal points, then those that most analyses need. */
+export const CURRICULUM_CODES = [...new Set([...FIRST_CODES, ...codesByUse])];
 
 /** The anatomical regions, each `{id, name, codes}`. */
 export const PRACTICE_REGIONS = LANDMARK_GROUPS.map((group) => ({

@@ -54,7 +54,11 @@ export const saveAttempts = createAutosaveThunk(
 );
 
 /** Deletes all practice progress, readable or not. */
-export const resetPractice = createThunk('practice/reset', async (_, {dispatch}) => {
-  await dispatch(deleteRecords([SCHEDULE_RECORD, HISTORY_RECORD]));
-  await dispatch(openPractice());
-});
+export function deletePracticeData() {
+  return async (dispatch) => {
+    await dispatch(deleteRecords([SCHEDULE_RECORD, HISTORY_RECORD]));
+    await dispatch(openPractice());
+  };
+}
+
+export const resetPractice = createThunk('practice/reset', (_, {dispatch}) => dispatch(deletePracticeData()));

@@ -1,8 +1,9 @@
 import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {frameAttempt, frameOverview} from '../../core/practice/framing';
+import {frameAttempt, frameAttempts, widenForTablet} from '../../core/practice/framing';
 import {findNearestTarget} from '../../core/viewer/touchGeometry';
 import {toScreenPoint} from '../../core/viewer/viewTransform';
+import {useLayout} from '../../hooks/useLayout';
 import {MIN_TARGET_SIZE} from '../../theme/spacing';
 import {FigureLegend} from '../practice/FigureLegend';
 import {PracticePanel} from '../practice/PracticePanel';
@@ -26,6 +27,7 @@ export function ComparisonView({
   ...workspaceProps
 }) {
   const {t} = useTranslation();
+  const {isTablet} = useLayout();
   const scrollRef = useRef(null);
   const [tab, setTab] = useState(firstTab ? 'first' : 'points');
   const [selectedCode, setSelectedCode] = useState(null);
@@ -45,11 +47,8 @@ export function ComparisonView({
   };
   const viewerProps = {
     focusRectangle: selectedAttempt
-      ? frameAttempt(sample, selectedAttempt)
-      : frameOverview(
-          sample,
-          attempts.map(({code}) => code),
-        ),
+      ? widenForTablet(frameAttempt(sample, selectedAttempt), isTablet)
+      : frameAttempts(sample, attempts),
     buildOverlay: useAttemptOverlay(selectedAttempt, attempts),
     onTap: selectNearestPoint,
   };

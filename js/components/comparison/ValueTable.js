@@ -71,7 +71,7 @@ function ValueRow({row, referenceRow, difference, isFlagChanged}) {
 export function ValueTable({analysis, referenceAnalysis}) {
   const {t} = useTranslation();
   const conclusions = compareConclusions(analysis, referenceAnalysis);
-  const headings = ['practice.comparison.yours', 'practice.figure.reference', 'practice.comparison.difference'];
+  const headings = ['practice.comparison.yours', 'practice.comparison.reference', 'practice.comparison.difference'];
   return (
     <View>
       <View aria-hidden style={styles.row}>

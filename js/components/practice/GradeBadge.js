@@ -10,8 +10,8 @@ export const GRADE_STYLES = {
 };
 
 /** A grade as icon, word and colour together, preceded by `count` when there is one. */
-export function GradeBadge({grade, count, style}) {
+export function GradeBadge({grade, count}) {
   const {t} = useTranslation();
-  const name = t(`practice.grades.${grade}`);
-  return <Badge {...GRADE_STYLES[grade]} label={count ? `${count} ${name.toLowerCase()}` : name} style={style} />;
+  const label = count ? t(`practice.gradeCounts.${grade}`, {count}) : t(`practice.grades.${grade}`);
+  return <Badge {...GRADE_STYLES[grade]} label={label} />;
 }

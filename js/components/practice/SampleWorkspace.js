@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLayout} from '../../hooks/useLayout';
 import {SAMPLE_IMAGES} from '../../image/sampleImages';
 import {ToneProvider} from '../../theme/ToneProvider';
 import {AppBar} from '../AppBar';
@@ -9,6 +10,10 @@ import {RadiographViewer} from '../viewer/RadiographViewer';
 import {useImageAdjustments} from '../viewer/useImageAdjustments';
 import {ViewerControls} from '../viewer/ViewerControls';
 import {useViewerInsets, ViewerLayout} from '../viewer/ViewerLayout';
+
+// Below this width the footer reaches the scale bar, which then moves above it.
+const NARROW_WIDTH = 360;
+const FOOTER_HEIGHT = 48;
 
 /**
  * A dark screen with the radiograph of `sample` and a `panel`. `status` trails the title; `notice` and `footer` float
@@ -31,6 +36,8 @@ export function SampleWorkspace({
   const viewerRef = useRef(null);
   const [adjustments, setAdjustments] = useImageAdjustments();
   const [isAdjusting, setIsAdjusting] = useState(false);
+  const isFooterWide = useLayout().width < NARROW_WIDTH && Boolean(footer);
+  const bottomInset = useViewerInsets().bottom + (isFooterWide ? FOOTER_HEIGHT : 0);
   const showFocus = useEffectEvent(() => viewerRef.current?.showRectangle(viewerProps.focusRectangle));
   useEffect(() => {
     showFocus();
@@ -53,7 +60,7 @@ export function SampleWorkspace({
           label={t('tracing.viewer.label', {name: sample.label})}
           mmPerPx={sample.mmPerPx}
           adjustments={adjustments}
-          bottomInset={useViewerInsets().bottom}
+          bottomInset={bottomInset}
           {...viewerProps}>
           <ViewerControls viewerRef={viewerRef} footer={footer}>
             {notice}

@@ -1,25 +1,20 @@
 import {listOffsetParts} from '../../core/practice/directions';
 
-function listPartTexts(offset, {t, formatQuantity}) {
+function listPartTexts(offset, {t, formatQuantity}, wordsKey) {
   return listOffsetParts(offset).map(({direction, distanceMm}) =>
     t('practice.offset.part', {
       distance: formatQuantity(distanceMm, 'mm'),
-      direction: t(`practice.directions.${direction}`),
+      direction: t(`practice.${wordsKey}.${direction}`),
     }),
   );
 }
 
-/** Joins one or two `texts` with "and". */
-export function joinPair([first, second], t) {
-  return second ? t('practice.offset.pair', {first, second}) : first;
-}
-
-/** Returns where the point lies, such as "2.8 mm too low and 1.2 mm too far back". `tools` is `{t, formatQuantity}`. */
+/** Returns where the point lies, such as "2.8 mm low, 1.2 mm back". `tools` is `{t, formatQuantity}`. */
 export function describeOffset({offset}, tools) {
   if (!offset) {
     return tools.t('practice.offset.notPlaced');
   }
-  return joinPair(listPartTexts(offset, tools), tools.t) ?? tools.t('practice.offset.none');
+  return listPartTexts(offset, tools, 'shortDirections').join(', ') || tools.t('practice.offset.none');
 }
 
 /** Returns the `title` and `detail` of the feedback: the main direction of a miss, or the distance of a hit. */
@@ -32,6 +27,6 @@ export function describeFeedback(attempt, tools) {
   if (attempt.grade === 'onTarget') {
     return {title: t('practice.offset.away', {distance}), detail: describeOffset(attempt, tools)};
   }
-  const [title, part] = listPartTexts(attempt.offset, tools);
+  const [title, part] = listPartTexts(attempt.offset, tools, 'directions');
   return {title, detail: t(part ? 'practice.offset.remainder' : 'practice.offset.fromReference', {part, distance})};
 }

@@ -6,9 +6,11 @@ import {clampNumber} from '../geometry/scalars';
 import {containsPoint, toScreenPoint} from '../viewer/viewTransform';
 
 const CASING = {stroke: '#000000', strokeOpacity: 0.6, strokeWidth: 3.5};
-const RING_RADIUS = 5;
-const DIAMOND_SIZE = 14;
-const LABEL = {fontSize: 13, height: 26, padding: 24, gap: 24, rise: 22, edgeMargin: 8};
+const MARK_SIZES = {single: 14, several: 10};
+const RING_RADIUS_FRACTION = 0.36;
+// The zoom buttons lie along the right edge of the viewer.
+const RIGHT_INSET = 52;
+const LABEL = {fontSize: 13, height: 26, padding: 24, gap: 24, rise: 26, edgeMargin: 8};
 
 export const buildDiamondData = (center, size) => buildMarkData('high', center, size);
 
@@ -19,10 +21,11 @@ function buildCasedPaths(pathData, stroke, strokeWidth = 1.5) {
 /** Draws each attempt as the reference's ring, the learner's diamond and the line between them. */
 export function buildPairShapes(attempts, view, palette) {
   const locate = (point) => toScreenPoint(point, view);
+  const size = MARK_SIZES[attempts.length > 1 ? 'several' : 'single'];
   const placedAttempts = attempts.filter(({point}) => point);
   const lines = placedAttempts.map(({point, area}) => buildPolylineData([area.center, point].map(locate)));
-  const rings = attempts.map(({area}) => buildCircleData(locate(area.center), RING_RADIUS));
-  const diamonds = placedAttempts.map(({point}) => buildDiamondData(locate(point), DIAMOND_SIZE));
+  const rings = attempts.map(({area}) => buildCircleData(locate(area.center), size * RING_RADIUS_FRACTION));
+  const diamonds = placedAttempts.map(({point}) => buildDiamondData(locate(point), size));
   return [
     ...mergePaths(lines, {stroke: palette.textPrimary, strokeWidth: 1.25}),
     ...buildCasedPaths(rings, palette.primary),
@@ -51,12 +54,15 @@ function buildLabelShapes({text, anchor, color, xSign, ySign}, {clearance, viewp
   const width = estimateTextWidth(text, LABEL.fontSize) + LABEL.padding;
   const fitCenter = (value, size, limit) =>
     clampNumber(value, size / 2 + LABEL.edgeMargin, limit - size / 2 - LABEL.edgeMargin);
-  const x = fitCenter(anchor.x + xSign * (clearance + width / 2), width, viewport.width);
+  const x = fitCenter(anchor.x + xSign * (clearance + width / 2), width, viewport.width - RIGHT_INSET);
   const y = fitCenter(anchor.y + ySign * LABEL.rise, LABEL.height, viewport.height);
-  const leaderStart = {x: anchor.x + xSign * (DIAMOND_SIZE / 2), y: anchor.y};
+  const leaderStart = {x: anchor.x + xSign * (MARK_SIZES.single / 2), y: anchor.y};
   const {height, fontSize} = LABEL;
   return [
-    ...mergePaths([buildPolylineData([leaderStart, {x: x - (xSign * width) / 2, y}])], {stroke: color, strokeWidth: 1}),
+    ...mergePaths([buildPolylineData([leaderStart, {x: x - (xSign * (width - height)) / 2, y}])], {
+      stroke: color,
+      strokeWidth: 1,
+    }),
     {type: 'rect', x: x - width / 2, y: y - height / 2, width, height, rx: height / 2, fill: color},
     createText(text, {x, y}, {fontSize, fontWeight: 600, textAnchor: 'middle', fill: palette.onPrimary}),
   ];

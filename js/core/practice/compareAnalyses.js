@@ -1,3 +1,10 @@
+import {roundForUnit} from '../norms/rounding';
+
+/** Subtracts two values as they are shown, so that the three figures agree on screen. */
+export function subtractRounded(value, referenceValue, unit) {
+  return roundForUnit(value, unit) - roundForUnit(referenceValue, unit);
+}
+
 /** Returns `{id, topic, title, referenceTitle, isSame}` for each conclusion that both analyses reach. */
 export function compareConclusions(analysis, referenceAnalysis) {
   return analysis.conclusions
@@ -24,7 +31,7 @@ export function compareValues(analysis, referenceAnalysis) {
     .map(({row, referenceRow}) => ({
       row,
       referenceRow,
-      difference: row.value === null ? null : row.value - referenceRow.value,
+      difference: row.value === null ? null : subtractRounded(row.value, referenceRow.value, row.unit),
       isFlagChanged: row.value !== null && row.flag !== referenceRow.flag,
     }));
 }

@@ -7,7 +7,8 @@ const SEARCH_SIZE_MM = 72;
 const MIN_SEARCH_OFFSET_MM = 8;
 const MAX_SEARCH_OFFSET_MM = 22;
 const FEEDBACK_MARGIN_MM = 17;
-const OVERVIEW_MARGIN_MM = 12;
+const OVERVIEW_MARGIN_MM = {head: 12, landmarks: 22};
+const TABLET_FACTOR = 1.5;
 
 /** Frames the region of the landmark `code` off centre, by a random distance and direction, to hide its position. */
 export function frameSearch({referencePoints, mmPerPx}, code, random) {
@@ -16,12 +17,21 @@ export function frameSearch({referencePoints, mmPerPx}, code, random) {
   return createBox(center, SEARCH_SIZE_MM / mmPerPx, SEARCH_SIZE_MM / mmPerPx);
 }
 
+/** Widens a close-up `rectangle` on a tablet, where it would otherwise be magnified into a blur. */
+export function widenForTablet({x, y, width, height}, isTablet) {
+  const factor = isTablet ? TABLET_FACTOR : 1;
+  return createBox({x: x + width / 2, y: y + height / 2}, width * factor, height * factor);
+}
+
 export function frameAttempt({mmPerPx}, {point, area}) {
   return getBoundingRectangle([area.center, point ?? area.center], FEEDBACK_MARGIN_MM / mmPerPx);
 }
 
-/** Frames the landmarks `codes` together, by default all of them. */
-export function frameOverview({referencePoints, mmPerPx}, codes = Object.keys(referencePoints)) {
-  const points = codes.map((code) => referencePoints[code]);
-  return getBoundingRectangle(points, OVERVIEW_MARGIN_MM / mmPerPx);
+export function frameAttempts({mmPerPx}, attempts) {
+  const points = attempts.map(({area}) => area.center);
+  return getBoundingRectangle(points, OVERVIEW_MARGIN_MM.landmarks / mmPerPx);
+}
+
+export function frameHead({referencePoints, mmPerPx}) {
+  return getBoundingRectangle(Object.values(referencePoints), OVERVIEW_MARGIN_MM.head / mmPerPx);
 }

@@ -8,6 +8,7 @@ export const ACCEPTABLE_ERROR_MM = 2;
 
 const FONT_SIZE = 12;
 const MAP_LABEL_HEIGHT = 14;
+const MAP_LABEL_GAP = 9;
 const CHART_INSET = 8;
 const LIMIT_LABEL_WIDTH = 42;
 
@@ -30,6 +31,7 @@ export function buildMapLabelShapes(marks, codes, {viewport, palette}) {
       anchor: center,
       width: estimateTextWidth(code, FONT_SIZE),
       height: MAP_LABEL_HEIGHT,
+      gaps: [MAP_LABEL_GAP],
     }));
   const style = {fontSize: FONT_SIZE, fontWeight: 700, fill: palette.warning};
   return placeLabels(labels, {viewport, ringCenters: marks.map(({center}) => center)}).map(({code, box}) =>

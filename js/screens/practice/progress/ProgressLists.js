@@ -7,7 +7,6 @@ import {AppText} from '../../../components/AppText';
 import {EmptyState} from '../../../components/EmptyState';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
-import {joinPair} from '../../../components/practice/attemptTexts';
 import {SectionHeading} from '../../../components/SectionHeading';
 import {formatDuration} from '../../../core/format/formatDuration';
 import {useFormat} from '../../../hooks/useFormat';
@@ -40,7 +39,7 @@ function LandmarkRow({landmark, onPractise}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormat();
   const {code, isOnTarget, biasDirections, onTargetCount, recentCount, meanErrorMm} = landmark;
-  const directionTexts = biasDirections.map((direction) => t(`practice.directions.${direction}`));
+  const [first, second] = biasDirections.map((direction) => t(`practice.directions.${direction}`));
   return (
     <FigureRow
       testID={`progress-${code}`}
@@ -48,8 +47,8 @@ function LandmarkRow({landmark, onPractise}) {
       leading={<StatusMark isOnTarget={isOnTarget} />}
       title={getLandmark(code).name}
       subtitle={
-        directionTexts.length > 0
-          ? t('practice.progress.bias', {directions: joinPair(directionTexts, t)})
+        first
+          ? t(second ? 'practice.progress.doubleBias' : 'practice.progress.bias', {first, second})
           : t('practice.progress.recent', {onTargetCount, total: recentCount})
       }
       figure={meanErrorMm === null ? '' : formatQuantity(meanErrorMm, 'mm')}

@@ -1,40 +1,51 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getLandmark} from '../../../catalog/landmarks';
 import {findChangedConclusion, getTypicalMistake, measureEffect} from '../../../catalog/practice';
 import {AppText} from '../../../components/AppText';
 import {describeFeedback} from '../../../components/practice/attemptTexts';
 import {GradeBadge} from '../../../components/practice/GradeBadge';
 import {getFractionDigits} from '../../../core/norms/rounding';
+import {subtractRounded} from '../../../core/practice/compareAnalyses';
 import {useFormat} from '../../../hooks/useFormat';
 import {useLayout} from '../../../hooks/useLayout';
 import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/spacing';
 import {SketchRow} from './SketchRow';
 
-function Figure({label, text, color, style}) {
+function Figure({label, text, variant = 'label', color, style}) {
   return (
     <View accessible style={[styles.figure, style]}>
       <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
-      <AppText variant="heading" color={color} isTabular maxFontSizeMultiplier={1.3}>
+      <AppText variant={variant} color={color} isTabular maxFontSizeMultiplier={1.3}>
         {text}
       </AppText>
     </View>
   );
 }
 
+/** The effect of the point on a measurement or, where there is none to show, the landmark's definition. */
 function Effect({sample, attempt}) {
   const {t} = useTranslation();
   const {formatQuantity, decimalSeparator} = useFormat();
+  const {hasLargeText} = useLayout();
   const effect = useMemo(() => measureEffect(sample, attempt), [sample, attempt]);
   const conclusion = useMemo(
     () => findChangedConclusion(sample, attempt, {decimalSeparator}),
     [sample, attempt, decimalSeparator],
   );
   if (!effect) {
-    return null;
+    return (
+      <View style={styles.effect}>
+        <AppText variant="overline" color="textSecondary">
+          {t('practice.round.definition')}
+        </AppText>
+        <AppText variant="small">{getLandmark(attempt.code).description}</AppText>
+      </View>
+    );
   }
   const {measurement, value, referenceValue} = effect;
   const {unit, shortName} = measurement;
@@ -45,9 +56,10 @@ function Effect({sample, attempt}) {
       <View style={styles.figures}>
         <Figure
           label={t('practice.round.effect', {name: shortName})}
-          text={formatValue(value - referenceValue, true)}
+          text={formatValue(subtractRounded(value, referenceValue, unit), true)}
+          variant="heading"
           color="highlight"
-          style={styles.mainFigure}
+          style={hasLargeText ? styles.wideFigure : styles.mainFigure}
         />
         <Figure label={t('practice.figure.reference')} text={formatValue(referenceValue)} />
         <Figure label={t('practice.figure.learner')} text={formatValue(value)} />
@@ -107,7 +119,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.darkSurfaceVariant,
   },
-  figures: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.medium},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.small},
   figure: {flexGrow: 1},
-  mainFigure: {flexShrink: 1},
+  mainFigure: {flexBasis: 88, flexGrow: 4},
+  wideFigure: {width: '100%'},
 });

@@ -4,7 +4,8 @@ import {AppText} from '../../../components/AppText';
 import {FigureLegend} from '../../../components/practice/FigureLegend';
 import {SampleWorkspace} from '../../../components/practice/SampleWorkspace';
 import {useAttemptOverlay} from '../../../components/practice/useAttemptOverlay';
-import {frameAttempt} from '../../../core/practice/framing';
+import {frameAttempt, widenForTablet} from '../../../core/practice/framing';
+import {useLayout} from '../../../hooks/useLayout';
 import {usePlacement} from '../usePlacement';
 import {RoundPanel} from './RoundPanel';
 import {RoundSummary} from './RoundSummary';
@@ -12,16 +13,13 @@ import {useRound} from './useRound';
 
 function RoundWorkspace({round, mode}) {
   const {t} = useTranslation();
+  const {isTablet} = useLayout();
   const {step, steps, index, point, feedback} = round;
   const {sample, code} = step;
   const placement = usePlacement({sample, code, point, onChange: round.setPoint});
   const buildOverlay = useAttemptOverlay(feedback);
-  const stageProps = feedback
-    ? {
-        notice: <FigureLegend ids={['area']} />,
-        viewerProps: {buildOverlay, focusRectangle: frameAttempt(sample, feedback)},
-      }
-    : {...placement, viewerProps: {...placement.viewerProps, focusRectangle: step.searchRectangle}};
+  const stage = feedback ? {notice: <FigureLegend ids={['area']} />, viewerProps: {buildOverlay}} : placement;
+  const focusRectangle = widenForTablet(feedback ? frameAttempt(sample, feedback) : step.searchRectangle, isTablet);
   const position = (
     <AppText variant="small" color="textSecondary" isTabular maxFontSizeMultiplier={1.2}>
       {t('practice.round.position', {number: index + 1, total: steps.length})}
@@ -36,7 +34,8 @@ function RoundWorkspace({round, mode}) {
       subtitle={t(`practice.round.subtitle.${mode}`, {name: sample.label})}
       status={position}
       panel={<RoundPanel round={round} />}
-      {...stageProps}
+      {...stage}
+      viewerProps={{...stage.viewerProps, focusRectangle}}
     />
   );
 }

@@ -1,12 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
 import {PillButton} from '../../../components/PillButton';
+import {AttemptRow} from '../../../components/practice/AttemptRow';
 import {GRADE_STYLES} from '../../../components/practice/GradeBadge';
 import {PracticePanel} from '../../../components/practice/PracticePanel';
 import {ProgressSegments} from '../../../components/viewer/ProgressSegments';
 import {useLayout} from '../../../hooks/useLayout';
+import {spacing} from '../../../theme/spacing';
 import {Feedback} from './Feedback';
 import {RoundPrompt} from './RoundPrompt';
+import {useIsCompactPanel} from './useIsCompactPanel';
 
 function RoundActions({round}) {
   const {t} = useTranslation();
@@ -48,8 +52,25 @@ function RoundActions({round}) {
   );
 }
 
+function EarlierAttempts({attempts}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.earlierAttempts}>
+      <AppText variant="overline" color="textSecondary">
+        {t('practice.round.soFar')}
+      </AppText>
+      {attempts.map((attempt, index) => (
+        <AttemptRow key={index} attempt={attempt} style={styles.attempt} />
+      ))}
+    </View>
+  );
+}
+
 export function RoundPanel({round}) {
   const {step, steps, index, attempts, feedback} = round;
+  const {isTablet, isLandscape} = useLayout();
+  const isCompact = useIsCompactPanel();
+  const earlierAttempts = attempts.slice(0, index).reverse();
   const getSegmentRole = (_, stepIndex) => {
     if (attempts[stepIndex]) {
       return GRADE_STYLES[attempts[stepIndex].grade].color;
@@ -58,6 +79,7 @@ export function RoundPanel({round}) {
   };
   return (
     <PracticePanel
+      fitsContent={isCompact && !feedback}
       header={<ProgressSegments colorRoles={steps.map(getSegmentRole)} />}
       actions={<RoundActions round={round} />}
       scrollKey={`${index}/${Boolean(feedback)}`}>
@@ -66,8 +88,13 @@ export function RoundPanel({round}) {
       ) : (
         <RoundPrompt step={step} isRetry={round.isRetry} />
       )}
+      {isTablet && isLandscape && earlierAttempts.length > 0 && <EarlierAttempts attempts={earlierAttempts} />}
     </PracticePanel>
   );
 }
 
-const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1, minWidth: '38%'}});
+const styles = StyleSheet.create({
+  button: {flexGrow: 1, flexShrink: 1, minWidth: '38%'},
+  earlierAttempts: {marginTop: spacing.small},
+  attempt: {paddingHorizontal: 0, paddingVertical: spacing.tiny},
+});

@@ -7,10 +7,10 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {PillButton} from '../../../components/PillButton';
 import {LandmarkHeading} from '../../../components/viewer/LandmarkHeading';
-import {useLayout} from '../../../hooks/useLayout';
 import {selectSettings} from '../../../state/settings';
 import {spacing} from '../../../theme/spacing';
 import {SketchRow} from './SketchRow';
+import {useIsCompactPanel} from './useIsCompactPanel';
 
 function GestureHint() {
   const {t} = useTranslation();
@@ -28,27 +28,23 @@ function GestureHint() {
 /** Asks for a landmark. The sketch and definition of one that the learner already knows appear only on request. */
 export function RoundPrompt({step: {sample, code, isKnown}, isRetry}) {
   const {t} = useTranslation();
-  const {isTablet} = useLayout();
+  const isCompact = useIsCompactPanel();
   const [isHintShown, setIsHintShown] = useState(!isKnown);
-  const heading = (
-    <View aria-live="polite">
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-        {t(isRetry ? 'practice.round.retry' : 'practice.round.find')}
-      </AppText>
-      <LandmarkHeading code={code} maxLargeTitleLength={isTablet || !isHintShown ? undefined : 14} />
-    </View>
-  );
   return (
     <>
+      <View aria-live="polite">
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {t(isRetry ? 'practice.round.retry' : 'practice.round.find')}
+        </AppText>
+        <LandmarkHeading code={code} />
+      </View>
       {isHintShown ? (
         <SketchRow sample={sample} code={code} size={124}>
-          {heading}
-          <AppText variant={isTablet ? 'body' : 'small'}>{getLandmark(code).description}</AppText>
+          <AppText variant={isCompact ? 'small' : 'body'}>{getLandmark(code).description}</AppText>
         </SketchRow>
       ) : (
         <View style={styles.recall}>
-          {heading}
-          <AppText>{t('practice.round.fromMemory')}</AppText>
+          <AppText variant={isCompact ? 'small' : 'body'}>{t('practice.round.fromMemory')}</AppText>
           <PillButton
             variant="tonal"
             isCompact
@@ -58,13 +54,13 @@ export function RoundPrompt({step: {sample, code, isKnown}, isRetry}) {
           />
         </View>
       )}
-      <GestureHint />
+      {!isCompact && <GestureHint />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   recall: {alignItems: 'flex-start', gap: spacing.small},
-  gestureHint: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 'auto', marginBottom: spacing.tiny},
+  gestureHint: {flexDirection: 'row', alignItems: 'center', gap: 10},
   gestureText: {flex: 1},
 });

@@ -32,6 +32,11 @@ export function CallPanel({test}) {
           {label}
         </AppText>
         <View style={styles.values}>
+          {evidence.length === 0 && (
+            <AppText variant="caption" color="textSecondary" style={styles.value}>
+              {t('practice.test.noValues')}
+            </AppText>
+          )}
           {evidence.slice(0, MAX_VALUE_COUNT).map((item) => (
             <Badge key={item.id} color="textPrimary" label={`${item.label} ${item.valueText}`} style={styles.value} />
           ))}

@@ -4,7 +4,7 @@ import {getSample} from '../../../catalog/samples';
 import {getSystem} from '../../../catalog/systems';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
 import {SampleWorkspace} from '../../../components/practice/SampleWorkspace';
-import {frameOverview} from '../../../core/practice/framing';
+import {frameHead} from '../../../core/practice/framing';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import {usePatientText} from '../../../hooks/usePatientText';
 import {usePlacement} from '../usePlacement';
@@ -36,7 +36,7 @@ function TestWorkspace({test}) {
       viewerProps={{
         ...stage.viewerProps,
         label: t('tracing.viewer.label', {name: identity}),
-        focusRectangle: frameOverview(sample),
+        focusRectangle: frameHead(sample),
       }}
     />
   );

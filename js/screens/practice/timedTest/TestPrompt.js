@@ -1,14 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {PracticePanel} from '../../../components/practice/PracticePanel';
 import {LandmarkHeading} from '../../../components/viewer/LandmarkHeading';
 import {ProgressSegments} from '../../../components/viewer/ProgressSegments';
+import {useLayout} from '../../../hooks/useLayout';
+import {LandmarkChecklist} from './LandmarkChecklist';
 import {TestActions} from './TestActions';
 
 /** Asks for a landmark by name alone. */
 export function TestPrompt({test}) {
   const {t} = useTranslation();
+  const {isLandscape} = useLayout();
   const {codes, code, index, points} = test;
   const getSegmentRole = (segmentCode) => {
     if (segmentCode === code) {
@@ -19,17 +22,25 @@ export function TestPrompt({test}) {
   const pillProps = points[code]
     ? {label: t('practice.test.next'), trailingIcon: 'chevron-right'}
     : {label: t('practice.round.skip'), variant: 'outlined'};
-  return (
-    <PracticePanel
-      fitsContent
-      header={<ProgressSegments colorRoles={codes.map(getSegmentRole)} />}
-      actions={<TestActions test={test} onPress={test.showNext} {...pillProps} />}>
-      <View aria-live="polite">
+  const header = (
+    <>
+      <ProgressSegments colorRoles={codes.map(getSegmentRole)} />
+      <View aria-live="polite" style={styles.prompt}>
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {t('tracing.position', {number: index + 1, total: codes.length})}
         </AppText>
         <LandmarkHeading code={code} />
       </View>
+    </>
+  );
+  return (
+    <PracticePanel
+      fitsContent
+      header={header}
+      actions={<TestActions test={test} onPress={test.showNext} {...pillProps} />}>
+      {isLandscape && <LandmarkChecklist test={test} />}
     </PracticePanel>
   );
 }
+
+const styles = StyleSheet.create({prompt: {minHeight: 44, marginTop: 10}});

@@ -39,6 +39,7 @@ export function useTimedTest(system, sample) {
     submitTest,
     setPoint: (point) => setPoints({...points, [code]: point}),
     setCall: (topic, category) => setCalls({...calls, [topic]: category}),
+    showIndex: setIndex,
     showPrevious: () => setIndex(index - 1),
     showNext: () => setIndex(index + 1),
   };
