@@ -5,6 +5,7 @@ import {BottomBar} from '../../components/BottomBar';
 import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
 import {useLayout} from '../../hooks/useLayout';
+import {spacing} from '../../theme/spacing';
 import {PhoneDiagramTab} from './diagram/PhoneDiagramTab';
 import {ResultsAppBar} from './ResultsAppBar';
 import {ResultsTabs} from './ResultsTabs';
@@ -15,12 +16,12 @@ const TAB_FADE = FadeIn.duration(160);
 /** An upright phone: one tab at a time, dark for the diagram, above the VTO and Export bar. */
 export function PhoneLayout({results, actions, view}) {
   const {t} = useTranslation();
-  const {width, margin, hasLargeText} = useLayout();
+  const {width, hasLargeText} = useLayout();
   const isDiagram = view.tab === 'diagram';
   return (
     <Screen tone={isDiagram ? 'dark' : 'light'} testID="resultsScreen">
       <ResultsAppBar results={results} actions={actions} />
-      <ResultsTabs tab={view.tab} onChange={view.setTab} style={[styles.tabs, {marginHorizontal: margin}]} />
+      <ResultsTabs tab={view.tab} onChange={view.setTab} style={styles.tabs} />
       <LayoutAnimationConfig skipEntering>
         <Animated.View key={view.tab} entering={TAB_FADE} style={styles.content}>
           {isDiagram ? (
@@ -47,4 +48,7 @@ export function PhoneLayout({results, actions, view}) {
   );
 }
 
-const styles = StyleSheet.create({tabs: {marginTop: 2, marginBottom: 10}, content: {flex: 1}});
+const styles = StyleSheet.create({
+  tabs: {marginTop: 2, marginBottom: 10, marginHorizontal: spacing.large},
+  content: {flex: 1},
+});

@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppBar} from '../../components/AppBar';
 import {IconButton} from '../../components/IconButton';
 import {useResultsSubtitle} from './useResultsSubtitle';
 
-export function ResultsAppBar({results, actions}) {
+export const ResultsAppBar = memo(function ResultsAppBar({results, actions}) {
   const {t} = useTranslation();
   return (
     <AppBar title={results.system.name} subtitle={useResultsSubtitle(results)}>
@@ -13,4 +14,4 @@ export function ResultsAppBar({results, actions}) {
       <IconButton icon="book-open-outline" label={t('results.actions.reference')} onPress={actions.openReference} />
     </AppBar>
   );
-}
+});

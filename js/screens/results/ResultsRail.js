@@ -1,7 +1,8 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NavigationRail, RailItem} from '../../components/NavigationRail';
 
-export function ResultsRail({actions, onShowTable}) {
+export const ResultsRail = memo(function ResultsRail({actions, onChangeTab}) {
   const {t} = useTranslation();
   return (
     <NavigationRail
@@ -11,7 +12,7 @@ export function ResultsRail({actions, onShowTable}) {
       {actions.openTracing && (
         <RailItem icon="pencil-outline" label={t('results.actions.tracing')} onPress={actions.openTracing} />
       )}
-      <RailItem icon="table" label={t('results.actions.results')} isSelected onPress={onShowTable} />
+      <RailItem icon="table" label={t('results.actions.results')} isSelected onPress={() => onChangeTab('table')} />
       {actions.openComparison && (
         <RailItem
           icon="compare"
@@ -24,4 +25,4 @@ export function ResultsRail({actions, onShowTable}) {
       <RailItem icon="tray-arrow-up" label={t('results.actions.export')} onPress={actions.openExport} />
     </NavigationRail>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {PreliminaryLabel} from '../../components/results/PreliminaryLabel';
@@ -7,7 +8,7 @@ import {FlagCounts} from './FlagCounts';
 const MAX_FONT_SCALE = 1.3;
 
 /** The tablet's one-line finding, which stays above all three tabs. */
-export function SummaryHeading({summary}) {
+export const SummaryHeading = memo(function SummaryHeading({summary}) {
   return (
     <View testID="resultsSummary" style={styles.heading}>
       <View style={styles.finding}>
@@ -26,7 +27,7 @@ export function SummaryHeading({summary}) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.large},

@@ -66,7 +66,7 @@ export function TabletLayout({results, actions, view}) {
   const handlePressRow = useSelectThenOpen(view);
   const contentWidth = width - RAIL_WIDTH - insets.right;
   const paneWidth = isLandscape ? Math.round(contentWidth * PANE_SHARE) : contentWidth;
-  const rail = <ResultsRail actions={actions} onShowTable={() => view.setTab('table')} />;
+  const rail = <ResultsRail actions={actions} onChangeTab={view.setTab} />;
   return (
     <Screen isEdgeToEdge statusBarTone="dark" rail={rail} testID="resultsScreen">
       <View style={[styles.areas, isLandscape && styles.sideBySide]}>

@@ -8,17 +8,17 @@ import {useLayout} from '../../../hooks/useLayout';
 import {usePalette} from '../../../theme/ToneProvider';
 import {columnStyles, GAUGE_WIDTH} from './tableColumns';
 
-function ColumnTitle({name, style}) {
-  const {t} = useTranslation();
+function ColumnTitle({title, style}) {
   return (
     <AppText aria-hidden variant="overline" color="textSecondary" style={style}>
-      {t(`results.table.${name}`)}
+      {title}
     </AppText>
   );
 }
 
 /** The band above a group of rows. `columns` is "wide", "compact" or "none". A group of ranges has no SD column. */
 export const GroupHeader = memo(function GroupHeader({name, columns, isRangeOnly}) {
+  const {t} = useTranslation();
   const palette = usePalette();
   const {margin} = useLayout();
   return (
@@ -27,20 +27,20 @@ export const GroupHeader = memo(function GroupHeader({name, columns, isRangeOnly
       <AppText variant="overline" color="textSecondary" role="heading" style={columnStyles.name}>
         {name}
       </AppText>
-      {columns !== 'none' && <ColumnTitle name="value" />}
-      {columns === 'compact' && <ColumnTitle name="deviation" style={columnStyles.deviation} />}
+      {columns !== 'none' && <ColumnTitle title={t('results.table.value')} />}
+      {columns === 'compact' && <ColumnTitle title={t('results.table.deviation')} style={columnStyles.deviation} />}
       {columns === 'wide' && (
         <>
           <View style={columnStyles.norm}>
-            <ColumnTitle name="norm" />
+            <ColumnTitle title={t('results.table.norm')} />
           </View>
           <ShapeCanvas
             shapes={buildGaugeAxis({width: GAUGE_WIDTH, palette})}
             width={GAUGE_WIDTH}
             height={GAUGE_HEIGHT}
           />
-          <ColumnTitle name={isRangeOnly ? 'excess' : 'sd'} style={columnStyles.sd} />
-          <ColumnTitle name="flag" style={columnStyles.flag} />
+          <ColumnTitle title={t(isRangeOnly ? 'results.table.excess' : 'results.table.sd')} style={columnStyles.sd} />
+          <ColumnTitle title={t('results.table.flag')} style={columnStyles.flag} />
         </>
       )}
     </View>

@@ -10,6 +10,7 @@ import {ResultRow} from './ResultRow';
 import {WIDE_TABLE_MIN_WIDTH} from './tableColumns';
 
 const ESTIMATED_ROW_HEIGHT = 50;
+const RENDERED_SCREEN_COUNT = 5;
 
 function chooseRowLayout(width, {hasLargeText, fontScale}) {
   if (hasLargeText) {
@@ -82,6 +83,7 @@ export function ResultsTable({results, actions, width, header, bottomPadding = 0
       data={items}
       renderItem={renderItem}
       initialNumToRender={Math.max(Math.ceil(windowLayout.height / ESTIMATED_ROW_HEIGHT) - 4, selectedIndex + 6)}
+      windowSize={RENDERED_SCREEN_COUNT}
       onScrollToIndexFailed={scrollToEstimatedOffset}
       ListHeaderComponent={header}
       ListFooterComponent={<NormNotes notes={results.analysis.notes} />}
