@@ -52,10 +52,7 @@ it('keeps progress over a restart, and reviews the missed landmark on another pa
   await pressControl(page, 'Next landmark');
   const missedCode = await readText(page, 'promptCode');
   await pressControl(page, 'Skip');
-  await page.waitForFunction(
-    async (code) => JSON.stringify(await window.preview.readRecords()).includes(`"${code}"`),
-    missedCode,
-  );
+  await page.waitForFunction((code) => JSON.stringify(window.preview.readRecords()).includes(`"${code}"`), missedCode);
 
   await restartApp(page);
   await pressControl(page, /^Practice, 1 of 2 landmarks on target/);

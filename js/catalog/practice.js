@@ -2,6 +2,7 @@ import feedbackByCode from '../../json/practice/feedback.json';
 import toleranceByCode from '../../json/practice/tolerances.json';
 import {compareConclusions} from '../core/practice/compareAnalyses';
 import {scoreAttempt} from '../core/practice/scoreAttempt';
+import {listAcceptedCalls} from '../core/practice/summarizeAttempts';
 import {analyseCase} from './analysis';
 import {LANDMARK_GROUPS, LANDMARKS} from './landmarks';
 import {getMeasurement, measureCase} from './measurements';
@@ -64,4 +65,10 @@ export function findChangedConclusion(sample, {code, point}, options) {
   return compareConclusions(analyse(points), analyse(sample.referencePoints)).find(
     ({id, isSame}) => !isSame && MAIN_CONCLUSION_IDS.includes(id),
   );
+}
+
+/** Returns the correct calls, by topic, of a test of the required landmarks of `system` on `sample`. */
+export function findAcceptedCalls(system, sample, options) {
+  const points = Object.fromEntries(system.requiredLandmarkCodes.map((code) => [code, sample.referencePoints[code]]));
+  return listAcceptedCalls(sample.teachingNote, analyseSample(system, sample, points, options));
 }

@@ -25,7 +25,7 @@ function Cells({name, figures, ...textProps}) {
           variant="small"
           color={color}
           isTabular
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.5}
           style={[styles.figure, hasLargeText && styles.wideFigure]}
           {...textProps}>
           {text}

@@ -25,7 +25,7 @@ export function AttemptRow({attempt, ...rowProps}) {
       testID={`attempt-${code}`}
       leading={<Icon name={icon} size={20} color={color} />}
       title={name}
-      subtitle={hasLargeText && distance ? `${distance}: ${direction}` : direction}
+      subtitle={direction}
       hasChevron={false}
       trailing={
         !hasLargeText && (

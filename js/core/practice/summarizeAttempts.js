@@ -11,6 +11,27 @@ export const CALL_OPTIONS = {
   growthPattern: ['horizontal', 'average', 'vertical'],
 };
 
+// A conclusion that lies between two options accepts both.
+const OPTIONS_BY_CATEGORY = {
+  borderlineII: ['classI', 'classII'],
+  borderlineIII: ['classI', 'classIII'],
+  verticalTendency: ['average', 'vertical'],
+  horizontalTendency: ['average', 'horizontal'],
+};
+
+/**
+ * Returns the correct calls for each topic: that of the sample's `teachingNote`, and any other that the tested system
+ * itself reaches in `referenceAnalysis`, because the learner sees only that system's values.
+ */
+export function listAcceptedCalls(teachingNote, referenceAnalysis) {
+  const listCalls = ([topic, options]) => {
+    const category = referenceAnalysis.conclusionsById[topic]?.category;
+    const categories = [teachingNote[topic], ...(OPTIONS_BY_CATEGORY[category] ?? [category])];
+    return [topic, options.filter((option) => categories.includes(option))];
+  };
+  return Object.fromEntries(Object.entries(CALL_OPTIONS).map(listCalls));
+}
+
 /** Returns the mean distance of the `attempts` that have an offset, or null when all were skipped. */
 export function computeMeanErrorMm(attempts) {
   const distances = attempts.filter(({offset}) => offset).map(({offset}) => Math.hypot(offset.forwardMm, offset.upMm));
@@ -21,9 +42,9 @@ export function countGrades(attempts) {
   return Object.fromEntries(GRADES.map((grade) => [grade, attempts.filter((item) => item.grade === grade).length]));
 }
 
-/** Returns a whole score from 0 to 100. `calls` and `expectedCalls` hold a category for each key of CALL_OPTIONS. */
-export function scoreTest(attempts, calls, expectedCalls) {
+/** Returns a whole score from 0 to 100. `calls` holds the learner's option for each topic. */
+export function scoreTest(attempts, calls, acceptedCalls) {
   const landmarkCredit = sumNumbers(attempts.map(({grade}) => CREDIT_BY_GRADE[grade])) / attempts.length;
-  const correctCount = Object.keys(CALL_OPTIONS).filter((topic) => calls[topic] === expectedCalls[topic]).length;
+  const correctCount = Object.keys(CALL_OPTIONS).filter((topic) => acceptedCalls[topic].includes(calls[topic])).length;
   return Math.round(LANDMARK_MARKS * landmarkCredit + MARKS_PER_CALL * correctCount);
 }

@@ -1,6 +1,7 @@
-import {scoreTest} from '../../../core/practice/summarizeAttempts';
+import {listAcceptedCalls, scoreTest} from '../../../core/practice/summarizeAttempts';
 
 const EXPECTED_CALLS = {skeletalClass: 'classII', growthPattern: 'average'};
+const ACCEPTED_CALLS = {skeletalClass: ['classII'], growthPattern: ['average']};
 
 it.each([
   [['onTarget', 'onTarget'], EXPECTED_CALLS, 100],
@@ -9,5 +10,19 @@ it.each([
   [['offTarget', 'skipped'], {skeletalClass: 'classI', growthPattern: 'vertical'}, 0],
 ])('scores the grades %j and the calls %j as %d', (grades, calls, score) => {
   const attempts = grades.map((grade) => ({grade}));
-  expect(scoreTest(attempts, calls, EXPECTED_CALLS)).toBe(score);
+  expect(scoreTest(attempts, calls, ACCEPTED_CALLS)).toBe(score);
+});
+
+it.each([
+  ['average', ['average']],
+  ['horizontal', ['horizontal', 'average']],
+  ['verticalTendency', ['average', 'vertical']],
+  ['mixed', ['average']],
+  [null, ['average']],
+])('accepts the teaching note and the growth pattern %s of the tested system', (category, acceptedCalls) => {
+  const analysis = {conclusionsById: {growthPattern: {category}}};
+  expect(listAcceptedCalls(EXPECTED_CALLS, analysis)).toEqual({
+    skeletalClass: ['classII'],
+    growthPattern: acceptedCalls,
+  });
 });

@@ -15,7 +15,7 @@ function Score({test: {sample, calls, result}}) {
   const {t} = useTranslation();
   const {teachingNote} = sample;
   const renderCall = (topic) => {
-    const isCorrect = calls[topic] === teachingNote[topic];
+    const isCorrect = result.acceptedCalls[topic].includes(calls[topic]);
     const names = {
       call: t(`practice.test.calls.${calls[topic]}`),
       expected: t(`practice.test.calls.${teachingNote[topic]}`),

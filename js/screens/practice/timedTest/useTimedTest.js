@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import uuid from 'react-native-uuid';
 import {useDispatch} from 'react-redux';
-import {scorePoint} from '../../../catalog/practice';
+import {findAcceptedCalls, scorePoint} from '../../../catalog/practice';
 import {scoreTest} from '../../../core/practice/summarizeAttempts';
+import {useFormat} from '../../../hooks/useFormat';
 import {saveAttempts} from '../../../state/practice';
 
 export const getElapsedSeconds = (startTime) => Math.max(0, Math.floor((Date.now() - startTime) / 1000));
@@ -10,6 +11,7 @@ export const getElapsedSeconds = (startTime) => Math.max(0, Math.floor((Date.now
 /** Runs a test of `system` on `sample`. `code` is undefined while the learner makes the calls; `result` ends it. */
 export function useTimedTest(system, sample) {
   const dispatch = useDispatch();
+  const {decimalSeparator} = useFormat();
   const [startTime] = useState(Date.now);
   const [index, setIndex] = useState(0);
   const [points, setPoints] = useState({});
@@ -20,9 +22,10 @@ export function useTimedTest(system, sample) {
 
   const submitTest = () => {
     const attempts = codes.map((attemptCode) => scorePoint(sample, attemptCode, points[attemptCode] ?? null));
-    const score = scoreTest(attempts, calls, sample.teachingNote);
+    const acceptedCalls = findAcceptedCalls(system, sample, {decimalSeparator});
+    const score = scoreTest(attempts, calls, acceptedCalls);
     const test = {systemId: system.id, score, durationSeconds: getElapsedSeconds(startTime)};
-    setResult({...test, attempts});
+    setResult({...test, attempts, acceptedCalls});
     dispatch(saveAttempts({roundId: uuid.v4(), attempts, test}));
   };
 
