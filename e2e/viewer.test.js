@@ -4,7 +4,7 @@ import {measureDistance} from '../js/core/geometry/vectors';
 import {toImagePoint} from '../js/core/viewer/viewTransform';
 import {openApp} from './support/browser';
 import {DEVICES} from './support/devices';
-import {pressControl} from './support/queries';
+import {getControl, pressControl, waitForText} from './support/queries';
 import {addPatient, createStripedImage, openTracing, readLoupeBox, readStoredPoints} from './support/tracing';
 import {createViewerInput, offsetPoint} from './support/viewerInput';
 
@@ -130,4 +130,18 @@ test('invert applies to the image and to the loupe', async () => {
     expect.closeTo(255, -1),
     expect.closeTo(255, -1),
   ]);
+});
+
+test('the brightness slider brightens the image', async () => {
+  const page = await openApp();
+  const {center} = await openTracing(page, {pointCount: 2});
+  const point = offsetPoint(center, -100, -100);
+  const [level] = await readGreyLevels(page, point);
+  await pressControl(page, 'Adjust image');
+  const slider = getControl(page, 'Brightness', 'slider');
+  await slider.hover();
+  const {width, height} = await slider.boundingBox();
+  await slider.click({position: {x: 0.75 * width, y: height / 2}});
+  await waitForText(page, '+50');
+  expect((await readGreyLevels(page, point))[0]).toBeCloseTo(Math.min(level * Math.sqrt(3), 255), -1);
 });

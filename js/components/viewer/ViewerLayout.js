@@ -29,7 +29,7 @@ export function ViewerLayout({appBar, panel, rail, testID, children}) {
     <Screen tone="dark" rail={rail} isEdgeToEdge testID={testID}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, isLandscape && styles.row]}>
         <View style={[{paddingTop: insets.top}, isLandscape && sideStyle]}>
-          {appBar}
+          <View>{appBar}</View>
           {isLandscape && panel}
         </View>
         {children}

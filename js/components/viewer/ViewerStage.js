@@ -4,6 +4,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {useAnimatedReaction} from 'react-native-reanimated';
 import {DEFAULT_ADJUSTMENTS} from '../../core/viewer/imageAdjustments';
 import {getCenter, toImagePoint} from '../../core/viewer/viewTransform';
+import {Deferred} from '../Deferred';
 import {ShapeCanvas} from '../ShapeCanvas';
 import {CursorMarker} from './CursorMarker';
 import {FollowingLayer} from './FollowingLayer';
@@ -106,7 +107,9 @@ export function ViewerStage({
       {children}
       {isEditable && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
-          <Loupe {...{source, adjustments, bounds, markers, cursor, liveView, settledView, isLeftHanded}} />
+          <Deferred>
+            <Loupe {...{source, adjustments, bounds, markers, cursor, liveView, settledView, isLeftHanded}} />
+          </Deferred>
         </View>
       )}
     </>

@@ -18,7 +18,7 @@ export function PromptTitle({session, maxLargeTitleLength}) {
   return (
     <View aria-live="polite" style={styles.texts}>
       <View style={styles.statusRow}>
-        <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
+        <AppText variant="caption" color="textSecondary" style={styles.position} {...TEXT_PROPS}>
           {t('tracing.position', {number: codes.indexOf(code) + 1, total: codes.length})}
         </AppText>
         {status !== 'missing' && (
@@ -49,6 +49,7 @@ export function PromptDescription({code, isRoomy}) {
 const styles = StyleSheet.create({
   texts: {flexShrink: 1, gap: 2},
   statusRow: {flexDirection: 'row', gap: spacing.small},
+  position: {flexShrink: 0},
   shrinking: {flexShrink: 1},
   description: {marginTop: spacing.tiny, marginRight: spacing.tiny},
 });

@@ -1,7 +1,8 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback, useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getLandmark} from '../../catalog/landmarks';
 import {getMeasurementGeometry} from '../../catalog/measurements';
+import {Deferred} from '../../components/Deferred';
 import {InputModeSwitch} from '../../components/viewer/InputModeSwitch';
 import {NudgePad} from '../../components/viewer/NudgePad';
 import {RadiographViewer} from '../../components/viewer/RadiographViewer';
@@ -79,7 +80,7 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       mmPerPx={hasRoomForScaleBar ? patient.mmPerPx : null}
       adjustments={adjustments}
       focusRectangle={useGuidedView(viewerRef, session, session.prompt)}
-      buildOverlay={useMeasurementLines(system, points)}
+      buildOverlay={useMeasurementLines(system, useDeferredValue(points))}
       markers={markers}
       inspectedPoint={session.nudgedPoint}
       bottomInset={useViewerInsets().bottom}
@@ -88,10 +89,12 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       onMoveMarker={canTrace ? session.movePoint : undefined}
       onSelectMarker={canSelect ? session.selectPoint : undefined}
       {...(canTrace && inputProps)}>
-      <ViewerControls viewerRef={viewerRef} hasFitButton={!isTablet} footer={footer}>
-        {canTrace && <InputModeSwitch inputMode={inputProps.inputMode} onChange={onInputModeChange} />}
-        <TracingNotice session={session} />
-      </ViewerControls>
+      <Deferred>
+        <ViewerControls viewerRef={viewerRef} hasFitButton={!isTablet} footer={footer}>
+          {canTrace && <InputModeSwitch inputMode={inputProps.inputMode} onChange={onInputModeChange} />}
+          <TracingNotice session={session} />
+        </ViewerControls>
+      </Deferred>
     </RadiographViewer>
   );
 }

@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {Deferred} from '../../components/Deferred';
 import {ImageAdjustmentSheet} from '../../components/viewer/ImageAdjustmentSheet';
 import {useImageAdjustments} from '../../components/viewer/useImageAdjustments';
 import {ViewerLayout} from '../../components/viewer/ViewerLayout';
@@ -34,9 +35,11 @@ export function TracingWorkspace({params}) {
     ) : (
       <CompactPanel session={session} onOpenList={() => setOpenSheet('landmarks')} />
     );
+  // A placed point is drawn before the rest of the screen follows. A new layout is drawn at once.
+  const defer = (element) => <Deferred key={`${isTablet}/${isLandscape}`}>{element}</Deferred>;
   return (
     <ToneProvider tone="dark">
-      <ViewerLayout testID="tracingScreen" appBar={appBar} rail={rail} panel={panel}>
+      <ViewerLayout testID="tracingScreen" appBar={defer(appBar)} rail={rail && defer(rail)} panel={defer(panel)}>
         <TracingViewer session={session} viewerRef={viewerRef} adjustments={adjustments} />
       </ViewerLayout>
       <ImageAdjustmentSheet
