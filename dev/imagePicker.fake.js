@@ -11,7 +11,8 @@ export function createFakeImagePicker({switches}, fileSystem, chooseFile = async
         code: 'permissionDenied',
       });
     }
-    return pickFromFiles();
+    const file = await pickFromFiles();
+    return file && {...file, fileName: null};
   }
 
   return {pickFromLibrary, pickFromFiles};

@@ -1,4 +1,4 @@
-import {MAX_FILE_BYTES, MAX_STORED_SIDE_PX, THUMBNAIL_SIDE_PX} from '../core/import/imageLimits';
+import {MAX_FILE_BYTES, MAX_STORED_SIDE_PX_BY_FORMAT, THUMBNAIL_SIDE_PX} from '../core/import/imageLimits';
 import {inspectImageFile} from '../core/import/inspectImageFile';
 import {createThunk} from './createThunk';
 import {AppError, createWriteError} from './errors';
@@ -7,13 +7,14 @@ import {deleteTemporaryFiles} from './records/recordFiles';
 
 const IMAGE_QUALITY = 0.97;
 const THUMBNAIL_QUALITY = 0.8;
+const PICKER_ERROR_CODES = ['permissionDenied', 'fileEmpty', 'fileTooLarge'];
 
 async function pickFile({imagePicker, fileSystem}, source) {
   try {
     return await (source === 'library' ? imagePicker.pickFromLibrary() : imagePicker.pickFromFiles());
   } catch (error) {
-    if (error.code === 'permissionDenied') {
-      throw new AppError('permissionDenied', error.message);
+    if (PICKER_ERROR_CODES.includes(error.code)) {
+      throw new AppError(error.code, error.message);
     }
     throw await createWriteError(fileSystem, 'pickerFailed', error);
   }
@@ -36,15 +37,26 @@ async function inspectFile(fileSystem, uri) {
 
 // Rendering applies the EXIF orientation and drops all metadata, so the stored size is the processor's.
 async function renderCopies({imageProcessor, fileSystem}, uri, format) {
-  let image;
+  const renderedUris = [];
+
+  async function renderCopy(sourceUri, maxSidePx, quality) {
+    const copy = await imageProcessor.renderImage(sourceUri, {maxSidePx, format, quality});
+    renderedUris.push(copy.uri);
+    // On Android the image library reports success when its write failed, leaving a partial file.
+    const {errorCode} = inspectImageFile(await fileSystem.readBytes(copy.uri));
+    if (errorCode) {
+      throw new Error(`The rendered copy failed inspection with errorCode ${errorCode}.`);
+    }
+    return copy;
+  }
+
   try {
-    image = await imageProcessor.renderImage(uri, {maxSidePx: MAX_STORED_SIDE_PX, format, quality: IMAGE_QUALITY});
-    const thumbnailOptions = {maxSidePx: THUMBNAIL_SIDE_PX, format, quality: THUMBNAIL_QUALITY};
-    const thumbnail = await imageProcessor.renderImage(image.uri, thumbnailOptions);
+    const image = await renderCopy(uri, MAX_STORED_SIDE_PX_BY_FORMAT[format], IMAGE_QUALITY);
+    const thumbnail = await renderCopy(image.uri, THUMBNAIL_SIDE_PX, THUMBNAIL_QUALITY);
     return {...image, thumbnailUri: thumbnail.uri};
   } catch (cause) {
     const error = await createWriteError(fileSystem, 'imageUnreadable', cause);
-    await deleteTemporaryFiles(fileSystem, image ? [image.uri] : []);
+    await deleteTemporaryFiles(fileSystem, renderedUris);
     throw error;
   }
 }
@@ -63,7 +75,8 @@ export const pickImage = createThunk('images/pick', async ({source}, {getState, 
   try {
     const {format, longerSidePx} = await inspectFile(services.fileSystem, file.uri);
     const copies = await renderCopies(services, file.uri, format);
-    return {...copies, format, fileName: file.fileName, isDownsized: longerSidePx > MAX_STORED_SIDE_PX};
+    const isDownsized = longerSidePx > MAX_STORED_SIDE_PX_BY_FORMAT[format];
+    return {...copies, format, fileName: file.fileName, isDownsized};
   } finally {
     await deleteTemporaryFiles(services.fileSystem, [file.uri]);
   }

@@ -1,5 +1,7 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
+import {MAX_FILE_BYTES} from '../../core/import/imageLimits';
 import {imagePicker} from '../../services/imagePicker';
 
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
@@ -10,9 +12,9 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 
 describe('pickFromLibrary', () => {
-  it('returns the chosen photo', async () => {
+  it('returns the chosen photo without its generated name', async () => {
     launchImageLibrary.mockResolvedValue({assets: [{uri: 'file:///a.jpg', fileName: 'a.jpg', type: 'image/jpg'}]});
-    expect(await imagePicker.pickFromLibrary()).toEqual({uri: 'file:///a.jpg', fileName: 'a.jpg'});
+    expect(await imagePicker.pickFromLibrary()).toEqual({uri: 'file:///a.jpg', fileName: null});
   });
 
   it.each([{didCancel: true}, {assets: []}])('returns null for the reply %j', async (reply) => {
@@ -22,7 +24,7 @@ describe('pickFromLibrary', () => {
 
   it.each([
     ['permission', 'permissionDenied'],
-    ['others', 'imageUnreadable'],
+    ['others', 'pickerFailed'],
   ])('rejects the errorCode %s as %s', async (errorCode, code) => {
     launchImageLibrary.mockResolvedValue({errorCode});
     await expect(imagePicker.pickFromLibrary()).rejects.toMatchObject({code});
@@ -40,6 +42,21 @@ describe('pickFromFiles', () => {
   it('rejects when the copy fails', async () => {
     keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'ENOSPC'}]);
     await expect(imagePicker.pickFromFiles()).rejects.toThrow('ENOSPC');
+  });
+
+  it('names an empty file, which Android fails to copy', async () => {
+    pick.mockResolvedValue([{uri: 'content://document/7', name: 'a.jpg', size: 0}]);
+    keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'No data was copied to the destination file'}]);
+    await expect(imagePicker.pickFromFiles()).rejects.toMatchObject({code: 'fileEmpty'});
+  });
+
+  it('refuses an oversized file on Android without copying it', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    keepLocalCopy.mockClear();
+    pick.mockResolvedValue([{uri: 'content://document/7', name: 'a.mp4', size: MAX_FILE_BYTES + 1}]);
+    await expect(imagePicker.pickFromFiles()).rejects.toMatchObject({code: 'fileTooLarge'});
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+    platform.restore();
   });
 
   it('returns null when the user cancels', async () => {

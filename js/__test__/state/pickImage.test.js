@@ -18,6 +18,24 @@ it('downsizes a large image to 4096 pixels on its longer side', async () => {
   expect(await pickFromFiles(app)).toMatchObject({widthPx: 3072, heightPx: 4096, isDownsized: true});
 });
 
+it('keeps a 16-bit PNG within the 100 MiB bitmap that Android can draw', async () => {
+  const app = await createAppWithFile(await createGreyImage(4000, 4000).toColourspace('grey16').png().toBuffer());
+  const {widthPx, heightPx} = await pickFromFiles(app);
+  expect(widthPx * heightPx * 8).toBeLessThan(100 * 1024 * 1024);
+});
+
+it('refuses a copy that the image library wrote only in part', async () => {
+  const renderBytes = async (bytes) => ({bytes: bytes.subarray(0, -20), widthPx: 30, heightPx: 20});
+  const app = await createAppWithFile(await createPng(), {renderBytes});
+  await expect(pickFromFiles(app)).rejects.toMatchObject({code: 'imageUnreadable'});
+  expect(app.device.temporaryFiles.size).toBe(0);
+});
+
+it.each(['fileEmpty', 'fileTooLarge'])("passes on the picker's error code %s", async (code) => {
+  const app = await createAppWithFile(null, {chooseFile: () => Promise.reject({code})});
+  await expect(pickFromFiles(app)).rejects.toMatchObject({code});
+});
+
 it('takes the size from the processor, which applies the orientation, and not from the header', async () => {
   const renderBytes = async (bytes) => ({bytes, widthPx: 20, heightPx: 30});
   const app = await createAppWithFile(await createPng(), {renderBytes});
@@ -46,7 +64,7 @@ it('rejects a larger file without reading it, and deletes its copy', async () =>
 it('leaves no file when the thumbnail cannot be rendered', async () => {
   const renderBytes = jest
     .fn()
-    .mockResolvedValueOnce({bytes: Uint8Array.of(1)})
+    .mockResolvedValueOnce({bytes: await createPng()})
     .mockRejectedValue(new Error());
   const app = await createAppWithFile(await createPng(), {renderBytes});
   await expect(pickFromFiles(app)).rejects.toMatchObject({code: 'imageUnreadable'});

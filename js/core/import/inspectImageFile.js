@@ -60,6 +60,9 @@ export function inspectImageFile(bytes) {
   if (!header) {
     return {errorCode: getUnreadableHeaderCause(bytes)};
   }
+  if (header.type === 'heic') {
+    return {errorCode: 'heicFormat'};
+  }
   if (header.type !== 'jpeg' && header.type !== 'png') {
     return {errorCode: 'unsupportedFormat'};
   }

@@ -41,6 +41,12 @@ it.each(['webp', 'tiff', 'gif', 'avif'])('rejects %s as another format', async (
   expect(inspectImageFile(await encodeImage(format))).toEqual({errorCode: 'unsupportedFormat'});
 });
 
+it('names HEIC', async () => {
+  // HEIC and AVIF share a container, and differ in the brand of its first box.
+  const bytes = Buffer.from((await encodeImage('avif')).toString('latin1').replaceAll('avif', 'heic'), 'latin1');
+  expect(inspectImageFile(bytes)).toEqual({errorCode: 'heicFormat'});
+});
+
 it('names DICOM', () => {
   expect(inspectImageFile(createDicomFile())).toEqual({errorCode: 'dicomFormat'});
 });
