@@ -41,6 +41,8 @@ export function createFakeDevice({
     documents,
     purchases,
     temporaryFiles: new Map(),
+    // The stored path of each temporary file that is a copy for another app.
+    sharedPathByUri: new Map(),
     switches: {...DEFAULT_SWITCHES, ...switches},
     calls: {share: [], mail: [], haptics: [], pdf: []},
   };

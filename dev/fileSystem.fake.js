@@ -11,7 +11,7 @@ function createFileUriFactory() {
 
 /** Fakes the file system on `device.documents` and `device.temporaryFiles`. `createUri(path, bytes)` names a file. */
 export function createFakeFileSystem(device, createUri = createFileUriFactory()) {
-  const {documents, temporaryFiles, switches} = device;
+  const {documents, temporaryFiles, sharedPathByUri, switches} = device;
   const uriByPath = new Map();
   const pathByUri = new Map();
 
@@ -42,6 +42,10 @@ export function createFakeFileSystem(device, createUri = createFileUriFactory())
     return uri;
   }
 
+  function deleteTemporaryFiles(isDeleted) {
+    [...temporaryFiles.keys()].filter(isDeleted).forEach((uri) => temporaryFiles.delete(uri));
+  }
+
   return {
     getUri,
     readBytes,
@@ -50,15 +54,23 @@ export function createFakeFileSystem(device, createUri = createFileUriFactory())
       assertHasFreeSpace(device);
       await documents.setMany([[path, await readBytes(sourceUri)]]);
     },
-    deleteFile: (path) => documents.deleteMany([path]),
+    async deleteFile(path) {
+      await documents.deleteMany([path]);
+      deleteTemporaryFiles((uri) => sharedPathByUri.get(uri) === path);
+    },
     async listFiles(directory) {
       const paths = documents.getKeys().filter((path) => path.startsWith(`${directory}/`));
       return paths.map((path) => path.slice(directory.length + 1));
     },
     getFileSize: async (uri) => findBytes(uri)?.length ?? null,
-    copyToCache: async (path, fileName) => writeTemporaryFile(fileName, await readBytes(getUri(path))),
+    async copyToCache(path, fileName) {
+      const uri = writeTemporaryFile(fileName, await readBytes(getUri(path)));
+      sharedPathByUri.set(uri, path);
+      return uri;
+    },
+    clearSharedCopies: async () => deleteTemporaryFiles((uri) => sharedPathByUri.has(uri)),
     deleteTemporaryFile: async (uri) => temporaryFiles.delete(uri),
-    clearTemporaryFiles: async () => temporaryFiles.clear(),
+    clearTemporaryFiles: async () => deleteTemporaryFiles((uri) => !sharedPathByUri.has(uri)),
     getFreeBytes: async () => (switches.isStorageFull ? 0 : FREE_BYTES),
   };
 }

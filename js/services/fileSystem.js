@@ -11,13 +11,14 @@ const TEMPORARY_NAME_PATTERNS = [
   /^rn_image_picker_lib_temp_/, // The photo picker on Android
   /^ImageManipulator$/,
   /^report.*\.pdf$/, // pdfGenerator
-  new RegExp(`^${SHARED_DIRECTORY_NAME}$`),
 ];
 
 const getStoredFile = (path) => new File(Paths.document, path);
+// One directory per stored file: another app may still be reading a different report with the same readable name.
+const getSharedDirectory = (path) => new Directory(Paths.cache, SHARED_DIRECTORY_NAME, path);
 const listEntries = (directory) => (directory.exists ? directory.list() : []);
 
-function deleteEntry(entry) {
+async function deleteEntry(entry) {
   if (entry.exists) {
     entry.delete();
   }
@@ -43,7 +44,10 @@ export const fileSystem = {
       await BlobUtil.ios.excludeFromBackupKey(destination.parentDirectory.uri.replace('file://', ''));
     }
   },
-  deleteFile: async (path) => deleteEntry(getStoredFile(path)),
+  /** Also deletes the copy that `copyToCache` made of the file. */
+  async deleteFile(path) {
+    await Promise.all([getStoredFile(path), getSharedDirectory(path)].map(deleteEntry));
+  },
   listFiles: async (path) => listEntries(new Directory(Paths.document, path)).map((entry) => entry.name),
   async getFileSize(uri) {
     const file = new File(uri);
@@ -51,16 +55,17 @@ export const fileSystem = {
   },
   readBytes: (uri) => new File(uri).bytes(),
   async copyToCache(path, fileName) {
-    const destination = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
+    const destination = new File(getSharedDirectory(path), fileName);
     await copyFile(getStoredFile(path), destination);
     return destination.uri;
   },
+  clearSharedCopies: async () => deleteEntry(new Directory(Paths.cache, SHARED_DIRECTORY_NAME)),
   deleteTemporaryFile: async (uri) => deleteEntry(new File(uri)),
   async clearTemporaryFiles() {
-    getTemporaryDirectories()
+    const entries = getTemporaryDirectories()
       .flatMap(listEntries)
-      .filter((entry) => TEMPORARY_NAME_PATTERNS.some((pattern) => pattern.test(entry.name)))
-      .forEach(deleteEntry);
+      .filter((entry) => TEMPORARY_NAME_PATTERNS.some((pattern) => pattern.test(entry.name)));
+    await Promise.all(entries.map(deleteEntry));
   },
   getFreeBytes: async () => Paths.availableDiskSpace,
 };

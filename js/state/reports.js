@@ -82,10 +82,9 @@ export const createReport = createThunk('reports/create', async (options, {dispa
   return reportId;
 });
 
-export const deleteReport = createThunk('reports/delete', async (reportId, {dispatch, getState, extra}) => {
+export const deleteReport = createThunk('reports/delete', async (reportId, {dispatch, getState}) => {
   assertCanTrace(getState(), requireReport(getState(), reportId).patientId);
   await dispatch(deleteRecords([{type: 'report', id: reportId}]));
-  await Promise.allSettled([extra.fileSystem.clearTemporaryFiles()]);
 });
 
 // Other apps receive a copy, which has the report's readable name and is in the only directory that Android shares.

@@ -45,12 +45,40 @@ it('copies a stored file into the cache under a name with spaces and another scr
   expect(await fileSystem.getFileSize(uri)).toBe(3);
 });
 
+describe('a copy for another app', () => {
+  async function shareTestFile(path) {
+    await storeTestFile(path);
+    return fileSystem.copyToCache(path, 'Steiner.pdf');
+  }
+
+  it('is not overwritten by the copy of another file under the same name', async () => {
+    expect(await shareTestFile('records/d.pdf')).not.toBe(await shareTestFile('records/e.pdf'));
+  });
+
+  it('is deleted with its stored file', async () => {
+    const uri = await shareTestFile('records/d.pdf');
+    await fileSystem.deleteFile('records/d.pdf');
+    expect(await fileSystem.getFileSize(uri)).toBeNull();
+  });
+
+  it('survives clearTemporaryFiles', async () => {
+    const uri = await shareTestFile('records/d.pdf');
+    await fileSystem.clearTemporaryFiles();
+    expect(await fileSystem.getFileSize(uri)).toBe(3);
+  });
+
+  it('is deleted by clearSharedCopies', async () => {
+    const uri = await shareTestFile('records/d.pdf');
+    await fileSystem.clearSharedCopies();
+    expect(await fileSystem.getFileSize(uri)).toBeNull();
+  });
+});
+
 it.each(
   [
     [Paths.cache, `${UUID}/import`],
     [Paths.cache, 'ImageManipulator/a.jpg'],
     [Paths.cache, 'rn_image_picker_lib_temp_1.jpg'],
-    [Paths.cache, 'shared/Report.pdf'],
     [TEMPORARY_DIRECTORY, `${UUID}.jpg`],
     [TEMPORARY_DIRECTORY, 'app.turcica-Inbox/a.png'],
     [TEMPORARY_DIRECTORY, 'report-1.pdf'],

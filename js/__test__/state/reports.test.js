@@ -1,4 +1,11 @@
-import {mailReport, saveReport, selectPatientReports, selectReport, shareReport} from '../../state/reports';
+import {
+  deleteReport,
+  mailReport,
+  saveReport,
+  selectPatientReports,
+  selectReport,
+  shareReport,
+} from '../../state/reports';
 import {createSeededApp, prepareReport} from '../support/createSeededApp';
 
 let app;
@@ -32,6 +39,25 @@ it("shares a cached copy under the report's name", async () => {
   expect(app.services.calls.share).toEqual([
     {uri: expect.stringMatching(/\/cache\/.*\/Report\.pdf$/), mimeType: 'application/pdf'},
   ]);
+});
+
+it('keeps a shared copy when another report is deleted', async () => {
+  const otherReportId = await app.run(await prepareReport(app, 'adam'));
+  await app.run(shareReport(app.reportId));
+  await app.run(deleteReport(otherReportId));
+  expect([...app.device.temporaryFiles.keys()]).toEqual([app.services.calls.share[0].uri]);
+});
+
+it('deletes a shared copy with its report', async () => {
+  await app.run(shareReport(app.reportId));
+  await app.run(deleteReport(app.reportId));
+  expect(app.device.temporaryFiles.size).toBe(0);
+});
+
+it('deletes a shared copy at the next launch', async () => {
+  await app.run(shareReport(app.reportId));
+  await app.restart();
+  expect(app.device.temporaryFiles.size).toBe(0);
 });
 
 it('attaches the report to a mail', async () => {

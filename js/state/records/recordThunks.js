@@ -23,6 +23,7 @@ export function loadLaunchRecords() {
     await Promise.allSettled([
       areAllTypesKnown && deleteOrphanFiles(fileSystem, records),
       fileSystem.clearTemporaryFiles(),
+      fileSystem.clearSharedCopies(),
     ]);
   };
 }
