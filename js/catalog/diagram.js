@@ -6,8 +6,8 @@ export function buildMeasurementDrawing(row, patientCase) {
   const {measurementId, shortName, valueText} = row;
   const geometry = getMeasurementGeometry(measurementId, patientCase);
   const hasValue = row.unavailable === null;
-  // A name such as "U1–NA mm" or "U1–NA angle" need not repeat what the value's unit says.
-  const label = hasValue ? `${shortName.replace(/ (mm|angle)$/, '')} ${valueText}` : shortName;
+  // A name of two lines, such as "U1–NA angle", is clear without its last word once the value shows the unit.
+  const label = hasValue ? `${shortName.replace(/^(\S+–\S+) angle$/, '$1')} ${valueText}` : shortName;
   return geometry && {...geometry, measurementId, hasValue, label, valueText};
 }
 

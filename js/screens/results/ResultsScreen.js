@@ -1,17 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useCallback, useState} from 'react';
+import {useSelector} from 'react-redux';
 import {AppBar} from '../../components/AppBar';
-import {Banner} from '../../components/Banner';
-import {LoadingState} from '../../components/LoadingState';
+import {CaseworkFallback} from '../../components/CaseworkFallback';
 import {Screen} from '../../components/Screen';
 import {useLayout} from '../../hooks/useLayout';
-import {openPatient, selectCaseworkStatus} from '../../state/casework';
 import {selectPatient} from '../../state/patientSelectors';
 import {selectSystem} from '../../state/tracingSelectors';
-import {spacing} from '../../theme/spacing';
+import {useCasework} from '../hooks/useCasework';
 import {MeasurementSheet} from './details/MeasurementSheet';
 import {TypedValuesDialog} from './details/TypedValuesDialog';
 import {LandscapePhoneLayout} from './LandscapePhoneLayout';
@@ -50,38 +46,19 @@ function LoadedResults({params}) {
 
 export function ResultsScreen({route: {params}}) {
   const {patientId, systemId} = params;
-  const {t} = useTranslation();
-  const dispatch = useDispatch();
   const patient = useSelector((state) => selectPatient(state, patientId));
   const system = useSelector((state) => selectSystem(state, systemId));
-  const status = useSelector((state) => selectCaseworkStatus(state, patientId));
-  useEffect(() => {
-    dispatch(openPatient(patientId));
-  }, [dispatch, patientId]);
-
+  const casework = useCasework(patientId);
   if (!patient) {
     return null;
   }
-  if (status === 'ready') {
+  if (casework.status === 'ready') {
     return <LoadedResults params={params} />;
   }
   return (
     <Screen testID="resultsScreen">
       <AppBar title={system.name} subtitle={patient.label} />
-      {status === 'loading' ? (
-        <LoadingState blockHeights={LOADING_BLOCK_HEIGHTS} />
-      ) : (
-        <Banner
-          variant="error"
-          title={t('results.unreadable.title')}
-          message={t('results.unreadable.message')}
-          actionLabel={t('common.tryAgain')}
-          onAction={() => dispatch(openPatient(patientId))}
-          style={styles.error}
-        />
-      )}
+      <CaseworkFallback casework={casework} blockHeights={LOADING_BLOCK_HEIGHTS} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({error: {margin: spacing.large}});

@@ -4,8 +4,9 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {FlagLabel} from '../../../components/results/FlagLabel';
-import {describeNorm, describeUnavailable} from '../../../components/results/rowTexts';
+import {describeNorm, describeRow, describeUnavailable} from '../../../components/results/rowTexts';
 import {Touchable} from '../../../components/Touchable';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {radii, spacing} from '../../../theme/spacing';
 
 // The header shares a fixed height with the drawing and the chart; the details sheet has the same text at full size.
@@ -66,6 +67,8 @@ export function StepButtons({onStep, style}) {
 }
 
 export function SelectionHeader({view, hasStepButtons = true, style}) {
+  const {t} = useTranslation();
+  useAnnouncement(view.selectedRow && describeRow(view.selectedRow, t));
   return (
     <View aria-live="polite" style={[styles.header, style]}>
       <SelectionTitle view={view} />
