@@ -10,7 +10,7 @@ import {buildPolylineData, createText, findArcPoint, mergePaths} from './shapes'
 const LABEL_KINDS = {
   selected: {fontSize: 13, height: 26, padding: 10, gaps: [null, 2, 12, 24, 38, 56, 80]},
   value: {fontSize: 11, height: 17, padding: 5, gaps: [null, 1, 10, 20, 32, 46, 62]},
-  selectedPoint: {fontSize: 12, height: 19, padding: 5, gaps: [8, 14, 22]},
+  selectedPoint: {fontSize: 12, height: 19, padding: 5, gaps: [7, 11]},
   point: {fontSize: 10.5, height: 14, padding: 2.5, gaps: [5, 9]},
 };
 const RING_CLEARANCE = 5;
