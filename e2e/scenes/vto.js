@@ -1,4 +1,5 @@
 import {getControl, pressControl} from '../support/queries';
+import {showInList} from '../support/results';
 import {createViewerInput, offsetPoint} from '../support/viewerInput';
 import {createVtoScenario, locateHandle, openValueEntry, typeValue} from '../support/vto';
 
@@ -45,7 +46,7 @@ async function failToSave(page) {
   await pressInOrder('Save', 'Save')(page);
 }
 
-const scrollToLastRow = (page) => page.getByTestId('vtoTable').getByRole('listitem').last().scrollIntoViewIfNeeded();
+const showNeckRow = (page) => showInList(page, 'vtoTable', 'vtoRow-optCvt');
 const original = createVtoScenario();
 const advance = createPlannedScenario('advance');
 
@@ -67,7 +68,7 @@ export const scenes = [
   {
     name: 'vto-not-simulated',
     scenario: createPlannedScenario('advance', {systemId: 'posture-growth-class'}),
-    prepare: scrollToLastRow,
+    prepare: showNeckRow,
   },
   {name: 'vto-missing-points', scenario: createVtoScenario({pointCount: 4, isFullyTraced: false})},
   {name: 'vto-empty', scenario: createVtoScenario({pointCount: 0})},

@@ -4,9 +4,11 @@ import {Screen} from '../../components/Screen';
 import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
+import {ComparisonTable} from './panel/ComparisonTable';
+import {ValueStrip} from './panel/ValueStrip';
 import {usePanelLayout} from './usePanelLayout';
 
-function Panel({strip, controls, table}) {
+function Panel({controls, rows}) {
   const {margin} = useLayout();
   const {hasColumns, hasStrip} = usePanelLayout();
   const {bottom} = useSafeAreaInsets();
@@ -20,24 +22,19 @@ function Panel({strip, controls, table}) {
         <ScrollView style={styles.column} contentContainerStyle={[contentStyle, styles.firstColumn]}>
           {controls}
         </ScrollView>
-        <ScrollView style={styles.column} contentContainerStyle={contentStyle}>
-          {table}
-        </ScrollView>
+        <ComparisonTable rows={rows} style={styles.column} contentContainerStyle={contentStyle} />
       </View>
     );
   }
   return (
     <>
-      {hasStrip && strip}
-      <ScrollView contentContainerStyle={contentStyle}>
-        {controls}
-        {table}
-      </ScrollView>
+      {hasStrip && <ValueStrip rows={rows} />}
+      <ComparisonTable rows={rows} header={controls} contentContainerStyle={contentStyle} />
     </>
   );
 }
 
-/** Puts the panel (`strip`, `controls`, `table`) below the viewer, its child, in portrait, and beside it in landscape. */
+/** Puts the `controls` and the comparison `rows` below the viewer, its child, in portrait, and beside it in landscape. */
 export function VtoLayout({header, rail, children, ...panelParts}) {
   const insets = useSafeAreaInsets();
   const {isTablet, isLandscape} = useLayout();
@@ -67,7 +64,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   column: {flex: 1},
   firstColumn: {paddingRight: 0},
-  content: {gap: spacing.medium, paddingTop: spacing.small},
+  content: {paddingTop: spacing.small},
   bottomPanel: {
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,

@@ -41,9 +41,11 @@ export function VtoTitle({editor, subtitle}) {
       <AppText variant="title" role="heading" {...TITLE_TEXT_PROPS}>
         {getTitle(editor, t)}
       </AppText>
-      <AppText variant="small" color="textSecondary" {...TITLE_TEXT_PROPS} numberOfLines={2}>
-        {`${t('vto.subtitle')} · ${subtitle}`}
-      </AppText>
+      {[t('vto.subtitle'), subtitle].map((line) => (
+        <AppText key={line} variant="small" color="textSecondary" {...TITLE_TEXT_PROPS}>
+          {line}
+        </AppText>
+      ))}
     </View>
   );
 }

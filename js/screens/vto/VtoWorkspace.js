@@ -6,10 +6,8 @@ import {useFormat} from '../../hooks/useFormat';
 import {useLayout} from '../../hooks/useLayout';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {ToneProvider} from '../../theme/ToneProvider';
-import {ComparisonTable} from './panel/ComparisonTable';
 import {MoveControls} from './panel/MoveControls';
 import {ValueEntry} from './panel/ValueEntry';
-import {ValueStrip} from './panel/ValueStrip';
 import {DiscardDialog, ScenarioModals} from './scenarios/ScenarioModals';
 import {usePanelLayout} from './usePanelLayout';
 import {useVtoEditor} from './useVtoEditor';
@@ -56,13 +54,12 @@ export function VtoWorkspace({data, initialScenarioId}) {
       <VtoLayout
         header={isTablet ? <VtoTitle editor={editor} subtitle={data.subtitle} /> : <VtoAppBar {...toolbarProps} />}
         rail={isTablet && <VtoRail {...toolbarProps} />}
-        strip={<ValueStrip rows={comparison.rows} />}
         controls={
           <MoveControls onType={setTypedField} {...{editor, comparison, isViewOnly, remedies}}>
             {!hasLegend && <Legend />}
           </MoveControls>
         }
-        table={<ComparisonTable rows={comparison.rows} />}>
+        rows={comparison.rows}>
         <VtoViewer
           {...{viewerRef, patient, outline, setup, moves, selectedSegment, focusRectangle}}
           onPreview={editor.reportPreview}

@@ -39,7 +39,7 @@ function Row({row, isStacked}) {
   return (
     <View
       accessible
-      role="listitem"
+      role="group"
       aria-label={describeRow(row, t)}
       testID={`vtoRow-${row.id}`}
       style={[tableStyles.row, isStacked && tableStyles.stackedRow]}>

@@ -1,5 +1,6 @@
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {PreliminaryLabel} from '../../../components/results/PreliminaryLabel';
 import {useLayout} from '../../../hooks/useLayout';
@@ -7,48 +8,66 @@ import {spacing} from '../../../theme/spacing';
 import {usePanelLayout} from '../usePanelLayout';
 import {ComparisonRow, TABLE_TEXT_PROPS, tableStyles} from './ComparisonRow';
 
-/** The values before and after the moves. `rows` come sorted, the changed ones first. */
-export function ComparisonTable({rows}) {
+const INITIAL_ROW_COUNTS = {phone: 6, tablet: 16};
+
+function ColumnHeadings({isStacked}) {
   const {t} = useTranslation();
-  const {hasLargeText} = useLayout();
-  const isStacked = usePanelLayout().isNarrow || hasLargeText;
   const cellStyle = isStacked && tableStyles.stackedCell;
-  const renderHeading = (key) => (
-    <View style={[tableStyles.value, cellStyle]}>
-      <AppText variant="overline" color="textSecondary" {...TABLE_TEXT_PROPS}>
-        {t(key)}
-      </AppText>
-    </View>
-  );
-  const renderFootnote = (key) => (
-    <AppText variant="caption" color="textSecondary" style={styles.footnote}>
-      {t(key)}
-    </AppText>
-  );
-  if (rows.length === 0) {
-    return renderFootnote('vto.table.empty');
-  }
   return (
-    <View>
-      <View aria-hidden style={styles.header}>
-        {renderHeading('vto.table.before')}
-        {renderHeading('vto.table.after')}
-        <View style={[tableStyles.verdict, cellStyle]} />
-      </View>
-      <View role="list" aria-label={t('vto.table.label')} testID="vtoTable">
-        {rows.map((row) => (
-          <ComparisonRow key={row.id} row={row} isStacked={isStacked} />
-        ))}
-      </View>
-      {rows.some(({status, isEstimate}) => status === 'changed' && isEstimate) && renderFootnote('vto.table.footnote')}
-      <View style={styles.footnote}>
-        <PreliminaryLabel />
-      </View>
+    <View aria-hidden style={styles.headings}>
+      {['before', 'after'].map((column) => (
+        <View key={column} style={[tableStyles.value, cellStyle]}>
+          <AppText variant="overline" color="textSecondary" {...TABLE_TEXT_PROPS}>
+            {t(`vto.table.${column}`)}
+          </AppText>
+        </View>
+      ))}
+      <View style={[tableStyles.verdict, cellStyle]} />
     </View>
   );
 }
 
+function Footer({rows}) {
+  const {t} = useTranslation();
+  const hasEstimate = rows.some(({status, isEstimate}) => status === 'changed' && isEstimate);
+  return (
+    <View style={styles.footer}>
+      {(hasEstimate || rows.length === 0) && (
+        <AppText variant="caption" color="textSecondary">
+          {t(hasEstimate ? 'vto.table.footnote' : 'vto.table.empty')}
+        </AppText>
+      )}
+      <PreliminaryLabel />
+    </View>
+  );
+}
+
+/** The values before and after the moves, in a list that scrolls with its `header`. `rows` come sorted. */
+export function ComparisonTable({rows, header, ...listProps}) {
+  const {isTablet, hasLargeText} = useLayout();
+  const isStacked = usePanelLayout().isNarrow || hasLargeText;
+  const renderRow = useCallback(({item}) => <ComparisonRow row={item} isStacked={isStacked} />, [isStacked]);
+  return (
+    <FlatList
+      testID="vtoTable"
+      data={rows}
+      renderItem={renderRow}
+      initialNumToRender={INITIAL_ROW_COUNTS[isTablet ? 'tablet' : 'phone']}
+      windowSize={3}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {rows.length > 0 && <ColumnHeadings isStacked={isStacked} />}
+        </View>
+      }
+      ListFooterComponent={<Footer rows={rows} />}
+      {...listProps}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: spacing.tiny},
-  footnote: {marginTop: spacing.medium},
+  header: {gap: spacing.medium},
+  headings: {flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: spacing.tiny},
+  footer: {gap: spacing.medium, marginTop: spacing.medium},
 });
