@@ -5,7 +5,11 @@ export function createFakeKeyValueStorage(device) {
   const {records} = device;
   return {
     getAllKeys: async () => records.getKeys(),
-    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, records.get(key) ?? null])),
+    // As on iOS and Android, the reply omits an absent key.
+    async getMany(keys) {
+      const entries = keys.map((key) => [key, records.get(key)]);
+      return Object.fromEntries(entries.filter(([, text]) => text !== undefined));
+    },
     async setMany(textByKey) {
       assertHasFreeSpace(device);
       await records.setMany(Object.entries(textByKey));

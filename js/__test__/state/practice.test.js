@@ -22,7 +22,9 @@ function saveLowAttempt(code, distanceMm, roundId = 'round') {
 }
 
 async function readPracticeTexts({services: {keyValueStorage}}) {
-  return Object.values(await keyValueStorage.getMany([HISTORY_KEY, 'practiceSchedule/learner']));
+  const keys = [HISTORY_KEY, 'practiceSchedule/learner'];
+  const textByKey = await keyValueStorage.getMany(keys);
+  return keys.map((key) => textByKey[key] ?? null);
 }
 
 let app;

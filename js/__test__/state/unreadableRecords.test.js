@@ -53,6 +53,12 @@ describe.each(UNREADABLE_VALUES)('the stored value %j', (text, expectedReason) =
   });
 });
 
+it.each([{}, {'casework/adam': null}])('takes the storage reply %j for an absent record', async (reply) => {
+  jest.spyOn(app.services.keyValueStorage, 'getMany').mockResolvedValueOnce(reply);
+  await app.run(openPatient('adam'));
+  expect(app.select(selectCaseworkStatus, 'adam')).toBe('ready');
+});
+
 it('does not overwrite unreadable settings', async () => {
   const {run} = await restartWithRecord('settings/app', '{');
   await expect(run(updateSettings({isLeftHanded: true}))).rejects.toMatchObject({code: 'recordUnreadable'});

@@ -7,7 +7,8 @@ async function readBatch(keyValueStorage, references) {
   try {
     const textByKey = await keyValueStorage.getMany(references.map(toRecordKey));
     return references.map((reference) => {
-      const text = textByKey[toRecordKey(reference)];
+      // AsyncStorage documents null for an absent key, but on iOS and Android it omits the key.
+      const text = textByKey[toRecordKey(reference)] ?? null;
       return text === null ? reference : {...reference, ...decodeRecord(reference.type, text)};
     });
   } catch {
