@@ -15,7 +15,6 @@ const OUTCOMES_BY_ERROR_CODE = {
   [ErrorCode.UserCancelled]: 'cancelled',
   [ErrorCode.DeferredPayment]: 'pending',
   [ErrorCode.Pending]: 'pending',
-  [ErrorCode.AlreadyOwned]: 'purchased',
 };
 
 const getErrorOutcome = (error) => OUTCOMES_BY_ERROR_CODE[error.code] ?? 'failed';
@@ -44,12 +43,22 @@ function notifyListeners(listeners, productIds) {
   productIds.forEach((productId) => listeners.forEach((listener) => listener(productId)));
 }
 
+/** Google Play also replies "already owned" while the payment is still pending, so the purchase's own state decides. */
+async function queryExistingOutcome(productId) {
+  const purchase = (await getAvailablePurchases()).find((candidate) => candidate.productId === productId);
+  if (!purchase) {
+    return 'failed';
+  }
+  await finishPurchase(purchase);
+  return getPurchaseOutcome(purchase);
+}
+
 /** The store reports an outcome through the listeners, the request's promise or both; the first report counts. */
 async function requestOutcome(productId) {
   let subscriptions;
-  const outcome = await new Promise((resolve) => {
-    const handlePurchase = (purchase) => purchase?.productId === productId && resolve(getPurchaseOutcome(purchase));
-    const handleError = (error) => resolve(getErrorOutcome(error));
+  const {purchase, error} = await new Promise((resolve) => {
+    const handlePurchase = (reported) => reported?.productId === productId && resolve({purchase: reported});
+    const handleError = (reported) => resolve({error: reported});
     subscriptions = [purchaseUpdatedListener(handlePurchase), purchaseErrorListener(handleError)];
     requestPurchase({type: 'in-app', request: {apple: {sku: productId}, google: {skus: [productId]}}}).then(
       (result) => [result].flat().forEach(handlePurchase),
@@ -57,7 +66,10 @@ async function requestOutcome(productId) {
     );
   });
   subscriptions.forEach((subscription) => subscription.remove());
-  return outcome;
+  if (purchase) {
+    return getPurchaseOutcome(purchase);
+  }
+  return error.code === ErrorCode.AlreadyOwned ? queryExistingOutcome(productId) : getErrorOutcome(error);
 }
 
 /** Returns the Billing adapter for the App Store and Google Play. */

@@ -67,11 +67,20 @@ describe('buy', () => {
     ['user-cancelled', 'cancelled'],
     ['deferred-payment', 'pending'],
     ['pending', 'pending'],
-    ['already-owned', 'purchased'],
     ['network-error', 'failed'],
     ['billing-unavailable', 'failed'],
   ])('maps the error code %s to %s', async (code, expectedOutcome) => {
     store.requestPurchase.mockRejectedValue({code});
+    expect(await billing.buy(PRODUCT_ID)).toBe(expectedOutcome);
+  });
+
+  it.each([
+    [[PURCHASE], 'purchased'],
+    [[PENDING_PURCHASE], 'pending'],
+    [[], 'failed'],
+  ])('maps already-owned, when the store lists %j, to %s', async (purchases, expectedOutcome) => {
+    store.requestPurchase.mockRejectedValue({code: 'already-owned'});
+    store.getAvailablePurchases.mockResolvedValue(purchases);
     expect(await billing.buy(PRODUCT_ID)).toBe(expectedOutcome);
   });
 
