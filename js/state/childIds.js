@@ -6,6 +6,10 @@ export function getChildIdPrefix(patientId) {
   return `${patientId}_`;
 }
 
+export function getParentId(childId) {
+  return childId.split('_')[0];
+}
+
 export function createChildId(patientId) {
   return getChildIdPrefix(patientId) + uuid.v4();
 }

@@ -116,16 +116,22 @@ function selectReportReferences(state, patientId) {
   return [...readable, ...unreadable].filter(({id}) => id.startsWith(getChildIdPrefix(patientId)));
 }
 
-/** Deletes the patient with every record, file and cached copy that belongs to them, readable or not. */
-export const deletePatient = createThunk('patients/delete', async (patientId, {dispatch, getState, extra}) => {
+/** Deletes every record, file and cached copy of the patient, readable or not. The caller checks the permission. */
+export function deletePatientData(patientId) {
+  return async (dispatch, getState, {fileSystem}) => {
+    const references = [
+      {type: 'patient', id: patientId},
+      {type: 'casework', id: patientId},
+    ];
+    await dispatch(deleteRecords([...references, ...selectReportReferences(getState(), patientId)]));
+    await Promise.allSettled([
+      deleteFilesWithPrefix(fileSystem, getChildIdPrefix(patientId)),
+      fileSystem.clearTemporaryFiles(),
+    ]);
+  };
+}
+
+export const deletePatient = createThunk('patients/delete', async (patientId, {dispatch, getState}) => {
   assertCanEditPatient(getState(), patientId);
-  const references = [
-    {type: 'patient', id: patientId},
-    {type: 'casework', id: patientId},
-  ];
-  await dispatch(deleteRecords([...references, ...selectReportReferences(getState(), patientId)]));
-  await Promise.allSettled([
-    deleteFilesWithPrefix(extra.fileSystem, getChildIdPrefix(patientId)),
-    extra.fileSystem.clearTemporaryFiles(),
-  ]);
+  await dispatch(deletePatientData(patientId));
 });

@@ -3,6 +3,7 @@ import {PatientDetailScreen} from '../../screens/patientDetail/PatientDetailScre
 import {PatientEditorScreen} from '../../screens/patientEditor/PatientEditorScreen';
 import {SystemPickerScreen} from '../../screens/systemPicker/SystemPickerScreen';
 import {UnlockScreen} from '../../screens/unlock/UnlockScreen';
+import {UnreadableRecordsScreen} from '../../screens/unreadableRecords/UnreadableRecordsScreen';
 
 export const patientRoutes = {
   home: {component: HomeScreen},
@@ -10,4 +11,5 @@ export const patientRoutes = {
   patientEditor: {component: PatientEditorScreen},
   patientDetail: {component: PatientDetailScreen},
   systemPicker: {component: SystemPickerScreen},
+  unreadableRecords: {component: UnreadableRecordsScreen},
 };

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -10,6 +11,7 @@ import {usePurchaseStatus} from '../hooks/usePurchaseStatus';
 
 export function HomeNotices() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const unreadableRecords = useSelector(selectUnreadableRecords);
   const isRevoked = useSelector(selectIsRevoked);
   const {purchaseStatus, restorePurchase} = usePurchaseStatus();
@@ -21,6 +23,8 @@ export function HomeNotices() {
           variant="error"
           title={t('patients.home.unreadableTitle', {count: unreadableRecords.length})}
           message={t(needsUpdate ? 'patients.home.newerVersionMessage' : 'patients.home.unreadableMessage')}
+          actionLabel={t('patients.home.reviewUnreadable')}
+          onAction={() => navigation.navigate('unreadableRecords')}
           style={styles.notice}
         />
       )}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,8 +14,9 @@ import {TracingCard} from './TracingCard';
 
 const LOADING_BLOCK_HEIGHTS = [76];
 
-export function TracingSection({patient, casework: {status, loadCasework}, canTrace}) {
+export function TracingSection({patient, casework: {status}, canTrace}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const tracings = useSelector((state) => selectTracings(state, patient.id));
   const [systemIdToReset, setSystemIdToReset] = useState(null);
 
@@ -28,8 +30,8 @@ export function TracingSection({patient, casework: {status, loadCasework}, canTr
             variant="error"
             title={t('patients.detail.unreadableTitle')}
             message={t('patients.detail.unreadableMessage')}
-            actionLabel={t('common.tryAgain')}
-            onAction={loadCasework}
+            actionLabel={t('patients.home.reviewUnreadable')}
+            onAction={() => navigation.navigate('unreadableRecords')}
           />
         )}
         {status === 'ready' && tracings.length === 0 && (
