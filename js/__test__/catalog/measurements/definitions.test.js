@@ -21,6 +21,10 @@ it('keeps short names short enough for a chart label', () => {
   );
 });
 
+it('leaves the unit out of short names, because the value that follows carries it', () => {
+  expect(MEASUREMENTS.filter(({shortName}) => /(\bmm|°|%)$/.test(shortName))).toEqual([]);
+});
+
 it('refers only to landmarks of the catalog', () => {
   expect(MEASUREMENTS.flatMap(({landmarkCodes}) => landmarkCodes).filter((code) => !getLandmark(code))).toEqual([]);
 });
