@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {DialogHost} from './components/DialogHost';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {ServicesContext} from './hooks/useServices';
 import {i18n} from './i18n/i18n';
@@ -27,7 +28,9 @@ export function App({services, initialNavigationState}) {
                 <PaperProvider theme={paperTheme}>
                   <ErrorBoundary>
                     <LaunchGate>
-                      <AppNavigator initialState={initialNavigationState} />
+                      <DialogHost>
+                        <AppNavigator initialState={initialNavigationState} />
+                      </DialogHost>
                       <AutosaveErrorBanner />
                     </LaunchGate>
                   </ErrorBoundary>

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {radii, spacing} from '../theme/spacing';
 import {usePalette} from '../theme/ToneProvider';
 import {AppText} from './AppText';
@@ -12,8 +13,22 @@ const VARIANTS = {
   success: {icon: 'check-circle-outline', color: 'success', background: 'successContainer', border: 'successContainer'},
 };
 
-/** An inline message with at most one action. `variant` is "notice", "error", "hint" or "success". */
-export function Banner({variant = 'notice', icon, title, message, actionLabel, onAction, style, testID}) {
+/**
+ * An inline message with at most one action. `variant` is "notice", "error", "hint" or "success". With `isAnnounced`,
+ * the default for an error, VoiceOver speaks it when it appears.
+ */
+export function Banner({
+  variant = 'notice',
+  isAnnounced = variant === 'error',
+  icon,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  style,
+  testID,
+}) {
+  useAnnouncement(isAnnounced && [title, message].filter(Boolean).join('. '));
   const palette = usePalette();
   const roles = VARIANTS[variant];
   const textColor = variant === 'notice' ? roles.color : 'textPrimary';

@@ -34,6 +34,7 @@ export function BottomSheet({isVisible, title, subtitle, hasScrim = true, rightI
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           entering={RISE_ANIMATION}
+          onAccessibilityEscape={onClose}
           testID={testID}
           style={[styles.sheet, sideStyle, {backgroundColor: palette.surface}]}>
           <View style={styles.header}>

@@ -19,6 +19,7 @@ export function PurchaseNotice({status, style}) {
   return (
     <Banner
       {...bannerProps}
+      isAnnounced
       title={t(`patients.purchase.${status}.title`)}
       message={t(`patients.purchase.${status}.message`)}
       testID="purchaseNotice"

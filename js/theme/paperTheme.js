@@ -17,9 +17,6 @@ export const paperTheme = {
     outline: '#869799',
     error: colors.error,
     backdrop: colors.scrim,
-    inverseSurface: colors.darkSurfaceVariant,
-    inverseOnSurface: colors.darkTextPrimary,
-    inversePrimary: colors.darkPrimary,
     elevation: {...MD3LightTheme.colors.elevation, level3: colors.background},
   },
 };
