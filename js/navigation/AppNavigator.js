@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {createStackNavigator, TransitionPresets} from '@react-navigation/stack';
+import {CardStyleInterpolators, createStackNavigator} from '@react-navigation/stack';
 import {useReducedMotion} from 'react-native-reanimated';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {colors} from '../theme/colors';
@@ -29,7 +29,7 @@ const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
 const FADE_TRANSITION = {animation: 'timing', config: {duration: 100}};
 const REDUCED_MOTION_OPTIONS = {
   ...SCREEN_OPTIONS,
-  ...TransitionPresets.ModalFadeTransition,
+  cardStyleInterpolator: CardStyleInterpolators.forFadeFromCenter,
   transitionSpec: {open: FADE_TRANSITION, close: FADE_TRANSITION},
 };
 
