@@ -10,6 +10,7 @@ const CHECKBOXES = [
   {name: 'isOffline', label: 'Offline'},
   {name: 'isStorageFull', label: 'Storage full'},
   {name: 'isPermissionDenied', label: 'Photo permission denied'},
+  {name: 'isPdfStalled', label: 'PDF creation stalls'},
   {name: 'hasMailAccount', label: 'Mail account'},
 ];
 
@@ -60,7 +61,7 @@ const styles = {
   panel: {
     position: 'fixed',
     left: 0,
-    top: '35%',
+    top: 'clamp(0px, 100% - 330px, 35%)',
     display: 'flex',
     borderRadius: '0 6px 6px 0',
     background: '#2b2b2b',
