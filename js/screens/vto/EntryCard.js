@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {PillButton} from '../../components/PillButton';
 import {TextField} from '../../components/TextField';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
 import {ToneProvider} from '../../theme/ToneProvider';
@@ -17,6 +18,7 @@ const TEXT_PROPS = {maxFontSizeMultiplier: 1.4};
  */
 export function EntryCard({title, leading, hint, error, submitLabel, isBusy, onSubmit, onClose, ...fieldProps}) {
   const {t} = useTranslation();
+  useAnnouncement(error);
   return (
     <Portal>
       <Modal visible onDismiss={onClose} style={styles.frame} contentContainerStyle={styles.card}>

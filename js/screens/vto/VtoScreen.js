@@ -1,15 +1,13 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {AppBar} from '../../components/AppBar';
-import {Banner} from '../../components/Banner';
+import {CaseworkFallback} from '../../components/CaseworkFallback';
 import {EmptyState} from '../../components/EmptyState';
-import {LoadingState} from '../../components/LoadingState';
 import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {openPatient, selectCaseworkStatus} from '../../state/casework';
 import {selectPatient} from '../../state/patientSelectors';
+import {useCasework} from '../hooks/useCasework';
 import {useVtoData} from './useVtoData';
 import {VtoWorkspace} from './VtoWorkspace';
 
@@ -18,7 +16,7 @@ function MessagePage({children}) {
   return (
     <Screen tone="dark" testID="vtoScreen">
       <AppBar title={t('vto.title')} subtitle={t('vto.subtitle')} />
-      <ScrollContent>{children}</ScrollContent>
+      {children}
     </Screen>
   );
 }
@@ -32,40 +30,27 @@ function LoadedVto({params}) {
   }
   return (
     <MessagePage>
-      <EmptyState icon="arrow-all" title={t('vto.empty.title')} message={t('vto.empty.message')}>
-        {placeLandmarks && <PillButton label={t('vto.empty.action')} onPress={() => placeLandmarks([])} />}
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState icon="arrow-all" title={t('vto.empty.title')} message={t('vto.empty.message')}>
+          {placeLandmarks && <PillButton label={t('vto.empty.action')} onPress={() => placeLandmarks([])} />}
+        </EmptyState>
+      </ScrollContent>
     </MessagePage>
   );
 }
 
 export function VtoScreen({route: {params}}) {
-  const {patientId} = params;
-  const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const hasPatient = useSelector((state) => Boolean(selectPatient(state, patientId)));
-  const status = useSelector((state) => selectCaseworkStatus(state, patientId));
-  useEffect(() => {
-    dispatch(openPatient(patientId));
-  }, [dispatch, patientId]);
+  const hasPatient = useSelector((state) => Boolean(selectPatient(state, params.patientId)));
+  const casework = useCasework(params.patientId);
   if (!hasPatient) {
     return null;
   }
-  if (status === 'ready') {
+  if (casework.status === 'ready') {
     return <LoadedVto params={params} />;
   }
   return (
     <MessagePage>
-      {status === 'loading' ? (
-        <LoadingState />
-      ) : (
-        <Banner
-          variant="error"
-          message={t('errors.recordUnreadable')}
-          actionLabel={t('common.tryAgain')}
-          onAction={() => dispatch(openPatient(patientId))}
-        />
-      )}
+      <CaseworkFallback casework={casework} />
     </MessagePage>
   );
 }
