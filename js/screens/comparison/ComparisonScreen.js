@@ -1,20 +1,19 @@
-import {useEffect, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {sortLandmarkCodes} from '../../catalog/landmarks';
 import {scorePoint} from '../../catalog/practice';
 import {getSample} from '../../catalog/samples';
 import {AppBar} from '../../components/AppBar';
-import {Banner} from '../../components/Banner';
+import {CaseworkFallback} from '../../components/CaseworkFallback';
 import {ComparisonView} from '../../components/comparison/ComparisonView';
 import {EmptyState} from '../../components/EmptyState';
-import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {selectAnalysis} from '../../state/analysisSelectors';
-import {openPatient, selectCaseworkStatus} from '../../state/casework';
 import {selectLandmarks} from '../../state/landmarkSelectors';
 import {selectSystem, selectTracing} from '../../state/tracingSelectors';
+import {useCasework} from '../hooks/useCasework';
 
 function TracingComparison({sample, systemId, onMovePoint}) {
   const {t} = useTranslation();
@@ -41,14 +40,10 @@ function TracingComparison({sample, systemId, onMovePoint}) {
 
 export function ComparisonScreen({navigation, route}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const {patientId, systemId} = route.params;
   const sample = getSample(patientId);
-  const status = useSelector((state) => selectCaseworkStatus(state, patientId));
+  const casework = useCasework(patientId);
   const isComplete = useSelector((state) => selectTracing(state, patientId, systemId).status === 'complete');
-  useEffect(() => {
-    dispatch(openPatient(patientId));
-  }, [dispatch, patientId]);
 
   if (sample && isComplete) {
     const movePoint = (landmarkCode) => navigation.navigate('tracing', {patientId, systemId, landmarkCode});
@@ -57,24 +52,17 @@ export function ComparisonScreen({navigation, route}) {
   return (
     <Screen tone="dark" testID="comparisonScreen">
       <AppBar title={t('practice.comparison.title')} />
-      <ScrollContent>
-        {status === 'loading' && <LoadingState />}
-        {status === 'unreadable' && (
-          <Banner
-            variant="error"
-            message={t('errors.recordUnreadable')}
-            actionLabel={t('common.tryAgain')}
-            onAction={() => dispatch(openPatient(patientId))}
-          />
-        )}
-        {status === 'ready' && (
+      {casework.status === 'ready' ? (
+        <ScrollContent>
           <EmptyState
             icon="compare-horizontal"
             title={t('practice.comparison.emptyTitle')}
             message={t('practice.comparison.emptyMessage')}
           />
-        )}
-      </ScrollContent>
+        </ScrollContent>
+      ) : (
+        <CaseworkFallback casework={casework} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {ATLAS} from '../../../catalog/anatomy';
 import {CURRICULUM_CODES} from '../../../catalog/practice';
 import {AppBar} from '../../../components/AppBar';
@@ -13,7 +13,7 @@ import {SectionHeading} from '../../../components/SectionHeading';
 import {ATLAS_CROPS} from '../../../core/anatomy/sketchView';
 import {chooseRoundCodes} from '../../../core/practice/planRound';
 import {useLayout} from '../../../hooks/useLayout';
-import {selectPracticeSchedule} from '../../../state/practice';
+import {openPractice, selectPracticeSchedule} from '../../../state/practice';
 import {spacing} from '../../../theme/spacing';
 import {usePracticeLauncher} from '../usePracticeLauncher';
 import {ModeList} from './ModeList';
@@ -26,10 +26,16 @@ const isOnFaceSketch = (code) => ATLAS.points[code].x > ATLAS_CROPS.face.x;
 
 export function PracticeScreen() {
   const {t} = useTranslation();
+  const dispatch = useDispatch();
   const {isLandscape} = useLayout();
   const schedule = useSelector(selectPracticeSchedule);
   const launcher = usePracticeLauncher();
   const [isChoosingSystem, setIsChoosingSystem] = useState(false);
+  // Every screen that the hub leads to needs the history.
+  useEffect(() => {
+    dispatch(openPractice());
+  }, [dispatch]);
+
   const nextCodes = chooseRoundCodes(CURRICULUM_CODES, schedule);
   const startTest = (system) => {
     setIsChoosingSystem(false);

@@ -15,7 +15,7 @@ import {useLayout} from '../../../hooks/useLayout';
 import {colors} from '../../../theme/colors';
 import {spacing} from '../../../theme/spacing';
 
-const SKETCH_SIZES = {phone: {width: 136, height: 88}, tablet: {width: 184, height: 132}};
+const SKETCH_SIZES = {phone: {width: 136, height: 88}, tablet: {width: 164, height: 132}};
 const DOT_STYLE = {fill: colors.primary, stroke: colors.background, strokeWidth: 0.75};
 
 const RegionSketch = memo(function RegionSketch({codes, size}) {

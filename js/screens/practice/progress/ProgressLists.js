@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getLandmark} from '../../../catalog/landmarks';
@@ -62,6 +62,8 @@ export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPr
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const [isExpanded, setIsExpanded] = useState(false);
+  // The lower sections start below the fold on a phone, so they follow the first frame.
+  const hasLowerSections = useDeferredValue(true, false);
   const otherLandmarks = landmarks.slice(nextLandmarks.length);
   const shownLandmarks = isExpanded ? otherLandmarks : otherLandmarks.slice(0, COLLAPSED_ROW_COUNT);
   const renderLandmark = (landmark) => <LandmarkRow key={landmark.code} landmark={landmark} onPractise={onPractise} />;
@@ -85,13 +87,13 @@ export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPr
           message={t('practice.progress.nothingWeakMessage')}
         />
       )}
-      {tests.length > 0 && (
+      {hasLowerSections && tests.length > 0 && (
         <>
           <SectionHeading title={t('practice.progress.tests')} />
           <ListGroup>{tests.map(renderTest)}</ListGroup>
         </>
       )}
-      {otherLandmarks.length > 0 && (
+      {hasLowerSections && otherLandmarks.length > 0 && (
         <>
           <SectionHeading title={t('practice.progress.others')} />
           <ListGroup>

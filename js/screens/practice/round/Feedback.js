@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getLandmark} from '../../../catalog/landmarks';
@@ -8,6 +8,7 @@ import {describeFeedback} from '../../../components/practice/attemptTexts';
 import {GradeBadge} from '../../../components/practice/GradeBadge';
 import {getFractionDigits} from '../../../core/norms/rounding';
 import {subtractRounded} from '../../../core/practice/compareAnalyses';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormat} from '../../../hooks/useFormat';
 import {useLayout} from '../../../hooks/useLayout';
 import {colors} from '../../../theme/colors';
@@ -33,9 +34,11 @@ function Effect({sample, attempt}) {
   const {formatQuantity, decimalSeparator} = useFormat();
   const {hasLargeText} = useLayout();
   const effect = useMemo(() => measureEffect(sample, attempt), [sample, attempt]);
+  // Two full analyses would delay the feedback, so they follow its first frame.
+  const deferredAttempt = useDeferredValue(attempt, null);
   const conclusion = useMemo(
-    () => findChangedConclusion(sample, attempt, {decimalSeparator}),
-    [sample, attempt, decimalSeparator],
+    () => deferredAttempt && findChangedConclusion(sample, deferredAttempt, {decimalSeparator}),
+    [sample, deferredAttempt, decimalSeparator],
   );
   if (!effect) {
     return (
@@ -79,6 +82,7 @@ export function Feedback({sample, attempt}) {
   const {formatQuantity} = useFormat();
   const {isTablet} = useLayout();
   const {title, detail} = describeFeedback(attempt, {t, formatQuantity});
+  useAnnouncement(`${t(`practice.grades.${attempt.grade}`)}. ${title}. ${detail}`);
   return (
     <>
       <View testID="practiceFeedback" role="status" aria-live="polite">

@@ -7,6 +7,7 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {PillButton} from '../../../components/PillButton';
 import {LandmarkHeading} from '../../../components/viewer/LandmarkHeading';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {selectSettings} from '../../../state/settings';
 import {spacing} from '../../../theme/spacing';
 import {SketchRow} from './SketchRow';
@@ -30,6 +31,7 @@ export function RoundPrompt({step: {sample, code, isKnown}, isRetry}) {
   const {t} = useTranslation();
   const isCompact = useIsCompactPanel();
   const [isHintShown, setIsHintShown] = useState(!isKnown);
+  useAnnouncement(getLandmark(code).name);
   return (
     <>
       <View aria-live="polite">

@@ -7,6 +7,7 @@ import {Badge} from '../../../components/Badge';
 import {PracticePanel} from '../../../components/practice/PracticePanel';
 import {SegmentedTabs} from '../../../components/SegmentedTabs';
 import {CALL_OPTIONS} from '../../../core/practice/summarizeAttempts';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormat} from '../../../hooks/useFormat';
 import {colors} from '../../../theme/colors';
 import {TestActions} from './TestActions';
@@ -19,6 +20,7 @@ export function CallPanel({test}) {
   const {t} = useTranslation();
   const {decimalSeparator} = useFormat();
   const {system, sample, points, calls} = test;
+  useAnnouncement(t('practice.test.callTitle'));
   const {conclusionsById} = useMemo(
     () => analyseSample(system, sample, points, {decimalSeparator}),
     [system, sample, points, decimalSeparator],

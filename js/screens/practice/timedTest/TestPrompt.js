@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getLandmark} from '../../../catalog/landmarks';
 import {AppText} from '../../../components/AppText';
 import {PracticePanel} from '../../../components/practice/PracticePanel';
 import {LandmarkHeading} from '../../../components/viewer/LandmarkHeading';
 import {ProgressSegments} from '../../../components/viewer/ProgressSegments';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useLayout} from '../../../hooks/useLayout';
 import {LandmarkChecklist} from './LandmarkChecklist';
 import {TestActions} from './TestActions';
@@ -13,6 +15,7 @@ export function TestPrompt({test}) {
   const {t} = useTranslation();
   const {isLandscape} = useLayout();
   const {codes, code, index, points} = test;
+  useAnnouncement(getLandmark(code).name);
   const getSegmentRole = (segmentCode) => {
     if (segmentCode === code) {
       return 'highlight';

@@ -8,12 +8,15 @@ import {GradeSummary} from '../../../components/practice/GradeSummary';
 import {VerdictRow} from '../../../components/practice/VerdictRow';
 import {formatDuration} from '../../../core/format/formatDuration';
 import {CALL_OPTIONS} from '../../../core/practice/summarizeAttempts';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormat} from '../../../hooks/useFormat';
 import {spacing} from '../../../theme/spacing';
 
 function Score({test: {sample, calls, result}}) {
   const {t} = useTranslation();
   const {teachingNote} = sample;
+  const scoreText = t('practice.test.score', {score: result.score});
+  useAnnouncement(scoreText);
   const renderCall = (topic) => {
     const isCorrect = result.acceptedCalls[topic].includes(calls[topic]);
     const names = {
@@ -33,7 +36,7 @@ function Score({test: {sample, calls, result}}) {
     <>
       <View role="status" aria-live="polite" style={styles.header}>
         <AppText testID="testScore" variant="display" color="primary" maxFontSizeMultiplier={1.3} style={styles.score}>
-          {t('practice.test.score', {score: result.score})}
+          {scoreText}
         </AppText>
         <AppText variant="small" color="textSecondary" style={styles.detail}>
           {t('practice.test.scoreDetail', {time: formatDuration(result.durationSeconds)})}
