@@ -1,15 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {Modal} from 'react-native-paper';
 import {AppText} from '../../components/AppText';
+import {DialogPortal} from '../../components/DialogHost';
 import {IconButton} from '../../components/IconButton';
 import {PillButton} from '../../components/PillButton';
 import {TextField} from '../../components/TextField';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
 import {ToneProvider} from '../../theme/ToneProvider';
 
+const MAX_WIDTH = 480;
 const TEXT_PROPS = {maxFontSizeMultiplier: 1.4};
 
 /**
@@ -19,9 +22,11 @@ const TEXT_PROPS = {maxFontSizeMultiplier: 1.4};
 export function EntryCard({title, leading, hint, error, submitLabel, isBusy, onSubmit, onClose, ...fieldProps}) {
   const {t} = useTranslation();
   useAnnouncement(error);
+  // On iOS, Paper would apply a maxWidth to the card's content and not to its background.
+  const width = Math.min(useLayout().width - spacing.huge, MAX_WIDTH);
   return (
-    <Portal>
-      <Modal visible onDismiss={onClose} style={styles.frame} contentContainerStyle={styles.card}>
+    <DialogPortal>
+      <Modal visible onDismiss={onClose} style={styles.frame} contentContainerStyle={[styles.card, {width}]}>
         <ToneProvider tone="dark">
           <View role="dialog" aria-label={title}>
             <View style={styles.row}>
@@ -57,15 +62,13 @@ export function EntryCard({title, leading, hint, error, submitLabel, isBusy, onS
           </View>
         </ToneProvider>
       </Modal>
-    </Portal>
+    </DialogPortal>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {alignItems: 'center', justifyContent: 'flex-start'},
   card: {
-    width: '94%',
-    maxWidth: 480,
     marginTop: spacing.small,
     paddingHorizontal: spacing.large,
     paddingTop: spacing.tiny,
