@@ -33,5 +33,4 @@ export const scenes = [
     prepare: (page) => pressControl(page, 'Reset to the default selection'),
   },
   {name: 'blum-editor-discard', scenario: editor, prepare: leaveWithEdit},
-  {name: 'blum-reference', scenario: {routes: [{name: 'home'}, {name: 'systemReference', params: {systemId: 'blum'}}]}},
 ];

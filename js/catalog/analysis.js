@@ -1,5 +1,6 @@
 import {buildAnalysis} from '../core/analysis/buildAnalysis';
 import {createFacts} from '../core/analysis/createFacts';
+import {createCaseAnatomy} from './caseAnatomy';
 import {getUnavailableReason, measureCase} from './measurements';
 
 export {buildReferenceDocument as buildReference} from '../core/analysis/buildReferenceDocument';
@@ -8,6 +9,7 @@ export {buildReferenceDocument as buildReference} from '../core/analysis/buildRe
 export function createCaseFacts(system, tracedCase, options) {
   const measured = {
     values: measureCase(tracedCase, system.measurementIds),
+    anatomy: createCaseAnatomy(tracedCase),
     getUnavailable: (measurementId) => getUnavailableReason(measurementId, tracedCase),
   };
   return createFacts(system, tracedCase, measured, options);

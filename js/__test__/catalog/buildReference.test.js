@@ -1,4 +1,5 @@
 import {buildReference} from '../../catalog/analysis';
+import {getSystem} from '../../catalog/systems';
 import {buildTestSystem} from '../support/analyseValues';
 
 const describeNorms = (row) => buildReference(buildTestSystem([row])).groups[0].measurements[0].norms;
@@ -22,7 +23,7 @@ it('shows an enlarged norm as published and at true size', () => {
 it('states a yearly change with its ages', () => {
   const norm = {mean: 87, tolerance: 3, perYear: 0.33, growth: {baseAge: 9, stopAge: {F: 15, M: 18, U: 15}}};
   expect(describeNorms({id: 'facialAngle', norm})[0].note).toBe(
-    'At age 9; changes by +0.33° a year until 15 in girls and 18 in boys.',
+    'Changes by +0.33° a year until age 15 in females and 18 in males.',
   );
 });
 
@@ -32,4 +33,25 @@ it('tabulates a norm by age', () => {
     columns: ['Age', 'Published', 'True size'],
     rows: [['9', '85.0 ± 2.3\u00a0mm', '78.7 ± 2.1\u00a0mm']],
   });
+});
+
+function listBundledNorms(systemId, measurementId) {
+  const measurements = buildReference(getSystem(systemId)).groups.flatMap((group) => group.measurements);
+  return measurements.find((measurement) => measurement.measurementId === measurementId).norms;
+}
+
+it('labels a norm that changes yearly with the age at which its figure holds', () => {
+  expect(listBundledNorms('ricketts', 'facialAngle')).toMatchObject([{label: 'At age 9', text: '87 ± 3°'}]);
+});
+
+it('gives the keys of an enlarged table at true size too', () => {
+  expect(listBundledNorms('mcnamara', 'mandibularLength')[0].table.rows[0][0]).toBe('80 (74.1)');
+});
+
+it('tells a floating norm from an age that has no norm', () => {
+  const norms = listBundledNorms('mcnamara', 'maxillomandibularDifferential').filter(({text}) => text === null);
+  expect(norms).toMatchObject([
+    {label: 'By midfacial length', isFloating: true},
+    {label: 'Children under 18', isFloating: false},
+  ]);
 });

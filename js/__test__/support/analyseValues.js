@@ -1,14 +1,17 @@
+import {createCaseAnatomy} from '../../catalog/caseAnatomy';
 import {buildSystem} from '../../catalog/systems';
 import {buildAnalysis} from '../../core/analysis/buildAnalysis';
 import {createFacts} from '../../core/analysis/createFacts';
 
 /** Analyses measurement `values` given by id, as a published example states them. Every other row is n/a. */
 export function analyseValues(system, values, patient = {}) {
+  const tracedCase = {points: {}, mmPerPx: 0.1, ...patient};
   const measured = {
+    anatomy: createCaseAnatomy(tracedCase),
     values: Object.fromEntries(system.measurementIds.map((id) => [id, values[id] ?? null])),
     getUnavailable: (id) => ({reason: 'missing', landmarkCodes: system.factsById.get(id).definition.landmarkCodes}),
   };
-  return buildAnalysis(system, createFacts(system, {points: {}, mmPerPx: 0.1, ...patient}, measured));
+  return buildAnalysis(system, createFacts(system, tracedCase, measured));
 }
 
 /** Builds a system of `rows` at run time. `fields` adds to or replaces the rest of its definition. */

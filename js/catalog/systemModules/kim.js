@@ -1,6 +1,5 @@
 import conclusions from '../../../json/conclusions/kim.json';
 import reference from '../../../json/references/kim.json';
 import system from '../../../json/systems/kim.json';
-import * as functions from '../../core/systems/kim';
 
-export const kim = {definition: {...system, ...conclusions}, reference, functions};
+export const kim = {definition: {...system, ...conclusions}, reference};

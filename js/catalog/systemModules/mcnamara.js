@@ -2,10 +2,5 @@ import conclusions from '../../../json/conclusions/mcnamara.json';
 import reference from '../../../json/references/mcnamara.json';
 import system from '../../../json/systems/mcnamara.json';
 import * as functions from '../../core/systems/mcnamara';
-import {withAnatomy} from './withAnatomy';
 
-export const mcnamara = {
-  definition: {...system, ...conclusions},
-  reference,
-  functions: {...functions, buildTriangle: withAnatomy(functions.buildTriangle)},
-};
+export const mcnamara = {definition: {...system, ...conclusions}, reference, functions};

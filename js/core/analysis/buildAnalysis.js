@@ -11,6 +11,8 @@ function indexByKey(items, key) {
   return itemsByKey;
 }
 
+const findUnavailableText = (conclusions) => conclusions.find((conclusion) => !conclusion.isAvailable)?.text ?? '';
+
 function buildSummary({summary}, rows, conclusions, facts) {
   const countFlag = (flag) => rows.filter((row) => row.flag === flag).length;
   const flagCounts = {normal: countFlag('normal'), above: countFlag('above'), below: countFlag('below')};
@@ -18,13 +20,15 @@ function buildSummary({summary}, rows, conclusions, facts) {
   if (title) {
     return {title, detail: writePassage(summary.detail, facts), flagCounts};
   }
-  const reason = conclusions.find((conclusion) => !conclusion.isAvailable)?.text ?? '';
-  return {title: NOT_ENOUGH_DATA, detail: reason.replace(/\.$/, ''), flagCounts};
+  return {title: NOT_ENOUGH_DATA, detail: findUnavailableText(conclusions).replace(/\.$/, ''), flagCounts};
 }
 
-function buildAuthorAnalysis({authorAnalysis}, facts) {
+function buildAuthorAnalysis({authorAnalysis}, conclusions, facts) {
   const paragraphs = authorAnalysis.paragraphs.map((passages) => writeParagraph(passages, facts)).filter(Boolean);
-  return {heading: authorAnalysis.heading, paragraphs: paragraphs.length > 0 ? paragraphs : [`${NOT_ENOUGH_DATA}.`]};
+  if (paragraphs.length === 0) {
+    paragraphs.push(`${NOT_ENOUGH_DATA}. ${findUnavailableText(conclusions)}`.trim());
+  }
+  return {heading: authorAnalysis.heading, paragraphs};
 }
 
 function buildSignature({type, title, inputs = [], parameters, build}, facts) {
@@ -51,7 +55,7 @@ export function buildAnalysis(system, facts) {
     rowsById: indexByKey(rows, 'measurementId'),
     conclusions,
     conclusionsById: indexByKey(conclusions, 'id'),
-    authorAnalysis: buildAuthorAnalysis(system, facts),
+    authorAnalysis: buildAuthorAnalysis(system, conclusions, facts),
     signatures: system.signatures.map((signature) => buildSignature(signature, facts)).filter(Boolean),
   };
 }

@@ -10,7 +10,7 @@ const findVariant = (system, predicate) => system.rows.find((row) => row.norms.s
 function describeUnknownAge(system) {
   return findVariant(system, isAgeSpecific)
     ? 'Age not recorded: adult norms are used.'
-    : 'Age not recorded: adult norms are used, and this analysis applies them at every age.';
+    : 'Age not recorded: the patient counts as an adult. This analysis has the same norms at every age.';
 }
 
 function describeUnknownSex(system, rows) {

@@ -10,30 +10,52 @@ const SECTION_HEADINGS = {
   limits: 'Limits',
 };
 
+/** The keys of a table by another measurement are enlarged too, so each is followed by its true size. */
+function describeKeys({byAge, table, enlargement}, system, decimalSeparator) {
+  if (byAge) {
+    return {name: 'Age', format: ({age}) => formatFigure(age, decimalSeparator)};
+  }
+  const {shortName} = system.factsById.get(table.input).definition;
+  if (enlargement === 1) {
+    return {name: shortName, format: ({at}) => formatFigure(at, decimalSeparator)};
+  }
+  return {
+    name: `${shortName} (true size)`,
+    format: ({at}) => `${formatFigure(at, decimalSeparator)} (${formatNumber(at / enlargement, {decimalSeparator})})`,
+  };
+}
+
 function buildTable(variant, system, decimalSeparator) {
   const entries = variant.byAge ?? variant.table?.rows;
   if (!entries) {
     return null;
   }
-  const keyName = variant.byAge ? 'Age' : system.factsById.get(variant.table.input).definition.name;
+  const keys = describeKeys(variant, system, decimalSeparator);
   const isScaled = variant.enlargement !== 1;
   const formatEntry = (entry) => {
     const figures = {...variant, ...entry};
-    const cells = [
-      formatFigure(entry.age ?? entry.at, decimalSeparator),
-      formatNorm(figures, variant.unit, decimalSeparator),
-    ];
+    const cells = [keys.format(entry), formatNorm(figures, variant.unit, decimalSeparator)];
     return isScaled ? [...cells, formatNorm(scaleToTrueSize(figures, variant), variant.unit, decimalSeparator)] : cells;
   };
-  return {columns: isScaled ? [keyName, 'Published', 'True size'] : [keyName, 'Norm'], rows: entries.map(formatEntry)};
+  return {
+    columns: isScaled ? [keys.name, 'Published', 'True size'] : [keys.name, 'Norm'],
+    rows: entries.map(formatEntry),
+  };
+}
+
+function describePatients({label, perYear, growth}) {
+  if (perYear === undefined) {
+    return label ?? 'All patients';
+  }
+  return label ? `${label} at age ${growth.baseAge}` : `At age ${growth.baseAge}`;
 }
 
 function describeYearlyChange({perYear, growth, sex, unit}, decimalSeparator) {
   const options = {fractionDigits: 2, trimsZeros: true, hasPlusSign: true, decimalSeparator};
   const change = formatNumber(perYear, options) + getUnitSuffix(unit);
   const {F, M} = growth.stopAge;
-  const stopAges = sex === undefined && F !== M ? `${F} in girls and ${M} in boys` : growth.stopAge[sex ?? 'F'];
-  return `At age ${growth.baseAge}; changes by ${change} a year until ${stopAges}.`;
+  const stopAges = sex === undefined && F !== M ? `${F} in females and ${M} in males` : growth.stopAge[sex ?? 'F'];
+  return `Changes by ${change} a year until age ${stopAges}.`;
 }
 
 function describeVariant(variant, system, decimalSeparator) {
@@ -46,9 +68,10 @@ function describeVariant(variant, system, decimalSeparator) {
     variant.note,
   ];
   return {
-    label: variant.label ?? 'All patients',
+    label: describePatients(variant),
     text,
     scaledText: isScaled && text ? formatNorm(scaleToTrueSize(variant, variant), variant.unit, decimalSeparator) : null,
+    isFloating: isFloatingNorm(variant),
     isIndicative: variant.isIndicative === true,
     sourceText: variant.sourceText,
     note: sentences.filter(Boolean).join(' ') || null,

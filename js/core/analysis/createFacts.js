@@ -33,7 +33,7 @@ export function getInputFactIds({kind, definition}) {
 /**
  * Returns the facts of one case that rules, norms and named functions read: measurements, derived values, votes,
  * criteria and the patient's details. Each is calculated on first use, so definitions can refer to each other in any
- * order. `measured` is `{values, getUnavailable(measurementId)}`.
+ * order. `measured` is `{values, anatomy, getUnavailable(measurementId)}`.
  */
 export function createFacts(system, tracedCase, measured, {decimalSeparator = '.'} = {}) {
   const {sex = 'U', ageYears = null, isNaturalHeadPosition = false, mmPerPx = null} = tracedCase;
@@ -97,6 +97,7 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
     sex,
     ageYears,
     tracedCase,
+    anatomy: measured.anatomy,
     landmarkCodes: system.landmarkCodes,
     decimalSeparator,
     getDefinition,

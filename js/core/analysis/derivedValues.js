@@ -1,8 +1,9 @@
 import {removeFloatError, roundToDigits, getFractionDigits} from '../norms/rounding';
+import {COMMON_FUNCTIONS} from '../systems/commonFunctions';
 
-/** Returns the function of the system's module that `definition.function` names. */
+/** Returns the function of the system's module, or the common function, that `definition.function` names. */
 export function getNamedFunction(definition, functions) {
-  const namedFunction = functions[definition.function];
+  const namedFunction = functions[definition.function] ?? COMMON_FUNCTIONS[definition.function];
   if (!namedFunction) {
     throw new Error(`Function "${definition.function}" is not exported by the system's module.`);
   }

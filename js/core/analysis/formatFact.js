@@ -1,8 +1,7 @@
+import {lowerFirstWord} from '../conclusions/lowerFirstWord';
 import {formatQuantity} from '../format/formatNumber';
 import {measureExcess} from '../norms/compareWithNorm';
 import {getFractionDigits} from '../norms/rounding';
-
-const lowerFirstLetter = (text) => text.charAt(0).toLowerCase() + text.slice(1);
 
 function formatNumericFact(value, factId, facts, hasPlusSign = false) {
   const {unit, fractionDigits = getFractionDigits(unit)} = facts.getDefinition(factId) ?? {fractionDigits: 0};
@@ -19,14 +18,14 @@ function formatPlainFact(factId, facts) {
 
 const FORMATTERS = {
   plain: formatPlainFact,
-  lower: (factId, facts) => lowerFirstLetter(formatPlainFact(factId, facts)),
+  lower: (factId, facts) => lowerFirstWord(formatPlainFact(factId, facts)),
   abs: (factId, facts) => formatNumericFact(Math.abs(facts.getValue(factId)), factId, facts),
   signed: (factId, facts) => formatNumericFact(facts.getValue(factId), factId, facts, true),
   norm: (factId, facts) => facts.getRow(factId).norm.text,
   mean: (factId, facts) => formatNumericFact(facts.getRow(factId).norm.mean, factId, facts),
   excess: (factId, facts) =>
     formatNumericFact(Math.abs(measureExcess(facts.getValue(factId), facts.getRow(factId).norm)), factId, facts),
-  meaning: (factId, facts) => lowerFirstLetter(facts.getRow(factId).meaning).replace(/\.$/, ''),
+  meaning: (factId, facts) => lowerFirstWord(facts.getRow(factId).meaning).replace(/\.$/, ''),
 };
 
 /** Returns the text of the placeholder `{factId:format}`. The fact must be available. */

@@ -31,7 +31,9 @@ function borrowRow(measurementId, system, variants) {
     source: borrowSource(variant.source),
     spreadSource: borrowSource(variant.spreadSource),
   }));
-  return {group: {id: system.id, name: `From ${system.name}`}, row: {id: measurementId, norms}, sources};
+  // A system without a year is a collection, so its norms are credited to their own sources.
+  const author = system.year === null ? null : system.name;
+  return {group: {id: system.id, name: `From ${system.name}`}, row: {id: measurementId, norms}, sources, author};
 }
 
 function resolveEntry({measurementId, systemId, mean, sd}, getSystem) {
@@ -66,20 +68,22 @@ function countFindings(values, facts, {measurementIds}) {
   if (comparedCount === 0) {
     return 'No flagged values';
   }
+  if (comparedCount === 1) {
+    return outsideCount === 0 ? 'Within the norm' : 'Outside the norm';
+  }
   return outsideCount === 0 ? 'All within the norm' : `${outsideCount} of ${comparedCount} outside the norm`;
 }
 
-/** Returns the meaning of the one input row, credited to the source of its norm, or null unless it is outside it. */
-function explainFinding(values, facts, {groupName}) {
+/** Returns the meaning of the one input row, credited to the `author` of its norm, or null unless it is outside it. */
+function explainFinding(values, facts, {author}) {
   const [measurementId] = Object.keys(values);
   const row = facts.getRow(measurementId);
   if (!isOutsideNorm(row)) {
     return null;
   }
-  const {shortName, valueText, flag, norm} = row;
-  const credit = [norm.sourceText ?? groupName, norm.isIndicative && 'indicative'].filter(Boolean).join('; ');
-  const meaning = facts.formatFact(measurementId, 'meaning');
-  return `${shortName} is ${valueText}, ${flag} its norm of ${norm.text}: ${meaning} (${credit}).`;
+  const {name, valueText, flag, norm, meaning} = row;
+  const credit = [author ?? norm.sourceText, norm.isIndicative && 'indicative'].filter(Boolean).join('; ');
+  return `${name} is ${valueText}, ${flag} its norm of ${norm.text} (${credit}). ${meaning}`;
 }
 
 const deriveCount = (id, rows) => ({
@@ -88,11 +92,11 @@ const deriveCount = (id, rows) => ({
   parameters: {measurementIds: rows.map((row) => row.id)},
 });
 
-const deriveFinding = ({row, group}) => ({
+const deriveFinding = ({row, author}) => ({
   id: `${row.id}Finding`,
   function: 'explainFinding',
   inputs: [row.id],
-  parameters: {groupName: group.name},
+  parameters: {author},
 });
 
 function buildGroupCriterion({id, name, rows}) {

@@ -1,4 +1,5 @@
 import {joinNames} from '../conclusions/joinNames';
+import {lowerFirstWord} from '../conclusions/lowerFirstWord';
 
 /** Returns the position of `value` on a scale where the mean is 0, the Class II limit −1 and the Class III limit +1. */
 function getPosition(value, mean, {classIILimit, classIIILimit}) {
@@ -29,7 +30,7 @@ export function compareWithRanges(_values, {getRow, getValue}, {ranges}) {
     scales,
     side: getSide(outsideScales),
     outsideCount: outsideScales.length,
-    outsideNames: joinNames(outsideScales.map(({row}) => row.shortName)),
+    outsideNames: joinNames(outsideScales.map(({row}) => lowerFirstWord(row.name))),
   };
 }
 

@@ -22,6 +22,12 @@ function getFlag(residual, tolerance) {
   return residual > 0 ? 'above' : 'below';
 }
 
+function describeOutliers({above, below}) {
+  const describeSide = (names, adjective) =>
+    names.length === 0 ? '' : `${joinNames(names)} ${names.length === 1 ? 'is' : 'are'} too ${adjective}`;
+  return [describeSide(above, 'large'), describeSide(below, 'small')].filter(Boolean).join(', while ');
+}
+
 /**
  * Fits the harmony line to the `columns` that are not the difference of two others. Returns its `level`, each column's
  * harmonious value under its id, its flag under `<id>Flag`, and the angles outside the frame as `outliers`.
@@ -32,16 +38,16 @@ export function fitHarmonyLine(values, {getDefinition}, {columns}) {
     columns.filter((column) => !column.isDependent),
   );
   const harmony = {level};
-  const outliers = [];
+  const namesByFlag = {above: [], normal: [], below: []};
   for (const {id, intercept, slope, tolerance} of columns) {
     harmony[id] = roundForUnit(removeFloatError(intercept + slope * level), '°');
     const flag = getFlag(removeFloatError(values[id] - harmony[id]), tolerance);
     harmony[`${id}Flag`] = flag;
-    if (flag !== 'normal') {
-      outliers.push(`${getDefinition(id).shortName} is too ${flag === 'above' ? 'large' : 'small'}`);
-    }
+    namesByFlag[flag].push(getDefinition(id).shortName);
   }
-  return Object.assign(harmony, {outlierCount: outliers.length, outliers: joinNames(outliers)});
+  harmony.outlierCount = columns.length - namesByFlag.normal.length;
+  harmony.outliers = describeOutliers(namesByFlag);
+  return harmony;
 }
 
 /** Returns the code of the vertical relation, such as "N2": a letter for the index and a digit for ML–NL. */

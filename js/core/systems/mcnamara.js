@@ -2,14 +2,6 @@ import {measureExcess} from '../norms/compareWithNorm';
 import {formatNorm} from '../norms/formatNorm';
 import {getPublishedFigures, scaleToTrueSize} from '../norms/normFigures';
 
-const ROW_IDS = [
-  'midfacialLength',
-  'mandibularLength',
-  'lowerAnteriorFacialHeight',
-  'aToNasionPerpendicular',
-  'pogToNasionPerpendicular',
-];
-
 /** Returns the true-size `{min, max}` of Co–Gn for a true-size `midfacialLength`, or null outside the table. */
 function lookUpMandibularRange(midfacialLength, facts) {
   const variant = facts.getDefinition('mandibularLength').norms.find(({table}) => table);
@@ -51,14 +43,4 @@ export function fitMandibleToCorrectedMidface(values, facts) {
       rangeText: formatNorm(range, 'mm', facts.decimalSeparator),
     }
   );
-}
-
-/** Returns the signed millimetres by which ANS–Me lies beyond its norm. */
-export function measureHeightExcess({lowerAnteriorFacialHeight}, {getRow}) {
-  return measureExcess(lowerAnteriorFacialHeight, getRow('lowerAnteriorFacialHeight').norm);
-}
-
-/** Returns the patient's `anatomy`, and the rows that label the figure by id. */
-export function buildTriangle(_values, {getRow}, anatomy) {
-  return {anatomy, rows: Object.fromEntries(ROW_IDS.map((id) => [id, getRow(id)]))};
 }

@@ -43,7 +43,7 @@ function findOutlyingIndex(planes, baseline) {
  * Returns how the four planes meet. When they converge behind the face, `span` is their spread at O and `distance` is
  * from O to ANS, both in mm; `type`, `planeName` and `side` name the plane that misses the others most.
  */
-export function classifyPlanes(values, {tracedCase: {points, mmPerPx}}, anatomy) {
+export function classifyPlanes(values, {anatomy, tracedCase: {points, mmPerPx}}) {
   const planes = listPlanes(points, anatomy.getLines());
   const [, palatalPlane] = planes;
   const {center, curvature, slopeErrors} = fitConvergence(planes, palatalPlane);
@@ -65,10 +65,10 @@ export function classifyPlanes(values, {tracedCase: {points, mmPerPx}}, anatomy)
 }
 
 /** Returns the data of the archial figure, with the findings of the bottom line. */
-export function describeArcs({planes}, facts, anatomy) {
+export function describeArcs({planes}, facts) {
   const describeFinding = (id) => ({label: facts.getDefinition(id).topic, text: facts.formatFact(id)});
   return {
-    anatomy,
+    anatomy: facts.anatomy,
     mmPerPx: facts.tracedCase.mmPerPx,
     distanceText: planes.isConvergent ? facts.formatFact('planes.distance') : '',
     findings: ['planePattern', ...BOTTOM_LINE_IDS].filter(facts.isAvailable).map(describeFinding),

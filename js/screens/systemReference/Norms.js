@@ -27,7 +27,7 @@ export function NormFigures({norms, style}) {
     <View key={index} style={styles.figure}>
       <NormLabel norm={norm} />
       <AppText variant="label" color="primary" isTabular>
-        {norm.text ?? t('library.reference.individualNorm')}
+        {norm.text ?? t(norm.isFloating ? 'library.reference.individualNorm' : 'library.reference.noNorm')}
       </AppText>
       {norm.scaledText && (
         <AppText variant="caption" color="textSecondary" isTabular>
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   },
   tableRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny},
   ruledRow: {paddingTop: 2, borderTopWidth: 1, borderColor: colors.divider},
-  keyCell: {flex: 1},
+  keyCell: {flex: 1.7},
   valueCell: {flex: 2.6, textAlign: 'right'},
   notes: {paddingHorizontal: spacing.medium, paddingBottom: 10},
 });

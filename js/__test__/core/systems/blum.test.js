@@ -43,10 +43,12 @@ it('keeps the yearly change of a borrowed norm', () => {
   expect(analyseValues(system, {}, {sex: 'F', ageYears: 11}).rowsById.u6ToPtv.norm.mean).toBe(14);
 });
 
-it('credits the meaning of a flagged row to the source of its norm', () => {
-  expect(analyseValues(blum, {anb: 7}).authorAnalysis.paragraphs.at(-1)).toMatch(
-    /^ANB is 7\.0°, above.*Class II.*\(Steiner 1953/,
-  );
+it.each([
+  [{anb: 7}, /^ANB is 7\.0°, above .* \(Steiner\)\. .*Class II\.$/],
+  [{wits: 7}, /\(Jacobson 1975\)/],
+  [{u1ToSn: 120}, /\(Björk–Jarabak; indicative\)/],
+])('credits the meaning of %j to the author of its norm', (values, expectedPattern) => {
+  expect(analyseValues(blum, values).authorAnalysis.paragraphs.at(-1)).toMatch(expectedPattern);
 });
 
 it('keeps a row whose norm is no longer in the catalog, without a flag', () => {

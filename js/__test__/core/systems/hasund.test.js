@@ -72,3 +72,12 @@ it.each([
 ])('floats the norm of %s to %d for an ANB of 2 and a chin at 2.3 mm', (id, mean) => {
   expect(analyse({anb: 2, pogToNb: 2.3}).rowsById[id].norm.mean).toBe(mean);
 });
+
+it('names the angles that leave the frame on the same side together', () => {
+  const {text} = analyse({mandibularPlaneToSn: 38, basalPlaneAngle: 30}).conclusionsById.facialHarmony;
+  expect(text).toContain('ML–NSL and ML–NL are too large');
+});
+
+it('does not accept a skeleton whose jaws lie at opposite edges of the frame', () => {
+  expect(analyse({sna: 80, snb: 82, anb: -2}).authorAnalysis.paragraphs[0]).toContain('an ANB of −2.0° to allow for');
+});

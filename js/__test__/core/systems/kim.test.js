@@ -6,10 +6,10 @@ import {analyseValues} from '../../support/analyseValues';
 const system = getSystem('kim');
 
 it.each([
-  [68.4, 85.2, 'Skeletal Class III', 'Open-bite pattern'],
+  [68.4, 85.2, 'Borderline Class III', 'Open-bite pattern'],
   [68.5, 85.1, 'Skeletal Class I', 'Normal vertical pattern'],
   [80.5, 77.7, 'Skeletal Class I', 'Normal vertical pattern'],
-  [80.6, 77.6, 'Skeletal Class II', 'Deep-bite pattern'],
+  [80.6, 77.6, 'Borderline Class II', 'Deep-bite pattern'],
 ])('summarises ODI %d and APDI %d as "%s: %s"', (odi, apdi, title, detail) => {
   expect(analyseValues(system, {odi, apdi}).summary).toMatchObject({title, detail});
 });

@@ -1,4 +1,6 @@
+import {analyseCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
+import {CLASS_II_CASE} from '../../fixtures/syntheticCases';
 import {analyseValues} from '../../support/analyseValues';
 
 const system = getSystem('mcnamara');
@@ -105,4 +107,9 @@ it.each([
   [15, 14, 'Lower pharynx over the screening limit'],
 ])('screens pharynx widths of %d and %d mm as "%s"', (upperPharynxWidth, lowerPharynxWidth, title) => {
   expect(analyse({upperPharynxWidth, lowerPharynxWidth}).conclusionsById.airway.title).toBe(title);
+});
+
+it('says why the author’s analysis is empty without a calibration', () => {
+  const {paragraphs} = analyseCase(system, {...CLASS_II_CASE, mmPerPx: null}).authorAnalysis;
+  expect(paragraphs).toEqual(['Not enough data. Needs a calibrated image.']);
 });

@@ -77,3 +77,11 @@ it('counts 2 mm of arch length for each millimetre that the lower incisor moves'
   const {paragraphs} = analyseValues(ricketts, {convexityDistance: 2, l1TipToAPog: 5}, CHILD).authorAnalysis;
   expect(paragraphs.join(' ')).toMatch(/back by 4\.0\smm.*use about 8\.0\smm/);
 });
+
+it('does not blame a short mandible when the maxilla is the jaw out of place', () => {
+  const values = {convexityDistance: 7, maxillaryDepth: 95, facialAngle: 87, corpusLength: 58, ramusPosition: 70};
+  expect(analyseValues(ricketts, values, CHILD).conclusionsById.jawPosition).toMatchObject({
+    title: 'Maxilla forward',
+    text: '',
+  });
+});

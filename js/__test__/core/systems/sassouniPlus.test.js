@@ -23,7 +23,7 @@ function createPlanes(rearOffsets, facing = 1) {
 
 function classifyOffsets(rearOffsets, facing) {
   const {points, lines} = createPlanes(rearOffsets, facing);
-  return classifyPlanes({}, {tracedCase: {points, mmPerPx: 1}}, {getLines: () => lines});
+  return classifyPlanes({}, {tracedCase: {points, mmPerPx: 1}, anatomy: {getLines: () => lines}});
 }
 
 function fitOffsets(rearOffsets) {

@@ -1,4 +1,3 @@
-import {findPointOnCircle, measureHeading} from '../../geometry/angles';
 import {projectOntoLine} from '../../geometry/lines';
 import {
   addScaledVector,
@@ -9,9 +8,11 @@ import {
   subtractVectors,
 } from '../../geometry/vectors';
 import {buildFaceFigure, findOutlinePoints} from '../faceFigure';
-import {buildArcData, buildPolylineData, buildSectorData, mergePaths} from '../shapes';
+import {buildArcData, buildSectorData, findArcPoint, mergePaths} from '../shapes';
 import {getTracingStyles} from '../tracingStyles';
-import {buildValueList, describeValueList, toListItem} from '../valueList';
+import {buildImageLines, describeRows} from './figureParts';
+import {createAngleArc} from './polygonParts';
+import {buildValueList, toListItems} from './valueList';
 
 // As a fraction of the distance from the hinge axis to orbitale.
 const SLOPE_LENGTH = 0.28;
@@ -19,7 +20,7 @@ const SLOPE_SECTOR_SHARE = 0.7;
 const CURVE_STEP_COUNT = 20;
 const FRAME_CODES = ['S', 'N', 'Po', 'Prn', 'SoftPog', 'SoftMe'];
 
-const findRow = (rows, measurementId) => rows.find((row) => row.measurementId === measurementId);
+const hasValue = (row) => row.value !== null;
 
 /** Returns the condylar and incisal guidance slopes that are known, each as a wedge below the axis–orbital direction. */
 function constructSlopes({anatomy, rows}, {CoC, Or, U1G}) {
@@ -27,11 +28,11 @@ function constructSlopes({anatomy, rows}, {CoC, Or, U1G}) {
   const length = SLOPE_LENGTH * measureDistance(CoC, Or);
   const downwardSign = anatomy.isFacingLeft() ? -1 : 1;
   const slopes = [
-    {row: findRow(rows, 'condylarInclination'), start: CoC},
-    {row: findRow(rows, 'anteriorGuidance'), start: U1G},
+    {row: rows.condylarInclination, start: CoC},
+    {row: rows.anteriorGuidance, start: U1G},
   ];
   return slopes
-    .filter(({row}) => row)
+    .filter(({row}) => hasValue(row))
     .map(({row, start}) => ({
       row,
       start,
@@ -41,31 +42,25 @@ function constructSlopes({anatomy, rows}, {CoC, Or, U1G}) {
 }
 
 function toViewSector({start, levelEnd, end}, toView) {
-  const center = toView(start);
-  const [startAngle, endAngle] = [levelEnd, end].map((point) => measureHeading(subtractVectors(toView(point), center)));
-  const sweepAngle = ((endAngle - startAngle + 540) % 360) - 180;
-  return {center, radius: SLOPE_SECTOR_SHARE * measureDistance(center, toView(end)), startAngle, sweepAngle};
+  const radius = SLOPE_SECTOR_SHARE * measureDistance(toView(start), toView(end));
+  return createAngleArc([levelEnd, start, end].map(toView), radius);
 }
 
 function drawSlopes(slopes, {toView, palette}) {
-  const {line} = getTracingStyles(palette);
   const sectors = slopes.map((slope) => toViewSector(slope, toView));
-  const listData = (getEnd) => slopes.map((slope) => buildPolylineData([slope.start, getEnd(slope)].map(toView)));
-  const slopeStyle = {...line, stroke: palette.flagAbove};
+  const levelLines = slopes.map(({start, levelEnd}) => [start, levelEnd]);
+  const slopeLines = slopes.map(({start, end}) => [start, end]);
+  const slopeStyle = {...getTracingStyles(palette).line, stroke: palette.flagAbove};
   return [
     ...mergePaths(sectors.map(buildSectorData), {fill: palette.flagAbove, fillOpacity: 0.16}),
-    ...mergePaths([...sectors.map(buildArcData), ...listData((slope) => slope.levelEnd)], slopeStyle),
-    ...mergePaths(
-      listData((slope) => slope.end),
-      {...slopeStyle, strokeWidth: 2.4},
-    ),
+    ...mergePaths(sectors.map(buildArcData), slopeStyle),
+    ...buildImageLines(levelLines, toView, slopeStyle),
+    ...buildImageLines(slopeLines, toView, {...slopeStyle, strokeWidth: 2.4}),
   ];
 }
 
-function sampleCurve({center, radius, startAngle, sweepAngle}) {
-  const findPoint = (unused, index) =>
-    findPointOnCircle(center, radius, startAngle + (sweepAngle * index) / CURVE_STEP_COUNT);
-  return Array.from({length: CURVE_STEP_COUNT + 1}, findPoint);
+function sampleCurve(arc) {
+  return Array.from({length: CURVE_STEP_COUNT + 1}, (unused, index) => findArcPoint(arc, index / CURVE_STEP_COUNT));
 }
 
 /** Draws the curve of Spee and the guidance slopes. */
@@ -73,11 +68,13 @@ function buildOverlay(signature, view) {
   const {anatomy} = signature;
   const {toView, palette} = view;
   const points = anatomy.getPoints();
-  const curveData = (anatomy.getGeometry('speeRadius')?.arcs ?? []).map((arc) =>
-    buildPolylineData(sampleCurve(arc).map(toView)),
-  );
+  const curves = (anatomy.getGeometry('speeRadius')?.arcs ?? []).map(sampleCurve);
   return [
-    ...mergePaths(curveData, {...getTracingStyles(palette).extension, stroke: palette.primary, strokeWidth: 1.5}),
+    ...buildImageLines(curves, toView, {
+      ...getTracingStyles(palette).extension,
+      stroke: palette.primary,
+      strokeWidth: 1.5,
+    }),
     ...drawSlopes(constructSlopes(signature, points), view),
   ];
 }
@@ -90,15 +87,14 @@ function buildFigure(signature, options) {
   const axisOrbitalPlane = [interpolatePoints(CoC, Or, -0.15), interpolatePoints(CoC, Or, 1.45)];
   const occlusalPlane = [projectOntoLine(CoC, {start: L6DC, end: L1T}), interpolatePoints(L6DC, L1T, 1.3)];
   const slopes = constructSlopes(signature, points);
-  const labelRow = (measurementId, prefix = '') => {
-    const row = findRow(rows, measurementId);
-    return row ? [{measurementId, label: prefix + row.valueText}] : [];
-  };
+  const labelRow = (measurementId, prefix = '') =>
+    hasValue(rows[measurementId]) ? [{measurementId, label: prefix + rows[measurementId].valueText}] : [];
   const drawPlanes = ({toView, palette}) =>
-    mergePaths(
-      [axisOrbitalPlane, occlusalPlane].map((ends) => buildPolylineData(ends.map(toView))),
-      {...getTracingStyles(palette).line, stroke: palette.primary, strokeWidth: 2},
-    );
+    buildImageLines([axisOrbitalPlane, occlusalPlane], toView, {
+      ...getTracingStyles(palette).line,
+      stroke: palette.primary,
+      strokeWidth: 2,
+    });
   const face = {
     anatomy,
     levelLine: {start: CoC, end: Or},
@@ -109,21 +105,21 @@ function buildFigure(signature, options) {
       ...slopes.map(({row, end}) => ({text: row.valueText, point: end})),
       {text: 'AOP', point: interpolatePoints(CoC, Or, 0.65)},
       {
-        text: `OP ${findRow(rows, 'lowerOcclusalPlaneToAop').valueText}`,
+        text: `OP ${rows.lowerOcclusalPlaneToAop.valueText}`,
         point: interpolatePoints(...occlusalPlane, 0.5),
       },
     ],
     guides: [axisOrbitalPlane, occlusalPlane, ...slopes.map(({start, end}) => [start, end])],
     buildConstruction: (view) => [...drawPlanes(view), ...buildOverlay(signature, view)],
   };
-  const items = rows.map(toListItem);
-  const slopeCaption = findRow(rows, 'condylarInclination')
+  const items = toListItems(Object.values(rows), 'name');
+  const slopeCaption = hasValue(rows.condylarInclination)
     ? 'The wedge at the joint is the recorded condylar path.'
     : 'No condylar path has been entered.';
-  const guidanceCaption = findRow(rows, 'anteriorGuidance') ? ' The wedge at the incisor is its guidance.' : '';
+  const guidanceCaption = hasValue(rows.anteriorGuidance) ? ' The wedge at the incisor is its guidance.' : '';
   return {
     ...buildFaceFigure(face, (frame) => buildValueList(items, frame), options),
-    description: `The tracing with the axis–orbital plane level. ${describeValueList(items)}`,
+    description: `The tracing with the axis–orbital plane level. ${describeRows(Object.values(rows))}`,
     caption: `The head is turned so that the axis–orbital plane (AOP) is level. The dashed curve is the curve of Spee. ${slopeCaption}${guidanceCaption}`,
   };
 }

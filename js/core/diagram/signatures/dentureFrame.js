@@ -8,9 +8,10 @@ import {
   subtractVectors,
 } from '../../geometry/vectors';
 import {buildFaceFigure, findOutlinePoints} from '../faceFigure';
-import {buildPolygonData, buildPolylineData, mergePaths} from '../shapes';
+import {buildPolygonData} from '../shapes';
 import {getTracingStyles} from '../tracingStyles';
-import {buildValueList, describeValueList, toListItem} from '../valueList';
+import {buildImageLines, describeRows} from './figureParts';
+import {buildValueList, toListItems} from './valueList';
 
 // In lengths of the palate. A frame whose planes meet further back than this is cut off.
 const MAX_FRAME_DEPTH = 2.8;
@@ -56,13 +57,12 @@ function constructFrame(points) {
 
 function drawFrame({corners, occlusalPlane, toothAxes, tickLines}, {toView, palette}) {
   const styles = getTracingStyles(palette);
-  const listData = (polylines) => polylines.map((points) => buildPolylineData(points.map(toView)));
   const frameStyle = {...styles.line, stroke: palette.primary, strokeWidth: 1.6};
   return [
     {type: 'path', d: buildPolygonData(corners.map(toView)), ...styles.sector, fillOpacity: 0.12},
-    ...mergePaths(listData([corners, ...tickLines]), frameStyle),
-    ...mergePaths(listData(toothAxes), {...styles.extension, stroke: palette.textPrimary}),
-    ...mergePaths(listData([occlusalPlane]), {...frameStyle, stroke: palette.flagAbove, strokeWidth: 2.4}),
+    ...buildImageLines([corners, ...tickLines], toView, frameStyle),
+    ...buildImageLines(toothAxes, toView, {...styles.extension, stroke: palette.textPrimary}),
+    ...buildImageLines([occlusalPlane], toView, {...frameStyle, stroke: palette.flagAbove, strokeWidth: 2.4}),
   ];
 }
 
@@ -73,14 +73,12 @@ function buildFigure({anatomy, rows}, options) {
   const points = anatomy.getPoints();
   const frame = constructFrame(points);
   const [upperRear, upperFront, lowerFront, lowerRear] = frame.corners;
-  const items = rows.map((row) => ({...toListItem(row), label: row.shortName}));
+  const items = toListItems(Object.values(rows), 'shortName');
   const face = {
     anatomy,
     levelLine: frame.palatalPlane,
     framePoints: [...frame.corners, ...findOutlinePoints(anatomy, ['Or', 'Po', 'Prn', 'SoftPog', 'Me'])],
-    measurements: rows
-      .filter(({measurementId}) => DRAWN_ANGLE_IDS.includes(measurementId))
-      .map(({measurementId, valueText}) => ({measurementId, label: valueText})),
+    measurements: DRAWN_ANGLE_IDS.map((measurementId) => ({measurementId, label: rows[measurementId].valueText})),
     markers: ['A', 'B'].map((code) => ({text: code, point: points[code]})),
     tags: [
       ...frame.ticks,
@@ -93,7 +91,7 @@ function buildFigure({anatomy, rows}, options) {
   };
   return {
     ...buildFaceFigure(face, (listFrame) => buildValueList(items, listFrame), options),
-    description: `The triangle of the palatal plane, the line A–B and the mandibular plane. ${describeValueList(rows.map(toListItem))}`,
+    description: `The triangle of the palatal plane, the line A–B and the mandibular plane. ${describeRows(Object.values(rows))}`,
     caption:
       'The palatal plane (PP), A–B and the mandibular plane (MP) bound the frame. The heavy occlusal plane (OP) should about halve the angle between PP and MP.',
   };

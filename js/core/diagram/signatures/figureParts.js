@@ -25,6 +25,14 @@ export function buildLines(polylines, stroke, strokeWidth, attributes) {
   return mergePaths(polylines.map(buildPolylineData), style);
 }
 
+/** Returns one path in `style` through each of `polylines`, whose points `toView` maps from image pixels. */
+export function buildImageLines(polylines, toView, style) {
+  return mergePaths(
+    polylines.map((points) => buildPolylineData(points.map(toView))),
+    style,
+  );
+}
+
 /** Returns the mark of `flag` on a casing of the page colour, which keeps it clear of the lines beneath. */
 export function buildCasedMark(flag, {center, size, palette}) {
   const mark = buildMark(flag, {center, size, palette});

@@ -82,8 +82,8 @@ function buildPatientMark({odi, apdi}, {xAxis, yAxis, plot}, palette) {
 }
 
 /** Plots the patient's ODI against APDI, over the bands of one SD and the borderline diagonals of their sum. */
-function buildFigure(signature, {width, palette}) {
-  const {odi, apdi, combinationFactor} = signature;
+function buildFigure({rows: rowsById}, {width, palette}) {
+  const {odi, apdi, combinationFactor} = rowsById;
   const column = centerColumn(width, MAX_WIDTH);
   const plotWidth = column.width - MARGINS.left;
   const plot = {x: column.left + MARGINS.left, y: MARGINS.top, width: plotWidth, height: plotWidth * HEIGHT_PER_WIDTH};
@@ -100,10 +100,10 @@ function buildFigure(signature, {width, palette}) {
   const diagonals = BORDERLINE_FACTORS.map((factor) => getDiagonal(factor, xAxis, yAxis));
   return {
     shapes: [
-      ...buildBands(signature, chart, palette),
+      ...buildBands(rowsById, chart, palette),
       ...buildLines(diagonals, palette.primary, 1.2, DASHES),
       ...buildAxisTexts(chart, palette),
-      ...buildPatientMark(signature, chart, palette),
+      ...buildPatientMark(rowsById, chart, palette),
       ...legend.shapes,
       ...tiles.shapes,
     ],

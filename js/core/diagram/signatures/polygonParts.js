@@ -58,13 +58,16 @@ export function buildPolygonTint(corners, palette) {
   };
 }
 
-/** Returns a filled sector of `radius` for each of `angles`, given as `[first arm's end, vertex, second arm's end]`. */
+/** Returns the arc of `radius` that spans the angle `[first arm's end, vertex, second arm's end]`. */
+export function createAngleArc([first, center, second], radius) {
+  const firstArm = subtractVectors(first, center);
+  const sweepAngle = measureSignedAngle(firstArm, subtractVectors(second, center));
+  return {center, radius, startAngle: measureHeading(firstArm), sweepAngle};
+}
+
+/** Returns a filled sector of `radius` for each of `angles`, given as for createAngleArc. */
 export function buildAngleSectors(angles, radius, palette) {
-  const arcs = angles.map(([first, center, second]) => {
-    const firstArm = subtractVectors(first, center);
-    const sweepAngle = measureSignedAngle(firstArm, subtractVectors(second, center));
-    return {center, radius, startAngle: measureHeading(firstArm), sweepAngle};
-  });
+  const arcs = angles.map((angle) => createAngleArc(angle, radius));
   return [
     ...mergePaths(arcs.map(buildSectorData), {fill: palette.innerBand, fillOpacity: 0.8}),
     ...mergePaths(arcs.map(buildArcData), {stroke: palette.primary, strokeWidth: 1}),

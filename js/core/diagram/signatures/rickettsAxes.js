@@ -2,8 +2,8 @@ import {formatNumber} from '../../format/formatNumber';
 import {createLine, getDirection, projectOntoLine} from '../../geometry/lines';
 import {interpolatePoints, rotateQuarterTurn} from '../../geometry/vectors';
 import {buildFaceFigure, findOutlinePoints} from '../faceFigure';
-import {buildPolygonData, buildPolylineData, mergePaths} from '../shapes';
 import {getTracingStyles} from '../tracingStyles';
+import {buildImageLines} from './figureParts';
 import {buildVertChart} from './vertChart';
 
 const MARKER_CODES = ['Xi', 'Pt', 'DC', 'Pm', 'Ba', 'N', 'Po', 'Or'];
@@ -24,9 +24,9 @@ function buildOverlay({anatomy}, {toView, palette}) {
   const verticalFoot = projectOntoLine(Xi, createLine(Pt, rotateQuarterTurn(frankfortDirection)));
   const occlusalEnds = OcM && OcP ? [Xi, Pog].map((point) => projectOntoLine(point, {start: OcM, end: OcP})) : [null];
   const lines = [[interpolatePoints(Pt, verticalFoot, -0.3), interpolatePoints(Pt, verticalFoot, 1.2)], occlusalEnds];
-  const lineData = lines.filter((ends) => ends.every(Boolean)).map((ends) => buildPolylineData(ends.map(toView)));
-  const rectangleData = buildPolygonData(findRamusRectangle(points, frankfortDirection).map(toView));
-  return mergePaths([...lineData, rectangleData], styles.extension);
+  const corners = findRamusRectangle(points, frankfortDirection);
+  const polylines = [...lines.filter((ends) => ends.every(Boolean)), [...corners, corners[0]]];
+  return buildImageLines(polylines, toView, styles.extension);
 }
 
 function describeFigure({angles, vertText, facialType}, decimalSeparator) {

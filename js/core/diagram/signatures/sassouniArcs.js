@@ -1,9 +1,9 @@
 import {interpolatePoints} from '../../geometry/vectors';
 import {buildFaceFigure, findOutlinePoints} from '../faceFigure';
-import {buildPolylineData, mergePaths} from '../shapes';
 import {getTracingStyles} from '../tracingStyles';
-import {buildValueList, describeValueList} from '../valueList';
 import {constructArchialLines} from './archialConstruction';
+import {buildImageLines} from './figureParts';
+import {buildValueList} from './valueList';
 
 const MARKER_CODES = ['N', 'ANS', 'Pog', 'B', 'Sp', 'Go', 'Te', 'Me'];
 const PLANE_NUMERALS = ['I', 'II', 'III', 'IV'];
@@ -11,12 +11,15 @@ const PLANE_TAG_FRACTION = 0.36;
 
 function drawConstruction({planes, arcs, heightArcs}, {toView, palette}) {
   const styles = getTracingStyles(palette);
-  const listData = (polylines) => polylines.map((points) => buildPolylineData(points.map(toView)));
   const arcStyle = {...styles.line, stroke: palette.primary, strokeWidth: 2};
   return [
-    ...mergePaths(listData(planes), styles.line),
-    ...mergePaths(listData(arcs.map((arc) => arc.points)), arcStyle),
-    ...mergePaths(listData(heightArcs), {...arcStyle, strokeWidth: 1.5, strokeDasharray: '3 3'}),
+    ...buildImageLines(planes, toView, styles.line),
+    ...buildImageLines(
+      arcs.map((arc) => arc.points),
+      toView,
+      arcStyle,
+    ),
+    ...buildImageLines(heightArcs, toView, {...arcStyle, strokeWidth: 1.5, strokeDasharray: '3 3'}),
   ];
 }
 
@@ -33,6 +36,7 @@ function buildFigure(signature, options) {
     point: interpolatePoints(rear, front, PLANE_TAG_FRACTION),
   }));
   const distantCenterTags = !isCenterReached && distanceText ? [{text: `O at ${distanceText}`, point: rearPoint}] : [];
+  const findingTexts = findings.map(({label, text}) => `${label}: ${text}.`);
   const face = {
     anatomy,
     levelLine: construction.palatalPlane,
@@ -44,7 +48,7 @@ function buildFigure(signature, options) {
   };
   return {
     ...buildFaceFigure(face, (frame) => buildValueList(findings, frame), options),
-    description: `Four planes run back towards point O, with arcs centred on it. ${describeValueList(findings)}`,
+    description: `Four planes run back towards point O, with arcs centred on it. ${findingTexts.join(' ')}`,
     caption:
       'Planes: I cranial base, II palatal, III occlusal, IV mandibular. The heavy arcs are centred on O and pass through N, A, Te and Sp. Menton belongs between the two dashed arcs.',
   };

@@ -1,6 +1,7 @@
-import {estimateTextWidth} from './estimateTextWidth';
-import {buildMark, hasMark} from './marks';
-import {buildPolylineData, createText, mergePaths} from './shapes';
+import {estimateTextWidth} from '../estimateTextWidth';
+import {buildMark, hasMark} from '../marks';
+import {createText} from '../shapes';
+import {buildLines} from './figureParts';
 
 const FONT_SIZE = 12;
 const ROW_HEIGHT = 26;
@@ -8,12 +9,11 @@ const SECOND_LINE_HEIGHT = 16;
 const MARK_SIZE = 9;
 const GAP = 8;
 
-/** Returns the value list item of a results row. */
-export const toListItem = ({name, valueText, flag}) => ({label: name, text: valueText, flag});
-
-/** Returns the text equivalent of the `items` of a value list. */
-export function describeValueList(items) {
-  return items.map(({label, text, flag}) => `${label}: ${text}${hasMark(flag) ? `, ${flag}` : ''}.`).join(' ');
+/** Returns the value list items of the results `rows` that have a value, each labelled with its `nameKey` field. */
+export function toListItems(rows, nameKey) {
+  return rows
+    .filter((row) => row.value !== null)
+    .map((row) => ({label: row[nameKey], text: row.valueText, flag: row.flag}));
 }
 
 /** Draws `items`, each `{label, text, flag?}`, as ruled rows. A text that does not fit beside its label goes under it. */
@@ -21,7 +21,7 @@ export function buildValueList(items, {left, top, width, palette}) {
   const textRight = left + width - (items.some(({flag}) => hasMark(flag)) ? MARK_SIZE + GAP : 0);
   const textStyle = {fontSize: FONT_SIZE, fontWeight: 600, textAnchor: 'end', fill: palette.textPrimary};
   const shapes = [];
-  const ruleData = [];
+  const rules = [];
   let bottom = top;
   for (const {label, text, flag} of items) {
     const isStacked = estimateTextWidth(label + text, FONT_SIZE) + GAP > textRight - left;
@@ -34,12 +34,10 @@ export function buildValueList(items, {left, top, width, palette}) {
       ...(hasMark(flag) ? [buildMark(flag, {center: markCenter, size: MARK_SIZE, palette})] : []),
     );
     bottom = y + ROW_HEIGHT / 2;
-    ruleData.push(
-      buildPolylineData([
-        {x: left, y: bottom},
-        {x: left + width, y: bottom},
-      ]),
-    );
+    rules.push([
+      {x: left, y: bottom},
+      {x: left + width, y: bottom},
+    ]);
   }
-  return {shapes: [...mergePaths(ruleData.slice(0, -1), {stroke: palette.divider}), ...shapes], height: bottom - top};
+  return {shapes: [...buildLines(rules.slice(0, -1), palette.divider, 1), ...shapes], height: bottom - top};
 }
