@@ -42,6 +42,14 @@ it('counts only the first attempt of a round', async () => {
   expect(await waitForText(page, / on target$/)).toBe('0 of 1 on target');
 });
 
+it('starts a fresh round from the summary', async () => {
+  const page = await openApp({scenario: createRoundScenario('adam', ['N'])});
+  await pressControl(page, 'Skip');
+  await pressControl(page, 'Finish');
+  await pressControl(page, 'Next round');
+  expect(await waitForText(page, /^1 of \d+$/)).toBe('1 of 10');
+});
+
 it('keeps progress over a restart, and reviews the missed landmark on another patient', async () => {
   const page = await openApp();
   await pressControl(page, /^Practice/);
@@ -91,6 +99,13 @@ it('compares a tracing with the reference, point by point and value by value', a
   await pressControl(page, 'Values', 'tab');
   expect(await readText(page, 'comparedValue-goGnToSn')).toMatch(/\+\d\.\d/);
   expect(await readText(page, 'comparedValue-sna')).toMatch(/0\.0$/);
+});
+
+it('opens a compared point in the tracing', async () => {
+  const page = await openApp({scenario: createComparisonScenario({Go: {x: 0, y: -8}})});
+  await pressControl(page, /^Gonion/);
+  await pressControl(page, 'Move this point');
+  expect(await readText(page, 'promptCode')).toBe('Go');
 });
 
 it('resets progress after a confirmation', async () => {

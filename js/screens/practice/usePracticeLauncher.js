@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSelector} from 'react-redux';
+import {useStore} from 'react-redux';
 import {sortLandmarkCodes} from '../../catalog/landmarks';
 import {CURRICULUM_CODES} from '../../catalog/practice';
 import {SAMPLES} from '../../catalog/samples';
@@ -17,18 +17,19 @@ const SAMPLE_IDS = SAMPLES.map(({id}) => id);
 /** Returns the functions that plan and open a round or a test. `method` is "navigate" or "replace". */
 export function usePracticeLauncher(method = 'navigate') {
   const navigation = useNavigation();
-  const schedule = useSelector(selectPracticeSchedule);
-  const context = {schedule, sampleIds: SAMPLE_IDS, random: Math.random};
+  const store = useStore();
+  const getSchedule = () => selectPracticeSchedule(store.getState());
+  const createContext = () => ({schedule: getSchedule(), sampleIds: SAMPLE_IDS, random: Math.random});
   const openRound = (mode, items, poolCodes) => navigation[method]('practiceRound', {mode, items, poolCodes});
   return {
     startGuidedRound(poolCodes = CURRICULUM_CODES) {
-      const codes = sortLandmarkCodes(chooseRoundCodes(poolCodes, schedule));
-      openRound('guided', planGuidedRound(codes, context), poolCodes);
+      const codes = sortLandmarkCodes(chooseRoundCodes(poolCodes, getSchedule()));
+      openRound('guided', planGuidedRound(codes, createContext()), poolCodes);
     },
-    startReview: (codes) => openRound('review', planMixedRound(codes, context)),
-    startDrill: (codes) => openRound('review', planDrill(codes, context)),
+    startReview: (codes) => openRound('review', planMixedRound(codes, createContext())),
+    startDrill: (codes) => openRound('review', planDrill(codes, createContext())),
     startTest({id: systemId, requiredLandmarkCodes}) {
-      const lastIds = requiredLandmarkCodes.map((code) => schedule[code]?.sampleId);
+      const lastIds = requiredLandmarkCodes.map((code) => getSchedule()[code]?.sampleId);
       navigation[method]('practiceTest', {systemId, sampleId: pickSampleId(SAMPLE_IDS, lastIds, Math.random)});
     },
   };

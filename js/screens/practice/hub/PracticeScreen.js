@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {memo, useDeferredValue, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -24,18 +24,11 @@ const MAX_WIDTH = 1080;
 
 const isOnFaceSketch = (code) => ATLAS.points[code].x > ATLAS_CROPS.face.x;
 
-export function PracticeScreen() {
+const PracticeHub = memo(function PracticeHub({schedule}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const {isLandscape} = useLayout();
-  const schedule = useSelector(selectPracticeSchedule);
   const launcher = usePracticeLauncher();
   const [isChoosingSystem, setIsChoosingSystem] = useState(false);
-  // Every screen that the hub leads to needs the history.
-  useEffect(() => {
-    dispatch(openPractice());
-  }, [dispatch]);
-
   const nextCodes = chooseRoundCodes(CURRICULUM_CODES, schedule);
   const startTest = (system) => {
     setIsChoosingSystem(false);
@@ -71,6 +64,17 @@ export function PracticeScreen() {
       {isChoosingSystem && <SystemSheet onSelect={startTest} onClose={() => setIsChoosingSystem(false)} />}
     </Screen>
   );
+});
+
+export function PracticeScreen() {
+  const dispatch = useDispatch();
+  // Each attempt changes the schedule while a round covers this screen, and the round's feedback comes first.
+  const schedule = useDeferredValue(useSelector(selectPracticeSchedule));
+  // Every screen that the hub leads to needs the history.
+  useEffect(() => {
+    dispatch(openPractice());
+  }, [dispatch]);
+  return <PracticeHub schedule={schedule} />;
 }
 
 const styles = StyleSheet.create({

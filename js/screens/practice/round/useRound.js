@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import uuid from 'react-native-uuid';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch, useStore} from 'react-redux';
 import {scorePoint} from '../../../catalog/practice';
 import {getSample} from '../../../catalog/samples';
 import {frameSearch} from '../../../core/practice/framing';
@@ -24,9 +24,9 @@ function prepareSteps(items, schedule) {
 export function useRound(items) {
   const dispatch = useDispatch();
   const {haptics} = useServices();
-  const schedule = useSelector(selectPracticeSchedule);
+  const store = useStore();
   const [roundId] = useState(() => uuid.v4());
-  const [steps] = useState(() => prepareSteps(items, schedule));
+  const [steps] = useState(() => prepareSteps(items, selectPracticeSchedule(store.getState())));
   const [index, setIndex] = useState(0);
   const [attempts, setAttempts] = useState([]);
   const [answer, setAnswer] = useState(EMPTY_ANSWER);
