@@ -18,6 +18,7 @@ const TRANSITION_DURATION_MS = 600;
 export async function renderApp({scenario = {}, route, components} = {}) {
   const device = createFakeDevice();
   const ids = await seedScenario(createFakeServices({device}), scenario);
+  await device.records.setMany(Object.entries(scenario.records ?? {}));
   const services = {...createFakeServices({device}), components: {...fakeComponents, ...components}};
   const initialNavigationState = route && {index: 1, routes: [{name: 'home'}, route]};
   render(<App services={services} initialNavigationState={initialNavigationState} />);

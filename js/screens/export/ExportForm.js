@@ -8,10 +8,11 @@ import {BottomBar} from '../../components/BottomBar';
 import {PillButton} from '../../components/PillButton';
 import {ProgressBar} from '../../components/ProgressBar';
 import {ScrollContent} from '../../components/ScrollContent';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {selectScenarios} from '../../state/scenarios';
 import {colors} from '../../theme/colors';
 import {READING_WIDTH, spacing} from '../../theme/spacing';
-import {useResults} from '../results/useResults';
+import {useResults} from '../hooks/useResults';
 import {CaptureStage} from './CaptureStage';
 import {ReportCover} from './ReportCover';
 import {SectionChoices} from './SectionChoices';
@@ -22,11 +23,13 @@ const STEP_FRACTIONS = {figures: 0.3, pdf: 0.75};
 
 function ExportStatus({step, errorKey, hasContent}) {
   const {t} = useTranslation();
+  const stepText = step && t(`reports.export.steps.${step}`);
+  useAnnouncement(stepText);
   if (step) {
     return (
       <View role="status" aria-live="polite" style={styles.status}>
         <AppText variant="small" color="textSecondary">
-          {t(`reports.export.steps.${step}`)}
+          {stepText}
         </AppText>
         <ProgressBar fraction={STEP_FRACTIONS[step]} />
       </View>
