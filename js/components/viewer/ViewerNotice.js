@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {radii, spacing} from '../../theme/spacing';
 import {usePalette} from '../../theme/ToneProvider';
 import {AppText} from '../AppText';
@@ -15,6 +16,7 @@ const TEXT_PROPS = {maxFontSizeMultiplier: 1.2};
 export function ViewerNotice({icon, color = 'primary', title, message, onPress, actionLabel, onAction, onDismiss}) {
   const {t} = useTranslation();
   const palette = usePalette();
+  useAnnouncement([title, message].filter(Boolean).join('. '));
   const Content = onPress ? Touchable : View;
   return (
     <FloatingPill role="status" aria-live="polite" style={styles.notice}>

@@ -1,22 +1,18 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {checkCalibration} from '../../catalog/anatomy';
 import {ViewerNotice} from '../../components/viewer/ViewerNotice';
 import {reviewCalibration} from '../../core/tracing/reviewCalibration';
 import {useFormat} from '../../hooks/useFormat';
-import {openPatient} from '../../state/casework';
 import {selectPoints} from '../../state/landmarkSelectors';
+import {useCasework} from '../hooks/useCasework';
 
 /** Queries an implausible scale, or suggests a longer span. Neither blocks saving. */
 export function CalibrationNotice({patient, calibration: {points, mmPerPx}}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormat();
-  const dispatch = useDispatch();
   const landmarkPoints = useSelector((state) => selectPoints(state, patient.id));
-  useEffect(() => {
-    dispatch(openPatient(patient.id));
-  }, [dispatch, patient.id]);
+  useCasework(patient.id);
   if (!mmPerPx) {
     return null;
   }

@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {PillButton} from '../../components/PillButton';
 import {TextField} from '../../components/TextField';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormat} from '../../hooks/useFormat';
 import {useLayout} from '../../hooks/useLayout';
 import {READING_WIDTH, spacing} from '../../theme/spacing';
@@ -19,6 +20,7 @@ export function CalibrationPanel({patient, calibration, canEdit, onRemove}) {
   const {isLandscape, hasLargeText} = useLayout();
   const {points, mmPerPx, errorCode} = calibration;
   const stepName = STEP_NAMES[points.length];
+  useAnnouncement(canEdit ? t(`tracing.calibration.${stepName}.title`) : null);
   const hint = mmPerPx
     ? t('tracing.calibration.scale', {scale: formatNumber(mmPerPx, {fractionDigits: 4})})
     : t('tracing.calibration.skipHint');

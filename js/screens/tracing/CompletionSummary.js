@@ -2,12 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconDisc} from '../../components/IconDisc';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing} from '../../theme/spacing';
 import {OptionalGroups} from './OptionalGroups';
 
 /** Takes the place of the prompt at the end of a tracing, and offers the optional groups. */
 export function CompletionSummary({session, isStacked}) {
   const {t} = useTranslation();
+  useAnnouncement(t('tracing.complete.title'));
   return (
     <View style={styles.summary}>
       <View aria-live="polite" style={styles.header}>

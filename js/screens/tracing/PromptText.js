@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {getLandmark} from '../../catalog/landmarks';
 import {AppText} from '../../components/AppText';
 import {LandmarkHeading} from '../../components/viewer/LandmarkHeading';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {selectSystem} from '../../state/tracingSelectors';
 import {spacing} from '../../theme/spacing';
 
@@ -15,6 +16,7 @@ export function PromptTitle({session, maxLargeTitleLength}) {
   const {code, codes, requiredCodes, statuses, landmarks} = session;
   const sourceSystem = useSelector((state) => landmarks[code] && selectSystem(state, landmarks[code].systemId));
   const status = statuses[code] === 'missing' && !requiredCodes.includes(code) ? 'optional' : statuses[code];
+  useAnnouncement(getLandmark(code).name);
   return (
     <View aria-live="polite" style={styles.texts}>
       <View style={styles.statusRow}>

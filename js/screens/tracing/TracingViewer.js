@@ -16,7 +16,7 @@ import {getImageSource} from '../../image/getImageSource';
 import {colors} from '../../theme/colors';
 import {useViewerInput} from '../hooks/useViewerInput';
 import {TracingNotice} from './TracingNotice';
-import {useFirstUseHint} from './useFirstUseHint';
+import {usePlacementHint} from './usePlacementHint';
 import {useGuidedView} from './useGuidedView';
 
 const MIN_WIDTH_FOR_PAD_AND_SCALE_BAR = 380;
@@ -68,7 +68,7 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       onMove={session.nudgeSelectedPoint}
     />
   );
-  const hint = useFirstUseHint(markers.length, inputProps.inputMode);
+  const hint = usePlacementHint(markers.length, inputProps.inputMode);
   const footer = nudgePad || (canPlace && hint && <ViewerNotice {...hint} />);
   const hasRoomForScaleBar = isTablet || !footer || (Boolean(nudgePad) && width >= MIN_WIDTH_FOR_PAD_AND_SCALE_BAR);
   return (

@@ -41,9 +41,10 @@ export function useGuidedView(viewerRef, data, prompt) {
   const [initialRectangle] = useState(findRectangle);
 
   const showPromptRegion = useEffectEvent((request) => {
-    if (isGuidedViewEnabled && !request.keepsView) {
-      // Until the atlas can predict a region, the whole image is shown.
-      viewerRef.current?.showRectangle(findRectangle());
+    // Until the atlas can predict a region, the view stays as the user has set it.
+    const rectangle = !request.keepsView && findRectangle();
+    if (rectangle) {
+      viewerRef.current?.showRectangle(rectangle);
     }
   });
   useEffect(() => showPromptRegion(prompt.request), [prompt.request]);
