@@ -11,12 +11,11 @@ export function createTracingScenario(tracing, {params, ...scenario} = {}) {
   return {tracings: [{...target, ...tracing}], routes: buildRoutes(['tracing', {...target, ...params}]), ...scenario};
 }
 
-/** Waits for two frames, in which input is handled and drawn, and then until no task is left. */
-function waitForIdle(page) {
+/** Waits for two frames, in which input is handled and drawn. */
+function waitForFrames(page) {
   return page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
-    await new Promise((resolve) => requestIdleCallback(resolve));
   });
 }
 
@@ -38,7 +37,7 @@ export function waitForPrompt(page, code) {
 
 /** Returns the stored points by code, once the page has handled all input. A point that is not visible is null. */
 export async function readStoredPoints(page, patientId = 'adam') {
-  await waitForIdle(page);
+  await waitForFrames(page);
   await page.evaluate(waitForWrites);
   const records = await page.evaluate(() => window.preview.readRecords());
   const {landmarks} = records[`casework/${patientId}`];
@@ -58,7 +57,7 @@ export async function openTracing(page, tracing, options) {
 export async function readLoupeBox(page) {
   const loupe = page.getByTestId('loupe');
   await page.waitForFunction((element) => getComputedStyle(element).opacity === '1', await loupe.elementHandle());
-  await waitForIdle(page);
+  await waitForFrames(page);
   return loupe.boundingBox();
 }
 

@@ -26,7 +26,7 @@ function usePublishedValues({liveView, cursor, viewValue, dragValue}) {
   );
   useAnimatedReaction(
     () => (cursor.get()?.edit === 'dragHandle' ? cursor.get() : null),
-    (drag) => dragValue?.set(drag && {...drag.point, id: drag.target.id, startX: drag.target.x, startY: drag.target.y}),
+    (drag) => dragValue?.set(drag && {...drag.point, id: drag.target.id}),
   );
 }
 
