@@ -1,6 +1,6 @@
 import {createLevelView} from './levelView';
 import {buildLabelShapes, placeTracingLabels} from './tracingLabels';
-import {buildLineShapes, buildOutlineShapes, buildRingShapes} from './tracingStrokes';
+import {buildArcShapes, buildOutlineShapes, buildPlaneShapes, buildRingShapes} from './tracingStrokes';
 import {getTracingStyles} from './tracingStyles';
 
 const SIDE_BY_SIDE_MIN_WIDTH = 560;
@@ -22,6 +22,7 @@ function buildFaceShapes(
   const {toView, scale} = view;
   const styles = getTracingStyles(palette);
   const outlineStyle = {...styles.outline, strokeWidth: 1, strokeOpacity: OUTLINE_OPACITY};
+  const lineStyle = {...styles.line, stroke: palette.primary};
   const outline = anatomy.getOutline().filter(({isMinor}) => !isMinor);
   const drawings = measurements.map(({measurementId, label}) => ({
     ...view.toViewDrawing(anatomy.getGeometry(measurementId)),
@@ -53,11 +54,8 @@ function buildFaceShapes(
       estimated: {...outlineStyle, strokeOpacity: OUTLINE_OPACITY / 2},
     }),
     ...buildConstruction({toView, scale, palette}),
-    ...buildLineShapes(
-      drawings,
-      {...styles, line: {...styles.line, stroke: palette.primary}},
-      {isBehindSelection: false},
-    ),
+    ...buildPlaneShapes(drawings, lineStyle),
+    ...buildArcShapes(drawings, {...styles, line: lineStyle}),
     ...buildRingShapes(rings, styles),
     ...buildLabelShapes(
       placeTracingLabels(requests, {

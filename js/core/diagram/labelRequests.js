@@ -1,50 +1,50 @@
 import {measureDistance} from '../geometry/vectors';
 import {findArcPoint} from './shapes';
 
-// While the face is drawn narrower than this, an angle's long label is only its value. Zooming in adds the name.
-const MIN_FACE_WIDTH_FOR_NAMES = 440;
-// While it is narrower than this, a label that would cover a line is left out.
-const MIN_FACE_WIDTH_FOR_COVERING = 280;
-const MAX_SHORT_LABEL_LENGTH = 10;
-// A code between two rings that are closer than this could be read as either.
-const MIN_RING_SPACING = 13;
+// The face gets one value for each this many view units of its width, so that zooming in reveals more of them.
+const FACE_WIDTH_PER_VALUE = 62;
+const MIN_VALUE_COUNT = 3;
+// Until the face is drawn this wide, only the landmarks that orient a reader are named.
+const MIN_FACE_WIDTH_FOR_ALL_CODES = 640;
+const PRINCIPAL_CODES = ['S', 'N', 'A', 'B', 'Po', 'Or', 'Ba', 'Ar', 'Co', 'ANS', 'PNS', 'Go', 'Pog', 'Gn', 'Me'];
+// A code between two landmarks that are closer than this could be read as either.
+const MIN_LANDMARK_SPACING = 9;
 
 const isSingleAngle = ({arcs}) => arcs.length === 1 && arcs[0].kind === 'angle';
 
 /** A value's leader ends on its arc, which lies a little inside the label's anchor. */
 function requestValue(drawing, request) {
-  const {measurementId, labelAnchor, arcs} = drawing;
+  const {measurementId, label, labelAnchor, arcs} = drawing;
   const leaderTarget = isSingleAngle(drawing) ? findArcPoint(arcs[0], 0.5) : labelAnchor;
-  return {...request, anchor: labelAnchor, leaderTarget, measurementId};
+  return {...request, text: label, anchor: labelAnchor, leaderTarget, measurementId};
 }
 
-/** An arc shows what a bare value belongs to. A length has no such mark, so it keeps its name. */
-function chooseValueTexts(drawing, faceWidth) {
-  const {label, valueText} = drawing;
-  if (!isSingleAngle(drawing) || label.length <= MAX_SHORT_LABEL_LENGTH) {
-    return {text: label};
-  }
-  return faceWidth >= MIN_FACE_WIDTH_FOR_NAMES ? {text: label, shortText: valueText} : {text: valueText};
+/** Returns the labels of the `selection`, in view units: its value and the codes of its landmarks. */
+export function listSelectionRequests(selection) {
+  return [
+    requestValue(selection, {kind: 'selected', shortText: selection.valueText}),
+    ...selection.points.map((anchor) => ({kind: 'selectedPoint', text: anchor.code, anchor})),
+  ];
 }
 
 /**
- * Returns the labels that a tracing asks for, most important first: those of the `selection` if there is one, and
- * otherwise the values of `drawings` and the codes of `rings`. All are in view units, as is `faceWidth`.
+ * Returns the labels of a tracing without a selection, most important first: the first values of `drawings`, then the
+ * codes of `landmarks`. The wider the face is drawn, the more there are. All are in view units, as is `faceWidth`.
  */
-export function listLabelRequests({selection, drawings, rings, faceWidth}) {
-  if (selection) {
-    return [
-      requestValue(selection, {kind: 'selected', text: selection.label, shortText: selection.valueText}),
-      ...selection.points.map((anchor) => ({kind: 'selectedPoint', text: anchor.code, anchor})),
-    ];
-  }
-  const requestMainValue = (drawing) => {
-    const mayCoverLines = faceWidth >= MIN_FACE_WIDTH_FOR_COVERING && isSingleAngle(drawing);
-    return requestValue(drawing, {kind: 'value', ...chooseValueTexts(drawing, faceWidth), mayCoverLines});
-  };
-  const isApart = (ring) => rings.every((other) => other === ring || measureDistance(ring, other) >= MIN_RING_SPACING);
+export function listOverviewRequests({drawings, landmarks, faceWidth}) {
+  const drawnCodes = drawings.flatMap(({points}) => points.map(({code}) => code));
+  const isNamed = ({code}) =>
+    faceWidth >= MIN_FACE_WIDTH_FOR_ALL_CODES || (PRINCIPAL_CODES.includes(code) && drawnCodes.includes(code));
+  const namedLandmarks = landmarks.filter(isNamed);
+  const isApart = (landmark) =>
+    namedLandmarks.every((other) => other === landmark || measureDistance(landmark, other) >= MIN_LANDMARK_SPACING);
   return [
-    ...drawings.filter(({hasValue}) => hasValue).map(requestMainValue),
-    ...rings.filter(isApart).map((anchor) => ({kind: 'point', text: anchor.code, anchor, mayCoverLines: false})),
+    ...drawings
+      .filter(({hasValue}) => hasValue)
+      .slice(0, Math.max(MIN_VALUE_COUNT, Math.floor(faceWidth / FACE_WIDTH_PER_VALUE)))
+      .map((drawing) => requestValue(drawing, {kind: 'value', mayCover: 'lines'})),
+    ...namedLandmarks
+      .filter(isApart)
+      .map((anchor) => ({kind: 'point', text: anchor.code, anchor, mayCover: 'nothing'})),
   ];
 }

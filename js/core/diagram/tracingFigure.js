@@ -1,15 +1,21 @@
 import {toScreenPoint} from '../viewer/viewTransform';
 import {enlargeArc} from './enlargeArc';
-import {getFocusRectangle} from './focusRectangle';
-import {listLabelRequests} from './labelRequests';
+import {getFaceRectangle} from './focusRectangle';
+import {listOverviewRequests, listSelectionRequests} from './labelRequests';
 import {buildSignatureOverlay} from './signatures/signatureFigures';
 import {buildLabelShapes, placeTracingLabels} from './tracingLabels';
-import {buildLineShapes, buildOutlineShapes, buildRingShapes, buildSelectionShapes} from './tracingStrokes';
+import {
+  buildArcShapes,
+  buildDotShapes,
+  buildOutlineShapes,
+  buildPlaneShapes,
+  buildSelectionShapes,
+} from './tracingStrokes';
 import {getTracingStyles} from './tracingStyles';
 
 export const ALL_LAYERS = {radiograph: true, outline: true, lines: true, points: true, labels: true};
 
-const RADIOGRAPH_OPACITY_UNDER_OUTLINE = 0.42;
+const RADIOGRAPH_OPACITY_UNDER_OUTLINE = 0.34;
 const RADIOGRAPH_OPACITY = 0.85;
 const SELECTED_ARC_SHARE = 0.11;
 const THUMBNAIL_MAX_SIDE = 160;
@@ -26,7 +32,7 @@ export function getRadiographOpacity(layers, palette) {
   return outline ? RADIOGRAPH_OPACITY_UNDER_OUTLINE : RADIOGRAPH_OPACITY;
 }
 
-/** Labels cover the teeth and the profile only when they have no other room. */
+/** Only the selected measurement's labels may cover the teeth and the profile. */
 const isKeptClear = ({isTooth, group}) => isTooth || group === 'softTissue';
 
 function transformDrawing(drawing, view) {
@@ -39,6 +45,31 @@ function transformDrawing(drawing, view) {
     feet: drawing.feet.map(toView),
     labelAnchor: toView(drawing.labelAnchor),
   };
+}
+
+/** Returns the labels and the shapes that stand on the outline while the measurement `selection` is forward. */
+function buildSelectionLayer(selection, {drawings, styles, placeLabels}) {
+  return {
+    labels: placeLabels(listSelectionRequests(selection), {rings: selection.points, drawings: [selection]}),
+    shapes: [...buildPlaneShapes(drawings, styles.fadedLine), ...buildSelectionShapes(selection, styles)],
+  };
+}
+
+/** Returns the same without a selection. Every plane is drawn; an arc that has no room for its value is left out. */
+function buildOverviewLayer(model, {view, shown, palette, drawings, styles, placeLabels}) {
+  const toView = (point) => toScreenPoint(point, view);
+  const landmarks = shown.points ? model.landmarks.map((point) => ({...point, ...toView(point)})) : [];
+  const faceWidth = (getFaceRectangle(model)?.width ?? 0) * view.scale;
+  const labels = placeLabels(listOverviewRequests({drawings, landmarks, faceWidth}), {rings: landmarks, drawings});
+  const isMarked = ({measurementId}) => !shown.labels || labels.some((label) => label.measurementId === measurementId);
+  const signatures = shown.lines ? model.signatures : [];
+  const shapes = [
+    ...signatures.flatMap((signature) => buildSignatureOverlay(signature, {toView, scale: view.scale, palette})),
+    ...buildPlaneShapes(drawings, styles.line),
+    ...buildArcShapes(drawings.filter(isMarked), styles),
+    ...buildDotShapes(landmarks, styles),
+  ];
+  return {labels, shapes};
 }
 
 /**
@@ -54,27 +85,17 @@ export function buildTracingFigure(model, {view, viewport, palette, layers, sele
   const selection =
     selectedDrawing && enlargeArc(transformDrawing(selectedDrawing, view), SELECTED_ARC_SHARE * shorterSide);
   const drawings = shown.lines ? model.drawings.map((drawing) => transformDrawing(drawing, view)) : [];
-  const rings = shown.points && !selection ? model.landmarks.map((point) => ({...point, ...toView(point)})) : [];
-  const signatures = shown.lines && !selection ? model.signatures : [];
-  const faceWidth = (getFocusRectangle(model)?.width ?? 0) * view.scale;
   const outline = shown.outline ? model.outline : [];
   const outlinePoints = outline.filter(isKeptClear).flatMap(({nodes}) => nodes.map(toView));
-  const labels = placeTracingLabels(shown.labels ? listLabelRequests({selection, drawings, rings, faceWidth}) : [], {
-    viewport,
-    rings: selection?.points ?? rings,
-    drawings: selection ? [selection] : drawings,
-    outlinePoints,
-    obstacles,
-    textScale: shorterSide >= LARGE_VIEW_MIN_SIDE ? LARGE_VIEW_TEXT_SCALE : 1,
-  });
-  const shapes = [
-    ...buildOutlineShapes(outline, toView, styles),
-    ...signatures.flatMap((signature) => buildSignatureOverlay(signature, {toView, scale: view.scale, palette})),
-    ...buildLineShapes(drawings, styles, {isBehindSelection: selection !== null}),
-    ...buildRingShapes(rings, styles),
-    ...(selection ? buildSelectionShapes(selection, styles) : []),
-    ...buildLabelShapes(labels, palette),
-  ];
+  const textScale = shorterSide >= LARGE_VIEW_MIN_SIDE ? LARGE_VIEW_TEXT_SCALE : 1;
+  const placeLabels = (requests, avoided) =>
+    shown.labels ? placeTracingLabels(requests, {...avoided, viewport, outlinePoints, obstacles, textScale}) : [];
+  const context = {view, shown, palette, drawings, styles, placeLabels};
+  const {labels, shapes} = selection ? buildSelectionLayer(selection, context) : buildOverviewLayer(model, context);
   const isSelectionApart = selection && !drawings.some(({measurementId}) => measurementId === selection.measurementId);
-  return {shapes, labels, drawings: isSelectionApart ? [...drawings, selection] : drawings};
+  return {
+    shapes: [...buildOutlineShapes(outline, toView, styles), ...shapes, ...buildLabelShapes(labels, palette)],
+    labels,
+    drawings: isSelectionApart ? [...drawings, selection] : drawings,
+  };
 }

@@ -11,9 +11,9 @@ const LABEL_KINDS = {
   selected: {fontSize: 13, height: 26, padding: 10, gaps: [null, 2, 12, 24, 38, 56, 80]},
   value: {fontSize: 11, height: 17, padding: 5, gaps: [null, 1, 10, 20, 32, 46, 62]},
   selectedPoint: {fontSize: 12, height: 19, padding: 5, gaps: [7, 11]},
-  point: {fontSize: 10.5, height: 14, padding: 2.5, gaps: [5, 9]},
+  point: {fontSize: 10.5, height: 14, padding: 2, gaps: [4, 8]},
 };
-const RING_CLEARANCE = 5;
+const RING_CLEARANCE = 4;
 const STROKE_SAMPLE_SPACING = 12;
 const MAX_SAMPLES_PER_STROKE = 60;
 const MIN_LEADER_LENGTH = 6;
@@ -52,25 +52,24 @@ function fitLabel(request, texts, occupiedBoxes, {viewport, textScale}) {
 }
 
 /**
- * Places `requests`, each `{kind, text, shortText?, anchor, mayCoverLines?}`, in order, and returns those that fit, with
- * their boxes. A label stays inside `viewport` and clear of the `rings`, the `obstacles` and earlier labels. It covers
- * the strokes of `drawings` or the `outlinePoints` only as a last resort, with its shorter text, unless `mayCoverLines`
- * is false. A label whose anchor is out of view is left out, unless it is the selected value.
+ * Places `requests`, each `{kind, text, shortText?, anchor, mayCover?}`, in order, and returns those that fit, with their
+ * boxes. A label stays inside `viewport` and clear of the `rings`, the `obstacles` and earlier labels. As a last resort
+ * it covers what `mayCover` allows, with its shorter text: "nothing", "lines" (the strokes of `drawings`) or "anything"
+ * (the `outlinePoints` too). A label whose anchor is out of view is left out, unless it is the selected value.
  */
 export function placeTracingLabels(requests, {viewport, rings, drawings, outlinePoints, obstacles, textScale}) {
-  if (requests.length === 0) {
-    return [];
-  }
   const occupiedBoxes = [...obstacles, ...rings.map((ring) => createBox(ring, 2 * RING_CLEARANCE, 2 * RING_CLEARANCE))];
-  const strokeBoxes = [...drawings.flatMap(sampleStrokes), ...outlinePoints.map((point) => createBox(point, 2, 2))];
+  const outlineBoxes = outlinePoints.map((point) => createBox(point, 2, 2));
+  const strokeBoxes = [...drawings.flatMap(sampleStrokes), ...outlineBoxes];
+  const protectedBoxes = {nothing: strokeBoxes, lines: outlineBoxes, anything: []};
   const frame = {viewport, textScale};
   const labels = [];
   for (const request of requests.filter(({kind, anchor}) => kind === 'selected' || containsPoint(viewport, anchor))) {
-    const {text, shortText, mayCoverLines = true} = request;
+    const {text, shortText, mayCover = 'anything'} = request;
     const texts = shortText ? [text, shortText] : [text];
     const label =
       fitLabel(request, texts, [...occupiedBoxes, ...strokeBoxes], frame) ??
-      fitLabel(request, mayCoverLines ? texts.slice(-1) : [], occupiedBoxes, frame);
+      fitLabel(request, texts.slice(-1), [...occupiedBoxes, ...protectedBoxes[mayCover]], frame);
     if (label) {
       occupiedBoxes.push(label);
       labels.push(label);

@@ -1,6 +1,7 @@
 import {buildPathData} from '../anatomy/buildPathData';
 import {buildArcData, buildCircleData, buildPolylineData, buildSectorData, mergePaths} from './shapes';
 
+const DOT_RADIUS = 2.3;
 const RING_RADIUS = 2.8;
 const SELECTED_RING_RADIUS = 4.5;
 const FOOT_RADIUS = 2;
@@ -16,35 +17,53 @@ const listLineData = (drawings, kind) => [
 
 const listSectorData = (arcs) => arcs.filter((arc) => arc.kind === 'angle').map(buildSectorData);
 
-/** Returns the fitted `outline`, mapped by `toView`. Estimated structures are faint. */
+function getOutlineStyleName({isEstimated, isTooth, isMinor}) {
+  if (isEstimated) {
+    return 'estimated';
+  }
+  if (isMinor) {
+    return 'minor';
+  }
+  return isTooth ? 'tooth' : 'outline';
+}
+
+/** Returns the fitted `outline`, mapped by `toView`. Minor structures are thin, and estimated ones are faint. */
 export function buildOutlineShapes(outline, toView, styles) {
-  const listData = (predicate) => outline.filter(predicate).map((structure) => buildPathData(structure, toView));
+  const stylesByName = {
+    estimated: styles.estimated,
+    minor: styles.minor,
+    tooth: {...styles.outline, ...styles.tooth},
+    outline: styles.outline,
+  };
+  return Object.entries(stylesByName).flatMap(([name, style]) => {
+    const structures = outline.filter((structure) => getOutlineStyleName(structure) === name);
+    return mergePaths(
+      structures.map((structure) => buildPathData(structure, toView)),
+      style,
+    );
+  });
+}
+
+/** Returns the solid lines of `drawings`, in view units: those between landmarks, and the measured lengths. */
+export function buildPlaneShapes(drawings, style) {
+  return mergePaths([...listLineData(drawings, 'segment'), ...listLineData(drawings, 'dimension')], style);
+}
+
+/** Returns the arcs of `drawings`, in view units, with the dashed extensions that lead to them. */
+export function buildArcShapes(drawings, styles) {
+  const arcs = drawings.flatMap((drawing) => drawing.arcs);
   return [
-    ...mergePaths(
-      listData(({isEstimated}) => isEstimated),
-      styles.estimated,
-    ),
-    ...mergePaths(
-      listData(({isEstimated, isTooth}) => !isEstimated && isTooth),
-      {...styles.outline, ...styles.tooth},
-    ),
-    ...mergePaths(
-      listData(({isEstimated, isTooth}) => !isEstimated && !isTooth),
-      styles.outline,
-    ),
+    ...mergePaths(listSectorData(arcs), styles.sector),
+    ...mergePaths(listLineData(drawings, 'extension'), styles.extension),
+    ...mergePaths(arcs.map(buildArcData), styles.line),
   ];
 }
 
-/** Returns the lines and arcs of `drawings`, in view units. Behind a selection they are faint and have no arcs. */
-export function buildLineShapes(drawings, styles, {isBehindSelection}) {
-  const arcs = isBehindSelection ? [] : drawings.flatMap((drawing) => drawing.arcs);
-  const fade = isBehindSelection ? {strokeOpacity: 0.4} : {};
-  const solidData = [...listLineData(drawings, 'segment'), ...listLineData(drawings, 'dimension')];
-  return [
-    ...mergePaths(listSectorData(arcs), styles.sector),
-    ...mergePaths(isBehindSelection ? [] : listLineData(drawings, 'extension'), styles.extension),
-    ...mergePaths([...solidData, ...arcs.map(buildArcData)], {...styles.line, ...fade}),
-  ];
+export function buildDotShapes(points, styles) {
+  return mergePaths(
+    points.map((point) => buildCircleData(point, DOT_RADIUS)),
+    styles.dot,
+  );
 }
 
 export function buildRingShapes(points, styles) {

@@ -11,11 +11,14 @@ export function getTracingStyles(palette, weight = 1) {
   const lineColor = palette.isDark ? palette.primary : palette.brand;
   return {
     outline: createStroke(palette.textPrimary, 1.25, 0.92),
-    estimated: createStroke(palette.textPrimary, 1, 0.38),
+    minor: createStroke(palette.textPrimary, 1, 0.62),
+    estimated: createStroke(palette.textPrimary, 0.9, 0.32),
     tooth: {fill: palette.textPrimary, fillOpacity: palette.isDark ? 0.1 : 0.04},
-    line: createStroke(lineColor, 1.1),
-    extension: {...createStroke(lineColor, 1, 0.8), ...dashes},
+    line: createStroke(lineColor, 1, 0.9),
+    fadedLine: createStroke(lineColor, 1, 0.4),
+    extension: {...createStroke(lineColor, 0.9, 0.7), ...dashes},
     sector: {fill: lineColor, fillOpacity: 0.16},
+    dot: {...createStroke(palette.background, 0.8), fill: palette.primary},
     ring: {...createStroke(palette.primary, 1.25), fill: palette.background, fillOpacity: 0.75},
     selected: createStroke(selectionColor, 2),
     selectedExtension: {...createStroke(selectionColor, 1.3), ...dashes},

@@ -1,6 +1,9 @@
 import {findMeasurementAt} from '../../../core/diagram/findMeasurementAt';
+import {getFocusRectangle} from '../../../core/diagram/focusRectangle';
+import {listOverlayCorners} from '../../../core/diagram/signatures/signatureFigures';
 import {getRadiographOpacity} from '../../../core/diagram/tracingFigure';
-import {interpolatePoints} from '../../../core/geometry/vectors';
+import {interpolatePoints, subtractVectors} from '../../../core/geometry/vectors';
+import {containsPoint} from '../../../core/viewer/viewTransform';
 import {lightPalette} from '../../../theme/colors';
 import {CLASS_II_CASE, keepLandmarks} from '../../fixtures/syntheticCases';
 import {createTracing} from './tracingFixture';
@@ -8,6 +11,7 @@ import {createTracing} from './tracingFixture';
 const steiner = createTracing('steiner', CLASS_II_CASE);
 
 const listTexts = ({shapes}) => shapes.filter(({type}) => type === 'text').map(({text}) => text);
+const listValueLabels = ({labels}) => labels.filter(({kind}) => kind === 'value');
 
 describe('buildTracingFigure', () => {
   it('labels only the selected measurement and its landmarks', () => {
@@ -19,6 +23,17 @@ describe('buildTracingFigure', () => {
     const {drawings} = steiner.buildFigure({selectedId: 'interincisalAngle'});
     const [arc] = drawings.find(({measurementId}) => measurementId === 'interincisalAngle').arcs;
     expect(Math.abs(arc.sweepAngle)).toBeCloseTo(steiner.analysis.rowsById.interincisalAngle.value, 6);
+  });
+
+  it('names every value of the overview', () => {
+    const valueLabels = listValueLabels(steiner.buildFigure());
+    expect(valueLabels.slice(0, 3).map(({text}) => text.split(' ')[0])).toEqual(['SNA', 'SNB', 'ANB']);
+    expect(valueLabels.filter(({text}) => /^[−\d]/.test(text))).toEqual([]);
+  });
+
+  it('shows more values of the overview in a larger view', () => {
+    const largeFigure = steiner.buildFigure({viewport: {width: 900, height: 900}});
+    expect(listValueLabels(largeFigure).length).toBeGreaterThan(listValueLabels(steiner.buildFigure()).length);
   });
 
   it('draws nothing with every layer off', () => {
@@ -39,6 +54,14 @@ describe('buildTracingFigure', () => {
   it('hides the radiograph under a white tracing', () => {
     expect(getRadiographOpacity({radiograph: true}, lightPalette)).toBe(0);
   });
+});
+
+it.each(['tweed', 'sato'])('opens on the whole overlay of %s', (systemId) => {
+  const {model} = createTracing(systemId, CLASS_II_CASE);
+  const corners = model.signatures.flatMap(listOverlayCorners);
+  const {x, y, ...size} = getFocusRectangle(model);
+  expect(corners.length).toBeGreaterThanOrEqual(3);
+  expect(corners.filter((corner) => !containsPoint(size, subtractVectors(corner, {x, y})))).toEqual([]);
 });
 
 describe('findMeasurementAt', () => {

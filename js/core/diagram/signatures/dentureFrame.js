@@ -97,4 +97,6 @@ function buildFigure({anatomy, rows}, options) {
   };
 }
 
-export const dentureFrame = {buildFigure, buildOverlay};
+const listCorners = ({anatomy}) => constructFrame(anatomy.getPoints()).corners;
+
+export const dentureFrame = {buildFigure, buildOverlay, listCorners};

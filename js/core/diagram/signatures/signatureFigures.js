@@ -11,7 +11,7 @@ import {rickettsAxes} from './rickettsAxes';
 import {sassouniArcs} from './sassouniArcs';
 import {tweedTriangle} from './tweedTriangle';
 
-// Each entry has `buildFigure`, `buildOverlay` or both. The key is the signature's `type`.
+// Each entry has `buildFigure`, `buildOverlay` or both, and optionally `listCorners`. The key is the signature's `type`.
 const SIGNATURES = {
   axisOrbitalView,
   bjorkPolygon,
@@ -46,4 +46,9 @@ export function buildSignatureFigure(signature, options) {
  */
 export function buildSignatureOverlay(signature, options) {
   return SIGNATURES[signature.type]?.buildOverlay?.(signature, options) ?? [];
+}
+
+/** Returns the corners of the overlay of `signature` that may lie outside the face, in image pixels. */
+export function listOverlayCorners(signature) {
+  return SIGNATURES[signature.type]?.listCorners?.(signature) ?? [];
 }

@@ -105,14 +105,20 @@ function buildFigure({fma, fmia, impa, uprighting, targetText}, {width, palette}
   };
 }
 
-function buildOverlay({points: {Po, Or, GoInf, Me, L1A, L1T}, fma}, {toView, palette}) {
+/** Returns the triangle's corners in image pixels, or none when its back corner is too far away. */
+function listCorners({points: {Po, Or, GoInf, Me, L1A, L1T}, fma}) {
   const lines = [
     {start: Po, end: Or},
     {start: GoInf, end: Me},
     {start: L1A, end: L1T},
   ];
   const corners = lines.map((line, index) => intersectLines(line, lines[(index + 1) % lines.length]));
-  return fma.value < MIN_OVERLAY_FMA || corners.includes(null) ? [] : [buildPolygonTint(corners.map(toView), palette)];
+  return fma.value < MIN_OVERLAY_FMA || corners.includes(null) ? [] : corners;
 }
 
-export const tweedTriangle = {buildFigure, buildOverlay};
+function buildOverlay(signature, {toView, palette}) {
+  const corners = listCorners(signature);
+  return corners.length === 0 ? [] : [buildPolygonTint(corners.map(toView), palette)];
+}
+
+export const tweedTriangle = {buildFigure, buildOverlay, listCorners};
