@@ -133,3 +133,11 @@ describe('posture and airway', () => {
     expect(conclude({upperPharynxWidth: 9, lowerPharynxWidth: 11}, {ageYears}).airway.category).toBe(category);
   });
 });
+
+it.each([
+  [15, 'none', 'No norm under 18.'],
+  [25, 'normal', 'Within the norm.'],
+])('gives an upper pharynx of 15 mm at age %d the flag %s', (ageYears, flag, meaning) => {
+  const {rowsById} = analyseValues(system, {upperPharynxWidth: 15}, {sex: 'F', ageYears});
+  expect(rowsById.upperPharynxWidth).toMatchObject({flag, meaning});
+});
