@@ -64,6 +64,11 @@ export function PatientEditorScreen({navigation, route}) {
     }
     const values = {...form.fields, image: form.image};
     submit(patientId ? updatePatient({patientId, ...values}) : createPatient(values), (createdId) => {
+      // Results that opened the editor still apply, unless a new image has cleared their points.
+      if (patientId && !values.image) {
+        navigation.goBack();
+        return;
+      }
       const params = {patientId: patientId ?? createdId};
       navigation.popTo('patientDetail', params);
       if (values.image) {
