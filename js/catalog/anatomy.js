@@ -14,6 +14,7 @@ export const ATLAS_CASE = {points: ATLAS.points, mmPerPx: 1, isNaturalHeadPositi
 
 // A screen asks several questions about the same `points`, which are never changed in place.
 const tracingByPoints = new WeakMap();
+const outlineByPoints = new WeakMap();
 
 function getTracing(points) {
   if (!tracingByPoints.has(points)) {
@@ -51,6 +52,9 @@ export function isTracingMirrored(points) {
  * distinct points. The outline passes through every point that is not suspect.
  */
 export function fitOutline(points) {
-  const tracing = getTracing(points);
-  return tracing ? fitStructures(ATLAS, tracing) : [];
+  if (!outlineByPoints.has(points)) {
+    const tracing = getTracing(points);
+    outlineByPoints.set(points, tracing ? fitStructures(ATLAS, tracing) : []);
+  }
+  return outlineByPoints.get(points);
 }

@@ -18,9 +18,12 @@ export const FlagMark = memo(function FlagMark({kind}) {
   return shapes && <ShapeCanvas shapes={shapes} width={size} height={size} />;
 });
 
+function FlagWord({flag}) {
+  return useTranslation().t(`results.flags.${flag}`);
+}
+
 /** A flag or vote as shape, word and colour together. `label` replaces the flag's word; a vote needs one. */
 export function FlagLabel({flag, label, variant = 'caption', style, ...textProps}) {
-  const {t} = useTranslation();
   if (!hasMark(flag)) {
     return null;
   }
@@ -28,7 +31,7 @@ export function FlagLabel({flag, label, variant = 'caption', style, ...textProps
     <View style={[styles.row, style]}>
       <FlagMark kind={flag} />
       <AppText variant={variant} weight={600} color={getMarkColorRole(flag)} style={styles.label} {...textProps}>
-        {label ?? t(`results.flags.${flag}`)}
+        {label ?? <FlagWord flag={flag} />}
       </AppText>
     </View>
   );

@@ -26,10 +26,17 @@ export function describeNorm(norm, t) {
   return norm.isIndicative ? `${text} · ${t('results.table.indicative')}` : text;
 }
 
+/** Returns the line under a row's name: why it is n/a, its norm, or what a value without a norm shows. */
+export function describeComparison(row, t) {
+  if (row.unavailable) {
+    return describeUnavailable(row.unavailable, t);
+  }
+  return row.norm === null && row.meaning ? row.meaning.replace(/\.$/, '') : describeNorm(row.norm, t);
+}
+
 /** Returns the text equivalent of a results row. */
 export function describeRow(row, t) {
-  const comparison = row.unavailable
-    ? [describeUnavailable(row.unavailable, t)]
-    : [describeNorm(row.norm, t), hasMark(row.flag) && t(`results.flags.${row.flag}`), row.deviationText];
-  return [row.shortName, row.valueText, ...comparison].filter(Boolean).join(', ');
+  const flagWord = hasMark(row.flag) && t(`results.flags.${row.flag}`);
+  const texts = [row.shortName, row.valueText, describeComparison(row, t), flagWord, row.deviationText];
+  return texts.filter(Boolean).join(', ');
 }

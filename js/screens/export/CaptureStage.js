@@ -5,6 +5,7 @@ import {FIGURE_SIZE} from '../../core/report/openingBlocks';
 import {useServices} from '../../hooks/useServices';
 import {getImageSource} from '../../image/getImageSource';
 import {ToneProvider} from '../../theme/ToneProvider';
+import {useTracingModel} from '../hooks/useTracingModel';
 
 // The native views draw within a frame or two of their layout and of the image's load event.
 const DRAW_DELAY_MS = 150;
@@ -16,7 +17,9 @@ const CAPTURE_OPTIONS = {image: {format: 'jpeg', quality: 0.92}, diagram: {forma
  * Draws the figures of the chosen `sections` at print size and captures them. Mount it behind opaque content.
  * Calls `onCapture({image?, diagram?})` with data URIs, or `onError`.
  */
-export function CaptureStage({results: {patient, tracingModel}, sections, onCapture, onError}) {
+export function CaptureStage({results, sections, onCapture, onError}) {
+  const {patient} = results;
+  const tracingModel = useTracingModel(results);
   const {viewCapture} = useServices();
   const imageRef = useRef(null);
   const diagramRef = useRef(null);

@@ -9,11 +9,14 @@ import {getImageSource} from '../../image/getImageSource';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
 import {ToneProvider} from '../../theme/ToneProvider';
+import {useTracingModel} from '../hooks/useTracingModel';
 
 const THUMBNAIL_LAYERS = {labels: false, points: false};
 
 /** Says what is about to be exported, beside a picture of the tracing. */
-export function ReportCover({results: {patient, system, analysis, tracingModel}}) {
+export function ReportCover({results}) {
+  const {patient, system, analysis} = results;
+  const tracingModel = useTracingModel(results);
   const {t} = useTranslation();
   const {isTablet, hasLargeText} = useLayout();
   const paper = getPaper(useServices().locale.regionCode);

@@ -1,9 +1,9 @@
 import {buildReference} from '../../catalog/analysis';
+import {isNoticeNote, listNotices} from '../../components/results/listNotices';
 import {describeUnavailable} from '../../components/results/rowTexts';
 import {buildReportHtml} from '../../core/report/buildReportHtml';
 import {getPaper} from '../../core/report/paper';
 import {lightPalette} from '../../theme/colors';
-import {isNoticeNote, listNotices} from '../results/listNotices';
 import {describeScenario} from './describeScenario';
 
 function listPatientFields({patient, tracing, isReference}, {t, formatDate, describeIdentity}) {

@@ -2,11 +2,11 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
+import {listNotices} from '../../components/results/listNotices';
 import {RevokedNotice} from '../../components/RevokedNotice';
 import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme/spacing';
 import {usePurchaseStatus} from '../hooks/usePurchaseStatus';
-import {listNotices} from './listNotices';
 
 function ViewOnlyNotice() {
   const {purchaseStatus, restorePurchase} = usePurchaseStatus();

@@ -8,12 +8,12 @@ import {useLayout} from '../../hooks/useLayout';
 import {selectPatient} from '../../state/patientSelectors';
 import {selectSystem} from '../../state/tracingSelectors';
 import {useCasework} from '../hooks/useCasework';
+import {useResults} from '../hooks/useResults';
 import {MeasurementSheet} from './details/MeasurementSheet';
 import {TypedValuesDialog} from './details/TypedValuesDialog';
 import {LandscapePhoneLayout} from './LandscapePhoneLayout';
 import {PhoneLayout} from './PhoneLayout';
 import {TabletLayout} from './TabletLayout';
-import {useResults} from './useResults';
 import {useResultsActions} from './useResultsActions';
 import {useResultsView} from './useResultsView';
 

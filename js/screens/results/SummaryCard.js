@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {AfterFirstFrame} from '../../components/AfterFirstFrame';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {TracingFigure} from '../../components/results/TracingFigure';
@@ -10,11 +11,25 @@ import {getThumbnailSource} from '../../image/getImageSource';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
 import {ToneProvider} from '../../theme/ToneProvider';
+import {useTracingModel} from '../hooks/useTracingModel';
 import {FlagCounts} from './FlagCounts';
 
 const THUMBNAIL_SIZE = {width: 100, height: 112};
 const THUMBNAIL_LAYERS = {labels: false, points: false};
 const MIN_WIDTH_FOR_THUMBNAIL = 350;
+
+function Thumbnail({results}) {
+  const {patient} = results;
+  return (
+    <TracingFigure
+      model={useTracingModel(results)}
+      source={getThumbnailSource(patient)}
+      imageSize={patient}
+      layers={THUMBNAIL_LAYERS}
+      {...THUMBNAIL_SIZE}
+    />
+  );
+}
 
 function ComparisonLink({onPress}) {
   const {t} = useTranslation();
@@ -33,21 +48,18 @@ function ComparisonLink({onPress}) {
 export const SummaryCard = memo(function SummaryCard({results, onOpenDiagram, onCompare}) {
   const {t} = useTranslation();
   const {width, hasLargeText, isLandscape} = useLayout();
-  const {patient, analysis, tracingModel} = results;
-  const {title, detail, flagCounts} = analysis.summary;
+  const {title, detail, flagCounts} = results.analysis.summary;
   const hasThumbnail = width >= MIN_WIDTH_FOR_THUMBNAIL && !hasLargeText && !isLandscape;
   return (
     <ToneProvider tone="dark">
       <View testID="resultsSummary" style={styles.card}>
         <Touchable accessibilityHint={t('results.openDiagram')} onPress={onOpenDiagram} style={styles.summary}>
           {hasThumbnail && (
-            <TracingFigure
-              model={tracingModel}
-              source={getThumbnailSource(patient)}
-              imageSize={patient}
-              layers={THUMBNAIL_LAYERS}
-              {...THUMBNAIL_SIZE}
-            />
+            <View style={THUMBNAIL_SIZE}>
+              <AfterFirstFrame>
+                <Thumbnail results={results} />
+              </AfterFirstFrame>
+            </View>
           )}
           <View style={styles.texts}>
             <AppText variant="heading">{title}</AppText>

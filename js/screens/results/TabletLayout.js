@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AfterFirstFrame} from '../../components/AfterFirstFrame';
 import {AppText} from '../../components/AppText';
 import {RAIL_WIDTH} from '../../components/NavigationRail';
 import {Screen} from '../../components/Screen';
@@ -37,7 +38,13 @@ function Title({results, style}) {
 /** The dark part: title, drawing and selected measurement, in a column beside the tabs or in a band above them. */
 function DiagramArea({results, actions, view, isBeside}) {
   const insets = useSafeAreaInsets();
-  const stage = <TracingStage results={results} actions={actions} view={view} />;
+  const stage = (
+    <View style={styles.areas}>
+      <AfterFirstFrame>
+        <TracingStage results={results} actions={actions} view={view} />
+      </AfterFirstFrame>
+    </View>
+  );
   const insetStyle = {paddingTop: insets.top, paddingLeft: insets.left};
   if (isBeside) {
     return (

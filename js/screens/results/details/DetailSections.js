@@ -47,7 +47,6 @@ export function SourceSection({row: {norm, note}}) {
   const {t} = useTranslation();
   const texts = [
     norm && [norm.label, norm.text, norm.sourceText].filter(Boolean).join(' · '),
-    norm?.publishedText && t('results.details.published', {norm: norm.publishedText}),
     norm?.isIndicative && t('results.details.indicative'),
     norm?.note,
     note,

@@ -11,6 +11,7 @@ import {useLayout} from '../../../hooks/useLayout';
 import {getImageSource} from '../../../image/getImageSource';
 import {radii, spacing} from '../../../theme/spacing';
 import {ToneProvider} from '../../../theme/ToneProvider';
+import {useTracingModel} from '../../hooks/useTracingModel';
 import {useSheetInset} from '../useSheetInset';
 import {DetailSection, MeaningSection, SourceSection} from './DetailSections';
 import {LandmarkLinks} from './LandmarkLinks';
@@ -21,12 +22,13 @@ const FIGURE_ASPECT_RATIO = 0.62;
 
 function MeasurementFigure({results, drawing, name, onPress}) {
   const {t} = useTranslation();
+  const tracingModel = useTracingModel(results);
   const width = Math.min(useLayout().width, SHEET_MAX_WIDTH) - 2 * spacing.large;
   return (
     <ToneProvider tone="dark">
       <Touchable aria-label={t('results.details.showOnDiagram')} onPress={onPress} style={styles.figure}>
         <TracingFigure
-          model={results.tracingModel}
+          model={tracingModel}
           selectedDrawing={drawing}
           source={getImageSource(results.patient)}
           imageSize={results.patient}

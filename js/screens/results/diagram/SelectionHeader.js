@@ -4,7 +4,7 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {FlagLabel} from '../../../components/results/FlagLabel';
-import {describeNorm, describeRow, describeUnavailable} from '../../../components/results/rowTexts';
+import {describeComparison, describeRow} from '../../../components/results/rowTexts';
 import {Touchable} from '../../../components/Touchable';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {radii, spacing} from '../../../theme/spacing';
@@ -26,7 +26,7 @@ function SelectedMeasurement({row, onOpen}) {
       <View style={styles.line}>
         <FlagLabel flag={row.flag} variant="small" {...TEXT_PROPS} />
         <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.norm} {...TEXT_PROPS}>
-          {row.unavailable ? describeUnavailable(row.unavailable, t) : describeNorm(row.norm, t)}
+          {describeComparison(row, t)}
         </AppText>
         <Icon name="information-outline" size={16} color="primary" />
       </View>

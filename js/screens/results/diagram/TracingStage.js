@@ -10,10 +10,11 @@ import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {getImageSource} from '../../../image/getImageSource';
 import {darkPalette, lightPalette} from '../../../theme/colors';
 import {ToneProvider} from '../../../theme/ToneProvider';
+import {useTracingModel} from '../../hooks/useTracingModel';
 import {LayersSheet} from './LayersSheet';
 import {getControlRectangles, StageControls} from './StageControls';
 
-function describeDrawing({system, tracingModel}, row, t) {
+function describeDrawing(system, tracingModel, row, t) {
   if (row) {
     return t('results.diagram.selectionLabel', {name: row.name, value: row.valueText, definition: row.definition});
   }
@@ -26,7 +27,8 @@ export function TracingStage({results, actions, view, extraButton}) {
   const {t} = useTranslation();
   const [areLayersOpen, setAreLayersOpen] = useState(false);
   const [stageSize, onLayout] = useMeasuredSize();
-  const {patient, tracingModel} = results;
+  const {patient, system} = results;
+  const tracingModel = useTracingModel(results);
   const {layers, selectedDrawing, selectedRow} = view;
   const palette = layers.isWhite ? lightPalette : darkPalette;
   const hasEstimate = layers.outline && tracingModel.outline.some((structure) => structure.isEstimated);
@@ -56,7 +58,7 @@ export function TracingStage({results, actions, view, extraButton}) {
           testID="resultsDiagram"
           source={getImageSource(patient)}
           imageSize={patient}
-          label={describeDrawing(results, selectedRow, t)}
+          label={describeDrawing(system, tracingModel, selectedRow, t)}
           imageOpacity={getRadiographOpacity(layers, palette)}
           backgroundColor={palette.background}
           focusRectangle={focusRectangle}

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {isNoticeNote} from '../../../components/results/listNotices';
 import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../theme/spacing';
-import {isNoticeNote} from '../listNotices';
 
 /** The notes under the table. Those that ask for an action are shown above it, as notices. */
 export function NormNotes({notes}) {

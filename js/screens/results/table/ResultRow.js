@@ -37,7 +37,7 @@ export const ResultRow = memo(function ResultRow({row, layout, isSelected, getRe
         aria-selected={isSelected}
         onPress={() => onPress(row.measurementId)}
         style={[styles.cells, isRow && styles.flexible, paddingStyle]}>
-        <Cells row={row} hasRemedy={remedy !== null} />
+        <Cells row={row} hasRemedy={remedy !== null} t={t} />
       </Touchable>
       {remedy && (
         <RemedyButton

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {FlagLabel} from '../../../components/results/FlagLabel';
 import {Gauge} from '../../../components/results/Gauge';
-import {describeNorm, describeUnavailable} from '../../../components/results/rowTexts';
+import {describeComparison, describeUnavailable} from '../../../components/results/rowTexts';
 import {getShortDeviationText} from '../../../core/diagram/deviationScale';
 import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../theme/spacing';
@@ -50,19 +49,13 @@ function NameWithValue({row, variant}) {
 }
 
 /** A norm without a spread gives no flag, only the difference from its mean. */
-function DifferenceFromMean({row}) {
-  const {t} = useTranslation();
+function DifferenceFromMean({row, t}) {
   return row.deviationText ? <Caption>{t('results.table.fromMean', {difference: row.deviationText})}</Caption> : null;
 }
 
-function useSubtitle(row) {
-  const {t} = useTranslation();
-  return row.unavailable ? describeUnavailable(row.unavailable, t) : describeNorm(row.norm, t);
-}
-
 /** Two lines: name and norm, value, then the gauge above the flag. `hasRemedy` leaves the last column to a button. */
-export function CompactCells({row, hasRemedy}) {
-  const subtitle = useSubtitle(row);
+export function CompactCells({row, hasRemedy, t}) {
+  const subtitle = describeComparison(row, t);
   const isNarrow = useLayout().width < MIN_WIDTH_FOR_VALUE_COLUMN;
   return (
     <View style={columnStyles.line}>
@@ -81,10 +74,10 @@ export function CompactCells({row, hasRemedy}) {
         <View style={columnStyles.deviation}>
           <Gauge row={row} width={GAUGE_WIDTH} />
           {row.gaugePosition === null ? (
-            <DifferenceFromMean row={row} />
+            <DifferenceFromMean row={row} t={t} />
           ) : (
             <View style={styles.flagLine}>
-              <FlagLabel flag={row.flag} />
+              <FlagLabel flag={row.flag} label={t(`results.flags.${row.flag}`)} />
               <Caption>{row.deviationText}</Caption>
             </View>
           )}
@@ -95,16 +88,16 @@ export function CompactCells({row, hasRemedy}) {
 }
 
 /** The layout for large text: the name and value, then the norm, then the flag and gauge. */
-export function StackedCells({row}) {
+export function StackedCells({row, t}) {
   return (
     <View>
       <NameWithValue row={row} variant="heading" />
-      <Caption>{useSubtitle(row)}</Caption>
+      <Caption>{describeComparison(row, t)}</Caption>
       {row.gaugePosition === null ? (
-        <DifferenceFromMean row={row} />
+        <DifferenceFromMean row={row} t={t} />
       ) : (
         <View style={styles.wrappingLine}>
-          <FlagLabel flag={row.flag} />
+          <FlagLabel flag={row.flag} label={t(`results.flags.${row.flag}`)} />
           <Gauge row={row} width={GAUGE_WIDTH} />
           <Caption>{row.deviationText}</Caption>
         </View>
@@ -114,8 +107,7 @@ export function StackedCells({row}) {
 }
 
 /** One line, with a column each for the value, norm, gauge, deviation and flag. */
-export function WideCells({row, hasRemedy}) {
-  const {t} = useTranslation();
+export function WideCells({row, hasRemedy, t}) {
   return (
     <View style={columnStyles.line}>
       <Name row={row} />
@@ -130,13 +122,14 @@ export function WideCells({row, hasRemedy}) {
         <>
           <Gauge row={row} width={GAUGE_WIDTH} />
           <Caption style={columnStyles.sd}>{getShortDeviationText(row)}</Caption>
-          <FlagLabel flag={row.flag} style={columnStyles.flag} />
+          <FlagLabel flag={row.flag} label={t(`results.flags.${row.flag}`)} style={columnStyles.flag} />
         </>
       )}
       {row.gaugePosition === null && (
         <View style={hasRemedy ? columnStyles.reason : columnStyles.wideDeviation}>
           {row.unavailable && <Caption>{describeUnavailable(row.unavailable, t)}</Caption>}
-          <DifferenceFromMean row={row} />
+          {!row.unavailable && !row.norm && Boolean(row.meaning) && <Caption>{describeComparison(row, t)}</Caption>}
+          <DifferenceFromMean row={row} t={t} />
         </View>
       )}
     </View>

@@ -1,11 +1,10 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import {buildTracingModel} from '../../catalog/diagram';
 import {selectAnalysis, selectCase} from '../../state/analysisSelectors';
 import {selectCanEditPatient, selectCanTrace, selectPatient} from '../../state/patientSelectors';
 import {selectSystem, selectTracing} from '../../state/tracingSelectors';
 
-/** Returns everything that the screen shows for the route's parameters. The patient must exist. */
+/** Returns the analysis of a patient by a system, with its inputs and what the user may change. The patient must exist. */
 export function useResults({patientId, systemId, isReference = false}) {
   const patient = useSelector((state) => selectPatient(state, patientId));
   const system = useSelector((state) => selectSystem(state, systemId));
@@ -21,7 +20,6 @@ export function useResults({patientId, systemId, isReference = false}) {
       tracing,
       measurementCase,
       analysis,
-      tracingModel: buildTracingModel(system, measurementCase, analysis),
       isReference,
       isViewOnly,
       canTrace: !isViewOnly && !isReference,
