@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {compareMoves} from '../../catalog/vto';
 import {getSegmentRectangle} from '../../core/vto/handles';
 import {useFormat} from '../../hooks/useFormat';
@@ -39,10 +39,15 @@ export function VtoWorkspace({data, initialScenarioId}) {
     [outline, setup, focusedSegment],
   );
 
+  const fitFace = useCallback(
+    () => viewerRef.current.showRectangle(getSegmentRectangle({outline, setup}, 'mandible')),
+    [outline, setup],
+  );
+  const listScenarios = useCallback(() => setModal({type: 'list'}), []);
   const openExport = (scenario) => navigation.navigate('export', {...data.target, scenarioId: scenario.id});
   const actions = {
-    fitFace: () => viewerRef.current.showRectangle(getSegmentRectangle({outline, setup}, 'mandible')),
-    listScenarios: () => setModal({type: 'list'}),
+    fitFace,
+    listScenarios,
     saveScenario: () => setModal({type: 'save'}),
     exportScenario: () =>
       editor.hasUnsavedMoves ? setModal({type: 'saveAndExport'}) : openExport(editor.openScenario),

@@ -1,5 +1,5 @@
 import {getFrame} from '../../core/vto/createSetup';
-import {roundMove, setMove} from '../../core/vto/moves';
+import {getMove, roundMove, setMove} from '../../core/vto/moves';
 
 const EMPTY_DRAFT = {moves: [], frame: null, scenarioId: null};
 
@@ -18,13 +18,20 @@ export function createEditorState(scenario) {
   return {draft, selectedSegment: segment, focusedSegment: segment, notice: null};
 }
 
+/** `edit.move` may hold only some fields. An equal frame keeps its identity, so that the setup is not rebuilt. */
+function applyEdit(state, {edit, setup}) {
+  const {draft} = state;
+  const {segment} = edit.move;
+  const moves = setMove(draft.moves, roundMove({...getMove(draft.moves, segment), ...edit.move}));
+  const nextFrame = getFrame(setup, moves);
+  const frame = JSON.stringify(nextFrame) === JSON.stringify(draft.frame) ? draft.frame : nextFrame;
+  return {...state, draft: {...draft, moves, frame}, selectedSegment: segment, notice: createClampNotice(edit)};
+}
+
 export function reduceEditor(state, action) {
   switch (action.type) {
-    case 'edit': {
-      const moves = setMove(state.draft.moves, roundMove(action.edit.move));
-      const draft = {...state.draft, moves, frame: getFrame(action.setup, moves)};
-      return {...state, draft, selectedSegment: action.edit.move.segment, notice: createClampNotice(action.edit)};
-    }
+    case 'edit':
+      return applyEdit(state, action);
     case 'select':
       return {...state, selectedSegment: action.segment};
     case 'focus':

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {startTransition, useCallback, useEffect, useRef, useState} from 'react';
 
 export const PREVIEW_INTERVAL_MS = 100;
 
@@ -20,7 +20,8 @@ export function useDragPreview() {
     }
     timer.current ??= setTimeout(() => {
       timer.current = null;
-      setPreview(latestPreview.current);
+      // As a transition, it renders together with the table's deferred rows.
+      startTransition(() => setPreview(latestPreview.current));
     }, PREVIEW_INTERVAL_MS);
   }, []);
   useEffect(() => () => clearTimeout(timer.current), []);

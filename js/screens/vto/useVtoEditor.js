@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useMemo, useReducer} from 'react';
 import {createVtoSetup} from '../../catalog/vto';
-import {areMovesEqual, clampMove, getMove, roundMove, setMove} from '../../core/vto/moves';
+import {areMovesEqual, clampMove, roundMove, setMove} from '../../core/vto/moves';
 import {useServices} from '../../hooks/useServices';
 import {createClampNotice, createEditorState, reduceEditor} from './editorReducer';
 import {useDragPreview} from './useDragPreview';
@@ -41,8 +41,8 @@ export function useVtoEditor({originalCase, scenarios, isViewOnly}, initialScena
     [haptics, setup],
   );
   const setField = useCallback(
-    (field, value) => applyEdit(clampMove(roundMove({...getMove(moves, selectedSegment), [field]: value}))),
-    [applyEdit, moves, selectedSegment],
+    (field, value) => applyEdit(clampMove({segment: selectedSegment, [field]: value})),
+    [applyEdit, selectedSegment],
   );
   useEffect(() => {
     const timer = notice && setTimeout(commands.dismissNotice, NOTICE_DURATION_MS);

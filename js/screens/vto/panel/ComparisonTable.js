@@ -1,6 +1,6 @@
-import {useCallback} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {PreliminaryLabel} from '../../../components/results/PreliminaryLabel';
 import {useLayout} from '../../../hooks/useLayout';
@@ -8,9 +8,7 @@ import {spacing} from '../../../theme/spacing';
 import {usePanelLayout} from '../usePanelLayout';
 import {ComparisonRow, TABLE_TEXT_PROPS, tableStyles} from './ComparisonRow';
 
-const INITIAL_ROW_COUNTS = {phone: 6, tablet: 16};
-
-function ColumnHeadings({isStacked}) {
+const ColumnHeadings = memo(function ColumnHeadings({isStacked}) {
   const {t} = useTranslation();
   const cellStyle = isStacked && tableStyles.stackedCell;
   return (
@@ -25,49 +23,59 @@ function ColumnHeadings({isStacked}) {
       <View style={[tableStyles.verdict, cellStyle]} />
     </View>
   );
-}
+});
 
-function Footer({rows}) {
+const Footer = memo(function Footer({noteKey}) {
   const {t} = useTranslation();
-  const hasEstimate = rows.some(({status, isEstimate}) => status === 'changed' && isEstimate);
   return (
     <View style={styles.footer}>
-      {(hasEstimate || rows.length === 0) && (
+      {noteKey && (
         <AppText variant="caption" color="textSecondary">
-          {t(hasEstimate ? 'vto.table.footnote' : 'vto.table.empty')}
+          {t(noteKey)}
         </AppText>
       )}
       <PreliminaryLabel />
     </View>
   );
+});
+
+function getNoteKey(rows) {
+  if (rows.length === 0) {
+    return 'vto.table.empty';
+  }
+  return rows.some(({status, isEstimate}) => status === 'changed' && isEstimate) ? 'vto.table.footnote' : null;
 }
 
-/** The values before and after the moves, in a list that scrolls with its `header`. `rows` come sorted. */
-export function ComparisonTable({rows, header, ...listProps}) {
-  const {isTablet, hasLargeText} = useLayout();
+const Rows = memo(function Rows({rows}) {
+  const {hasLargeText} = useLayout();
   const isStacked = usePanelLayout().isNarrow || hasLargeText;
-  const renderRow = useCallback(({item}) => <ComparisonRow row={item} isStacked={isStacked} />, [isStacked]);
   return (
-    <FlatList
-      testID="vtoTable"
-      data={rows}
-      renderItem={renderRow}
-      initialNumToRender={INITIAL_ROW_COUNTS[isTablet ? 'tablet' : 'phone']}
-      windowSize={3}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          {rows.length > 0 && <ColumnHeadings isStacked={isStacked} />}
-        </View>
-      }
-      ListFooterComponent={<Footer rows={rows} />}
-      {...listProps}
-    />
+    <View>
+      {rows.length > 0 && <ColumnHeadings isStacked={isStacked} />}
+      {rows.map((row) => (
+        <ComparisonRow key={row.id} row={row} isStacked={isStacked} />
+      ))}
+      <Footer noteKey={getNoteKey(rows)} />
+    </View>
+  );
+});
+
+/**
+ * The values before and after the moves, which scroll with their `header`. `rows` come sorted. They render at a low
+ * priority, so that the controls and the drawing respond first.
+ */
+export function ComparisonTable({rows, header, contentContainerStyle, style}) {
+  const deferredRows = useDeferredValue(rows, null);
+  return (
+    <ScrollView testID="vtoTable" style={style} contentContainerStyle={[styles.content, contentContainerStyle]}>
+      {header}
+      {deferredRows && <Rows rows={deferredRows} />}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.medium},
+  content: {gap: spacing.medium},
   headings: {flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: spacing.tiny},
   footer: {gap: spacing.medium, marginTop: spacing.medium},
 });

@@ -9,45 +9,54 @@ import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/spacing';
 import {usePanelLayout} from '../usePanelLayout';
 
-/** Selects one of the five segments. A dot marks those that have a move of their own in `moves`. */
-export const SegmentTabs = memo(function SegmentTabs({selectedSegment, moves, onSelect}) {
+const SegmentTab = memo(function SegmentTab({segment, isSelected, isMoved, onSelect}) {
   const {t} = useTranslation();
   const {hasLargeText} = useLayout();
   const {isNarrow} = usePanelLayout();
-  const renderTab = (segment) => {
-    const isSelected = segment === selectedSegment;
-    const color = isSelected ? 'onSelectedContainer' : 'textPrimary';
-    return (
-      <Touchable
-        key={segment}
-        role="tab"
-        aria-selected={isSelected}
-        pressedColor={color}
-        onPress={() => onSelect(segment)}
-        style={[
-          styles.tab,
-          segment === 'mandible' && styles.wide,
-          hasLargeText && styles.large,
-          isSelected && styles.selected,
-        ]}>
-        <AppText
-          variant={isNarrow ? 'caption' : 'small'}
-          weight={isSelected ? 600 : 500}
-          color={color}
-          maxFontSizeMultiplier={1.6}
-          style={styles.label}>
-          {t(`vto.segments.${segment}`)}
-        </AppText>
-        {moves.some((move) => move.segment === segment) && <View style={styles.dot} />}
-      </Touchable>
-    );
-  };
+  const color = isSelected ? 'onSelectedContainer' : 'textPrimary';
   return (
-    <View role="tablist" aria-label={t('vto.segmentsLabel')} style={[styles.tabs, hasLargeText && styles.wrapped]}>
-      {SEGMENT_IDS.map(renderTab)}
-    </View>
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      pressedColor={color}
+      onPress={() => onSelect(segment)}
+      style={[
+        styles.tab,
+        segment === 'mandible' && styles.wide,
+        hasLargeText && styles.large,
+        isSelected && styles.selected,
+      ]}>
+      <AppText
+        variant={isNarrow ? 'caption' : 'small'}
+        weight={isSelected ? 600 : 500}
+        color={color}
+        maxFontSizeMultiplier={1.6}
+        style={styles.label}>
+        {t(`vto.segments.${segment}`)}
+      </AppText>
+      {isMoved && <View style={styles.dot} />}
+    </Touchable>
   );
 });
+
+/** Selects one of the five segments. A dot marks those that have a move of their own in `moves`. */
+export function SegmentTabs({selectedSegment, moves, onSelect}) {
+  const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
+  return (
+    <View role="tablist" aria-label={t('vto.segmentsLabel')} style={[styles.tabs, hasLargeText && styles.wrapped]}>
+      {SEGMENT_IDS.map((segment) => (
+        <SegmentTab
+          key={segment}
+          segment={segment}
+          isSelected={segment === selectedSegment}
+          isMoved={moves.some((move) => move.segment === segment)}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   tabs: {flexDirection: 'row', gap: 5, marginBottom: 2},

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,15 +9,25 @@ import {spacing} from '../../../theme/spacing';
 import {Legend} from './Legend';
 import {VtoNotice} from './VtoNotice';
 
+const PhoneControls = memo(function PhoneControls({onListScenarios, onFit}) {
+  const {t} = useTranslation();
+  return (
+    <FloatingPill style={styles.controls}>
+      <IconButton icon="folder-outline" size={20} label={t('vto.actions.scenarios')} onPress={onListScenarios} />
+      <IconButton icon="fit-to-screen-outline" size={20} label={t('vto.actions.fit')} onPress={onFit} />
+    </FloatingPill>
+  );
+});
+
 /** What floats above the radiograph: a notice, the legend, and on a phone the controls that a tablet has on its rail. */
 export function ViewerOverlay({editor, hasLegend, isMirrored, actions}) {
-  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const {isTablet, isLandscape} = useLayout();
   const insetStyle = isLandscape && {top: insets.top, right: isTablet ? 0 : insets.right, bottom: insets.bottom};
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay, insetStyle]}>
-      <View style={styles.top}>
+      {/* A live region must exist before its content does, or a screen reader may not speak it. */}
+      <View aria-live="polite" collapsable={false} testID="vtoNotices" style={styles.top}>
         {editor.notice && (
           <VtoNotice
             notice={editor.notice}
@@ -27,17 +38,7 @@ export function ViewerOverlay({editor, hasLegend, isMirrored, actions}) {
         )}
       </View>
       <View style={[styles.bottom, isMirrored && styles.mirrored]}>
-        {!isTablet && (
-          <FloatingPill style={styles.controls}>
-            <IconButton
-              icon="folder-outline"
-              size={20}
-              label={t('vto.actions.scenarios')}
-              onPress={actions.listScenarios}
-            />
-            <IconButton icon="fit-to-screen-outline" size={20} label={t('vto.actions.fit')} onPress={actions.fitFace} />
-          </FloatingPill>
-        )}
+        {!isTablet && <PhoneControls onListScenarios={actions.listScenarios} onFit={actions.fitFace} />}
         {hasLegend && <Legend />}
       </View>
     </View>
