@@ -15,6 +15,11 @@ export const scenes = [
     scenario: showRoute('systemReference', {systemId: 'mcnamara'}),
     prepare: (page) => scrollToMeasurement(page, 'midfacialLength'),
   },
+  {
+    name: 'reference-length-table',
+    scenario: showRoute('systemReference', {systemId: 'mcnamara'}),
+    prepare: (page) => scrollToMeasurement(page, 'mandibularLength'),
+  },
   {name: 'reference-yearly-change', scenario: showRoute('systemReference', {systemId: 'ricketts'})},
   {name: 'reference-provisional', scenario: showRoute('systemReference', {systemId: 'blum'})},
   {

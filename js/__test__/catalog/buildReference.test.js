@@ -30,8 +30,8 @@ it('states a yearly change with its ages', () => {
 it('tabulates a norm by age', () => {
   const norm = {byAge: [{age: 9, mean: 85, sd: 2.3}], enlargement: 1.08};
   expect(describeNorms({id: 'midfacialLength', norm})[0].table).toEqual({
-    columns: ['Age', 'Published', 'True size'],
-    rows: [['9', '85.0 ± 2.3\u00a0mm', '78.7 ± 2.1\u00a0mm']],
+    columns: ['Age', 'Published (mm)', 'True size (mm)'],
+    rows: [['9', '85.0 ± 2.3', '78.7 ± 2.1']],
   });
 });
 

@@ -86,7 +86,7 @@ function scoreCase(facts, ruleSet, rule) {
   if (!ruleSet.requiredFactIds.every(facts.isAvailable)) {
     return ruleSet.requiredFactIds.filter(facts.isAvailable).length - ruleSet.requiredFactIds.length;
   }
-  if (findMatchingRule(ruleSet.rules, facts) === rule) {
+  if (findMatchingRule(ruleSet, facts) === rule) {
     return Infinity;
   }
   return rule.condition.clauses.filter((clause) => clause.test(facts)).length;

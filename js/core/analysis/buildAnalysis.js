@@ -5,17 +5,26 @@ import {readInputs} from './derivedValues';
 
 function indexByKey(items, key) {
   const itemsByKey = {};
-  for (const item of items) {
+  items.forEach((item) => {
     itemsByKey[item[key]] = item;
-  }
+  });
   return itemsByKey;
 }
 
 const findUnavailableText = (conclusions) => conclusions.find((conclusion) => !conclusion.isAvailable)?.text ?? '';
 
+function countFlags(rows) {
+  const flagCounts = {normal: 0, above: 0, below: 0};
+  rows.forEach(({flag}) => {
+    if (flag in flagCounts) {
+      flagCounts[flag] += 1;
+    }
+  });
+  return flagCounts;
+}
+
 function buildSummary({summary}, rows, conclusions, facts) {
-  const countFlag = (flag) => rows.filter((row) => row.flag === flag).length;
-  const flagCounts = {normal: countFlag('normal'), above: countFlag('above'), below: countFlag('below')};
+  const flagCounts = countFlags(rows);
   const title = writePassage(summary.title, facts);
   if (title) {
     return {title, detail: writePassage(summary.detail, facts), flagCounts};
@@ -45,7 +54,7 @@ export function buildAnalysis(system, facts) {
     isOptional,
     rows: rows.map((row) => facts.getRow(row.measurementId)),
   }));
-  const rows = groups.flatMap((group) => group.rows);
+  const rows = [].concat(...groups.map((group) => group.rows));
   const conclusions = system.criteria.map((criterion) => buildConclusion(criterion, facts));
   return {
     systemId: system.id,

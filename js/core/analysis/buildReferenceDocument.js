@@ -20,7 +20,7 @@ function describeKeys({byAge, table, enlargement}, system, decimalSeparator) {
     return {name: shortName, format: ({at}) => formatFigure(at, decimalSeparator)};
   }
   return {
-    name: `${shortName} (true size)`,
+    name: `${shortName} (true)`,
     format: ({at}) => `${formatFigure(at, decimalSeparator)} (${formatNumber(at / enlargement, {decimalSeparator})})`,
   };
 }
@@ -32,15 +32,17 @@ function buildTable(variant, system, decimalSeparator) {
   }
   const keys = describeKeys(variant, system, decimalSeparator);
   const isScaled = variant.enlargement !== 1;
+  // The unit stands once in the heading, which keeps each cell on one line on a narrow screen.
+  const formatCell = (figures) => formatNorm(figures, undefined, decimalSeparator);
   const formatEntry = (entry) => {
     const figures = {...variant, ...entry};
-    const cells = [keys.format(entry), formatNorm(figures, variant.unit, decimalSeparator)];
-    return isScaled ? [...cells, formatNorm(scaleToTrueSize(figures, variant), variant.unit, decimalSeparator)] : cells;
+    const cells = [keys.format(entry), formatCell(figures)];
+    return isScaled ? [...cells, formatCell(scaleToTrueSize(figures, variant))] : cells;
   };
-  return {
-    columns: isScaled ? [keys.name, 'Published', 'True size'] : [keys.name, 'Norm'],
-    rows: entries.map(formatEntry),
-  };
+  const valueNames = isScaled ? ['Published', 'True size'] : ['Norm'];
+  const unitText = getUnitSuffix(variant.unit).trim();
+  const columns = [keys.name, ...valueNames.map((name) => (unitText ? `${name} (${unitText})` : name))];
+  return {columns, rows: entries.map(formatEntry)};
 }
 
 function describePatients({label, perYear, growth}) {
@@ -82,7 +84,7 @@ function describeVariant(variant, system, decimalSeparator) {
 /** Returns the reference document of `system`. Its figures come from the norms that the results use. */
 export function buildReferenceDocument(system, {decimalSeparator = '.'} = {}) {
   const {reference} = system;
-  const describeRow = ({norms, meaning, ...row}) => ({
+  const describeRow = ({norms, meaning, fractionDigits, ...row}) => ({
     ...row,
     norms: norms.map((variant) => describeVariant(variant, system, decimalSeparator)),
   });

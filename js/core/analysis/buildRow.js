@@ -2,22 +2,19 @@ import {writePassage} from '../conclusions/rules';
 import {formatQuantity} from '../format/formatNumber';
 import {compareWithNorm} from '../norms/compareWithNorm';
 import {resolveNorm} from '../norms/resolveNorm';
-import {getFractionDigits} from '../norms/rounding';
 
 const UNAVAILABLE_COMPARISON = {flag: 'n/a', deviationSd: null, gaugePosition: null, deviationText: ''};
 
 function describeMeaning(row, flag, facts) {
-  if (row.meaning && flag !== 'n/a') {
-    return writePassage(row.meaning, facts) || null;
-  }
-  return {above: row.high, below: row.low, normal: 'Within the norm.'}[flag] ?? null;
+  const ownMeaning = row.meaning && flag !== 'n/a' ? writePassage(row.meaning, facts) : '';
+  return ownMeaning || ({above: row.high, below: row.low, normal: 'Within the norm.'}[flag] ?? null);
 }
 
-function formatValue(shownValue, unit, unavailable, decimalSeparator) {
+function formatValue(shownValue, {unit, fractionDigits}, unavailable, decimalSeparator) {
   if (shownValue === null) {
     return unavailable?.reason === 'uncalibrated' ? 'uncalibrated' : 'n/a';
   }
-  return formatQuantity(shownValue, unit, {fractionDigits: getFractionDigits(unit), decimalSeparator});
+  return formatQuantity(shownValue, unit, {fractionDigits, decimalSeparator});
 }
 
 /** Returns the results row of a compiled `row`. The flag judges the value as it is shown, not the unrounded `value`. */
@@ -37,7 +34,7 @@ export function buildRow(row, {value, unavailable}, facts) {
     high: row.high,
     low: row.low,
     value,
-    valueText: formatValue(shownValue, unit, unavailable, decimalSeparator),
+    valueText: formatValue(shownValue, row, unavailable, decimalSeparator),
     flag,
     deviationSd,
     gaugePosition,

@@ -1,6 +1,7 @@
 import {compileCriterion} from '../conclusions/buildConclusion';
 import {compilePassage} from '../conclusions/rules';
 import {compileNorms} from '../norms/compileNorms';
+import {getFractionDigits} from '../norms/rounding';
 import {compileDerivedValue, getNamedFunction} from './derivedValues';
 
 const OUTLINE_GROUP = {
@@ -16,6 +17,7 @@ function compileRow(row, {normDefaults}, sources, getMeasurement) {
     name: row.name ?? measurement.name,
     shortName: row.shortName ?? measurement.shortName,
     unit: measurement.unit,
+    fractionDigits: getFractionDigits(measurement.unit),
     definition: measurement.definition,
     high: row.high ?? measurement.high,
     low: row.low ?? measurement.low,

@@ -1,22 +1,16 @@
-import {decideCriterion} from '../conclusions/buildConclusion';
 import {countVotes} from '../conclusions/countVotes';
+import {findMatchingRule} from '../conclusions/rules';
+import {memoizeById} from '../measurements/memoizeById';
 import {ADULT_AGE_YEARS} from '../norms/compileNorms';
-import {roundForUnit} from '../norms/rounding';
+import {roundToDigits} from '../norms/rounding';
 import {buildRow} from './buildRow';
 import {calculateDerivedValue, roundDerivedValue} from './derivedValues';
 import {formatFact} from './formatFact';
 
-function memoizeById(calculate) {
-  const results = new Map();
-  return (id) => {
-    let result = results.get(id);
-    if (result === undefined) {
-      result = calculate(id);
-      results.set(id, result);
-    }
-    return result;
-  };
-}
+const parseFactId = memoizeById((factId) => {
+  const [rootId, field] = factId.split('.');
+  return {rootId, field};
+});
 
 const INPUT_READERS = {
   measurement: () => [],
@@ -30,6 +24,16 @@ export function getInputFactIds({kind, definition}) {
   return INPUT_READERS[kind](definition);
 }
 
+/** Returns the value of each of `rows` as it is shown, by measurement id. */
+function roundMeasuredValues(rows, values) {
+  const shownValues = new Map();
+  rows.forEach(({measurementId, fractionDigits}) => {
+    const value = values[measurementId];
+    shownValues.set(measurementId, value === null ? null : roundToDigits(value, fractionDigits));
+  });
+  return shownValues;
+}
+
 /**
  * Returns the facts of one case that rules, norms and named functions read: measurements, derived values, votes,
  * criteria and the patient's details. Each is calculated on first use, so definitions can refer to each other in any
@@ -39,26 +43,26 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
   const {sex = 'U', ageYears = null, isNaturalHeadPosition = false, mmPerPx = null} = tracedCase;
   const isAdult = ageYears === null || ageYears >= ADULT_AGE_YEARS;
   const caseValues = {sex, ageYears, isAdult, isNaturalHeadPosition, isCalibrated: mmPerPx !== null};
-  const getKind = (factId) => system.factsById.get(factId)?.kind;
+
+  const getValue = memoizeById(calculateValue, roundMeasuredValues(system.rows, measured.values));
+  const getRow = memoizeById(calculateRow);
 
   function getDefinition(factId) {
     const fact = system.factsById.get(factId);
     if (fact) {
       return fact.definition;
     }
-    const [rootId, field] = factId.split('.');
+    const {rootId, field} = parseFactId(factId);
     return system.factsById.get(rootId)?.definition.outputs?.[field];
   }
 
   function calculateValue(factId) {
     const {kind, definition} = system.factsById.get(factId) ?? {};
     switch (kind) {
-      case 'measurement':
-        return measured.values[factId] === null ? null : roundForUnit(measured.values[factId], definition.unit);
       case 'derived':
         return calculateDerivedValue(definition, facts);
       case 'vote':
-        return countVotes(definition, facts.getRow);
+        return countVotes(definition, getRow);
       case 'criterion': {
         const rule = facts.getDecidingRule(factId);
         return rule === null ? null : (rule.definition.category ?? rule.definition.title);
@@ -69,11 +73,11 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
   }
 
   function readField(factId) {
-    const [rootId, field] = factId.split('.');
+    const {rootId, field} = parseFactId(factId);
     if (field === undefined) {
       throw new Error(`System "${system.id}" has no fact "${factId}".`);
     }
-    return roundDerivedValue(facts.getValue(rootId)?.[field] ?? null, getDefinition(rootId)?.outputs?.[field]);
+    return roundDerivedValue(getValue(rootId)?.[field] ?? null, getDefinition(rootId)?.outputs?.[field]);
   }
 
   function calculateRow(measurementId) {
@@ -84,12 +88,12 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
 
   /** Returns the n/a rows that make `factId` n/a. */
   function getBlockingRows(factId) {
-    const [rootId] = factId.split('.');
+    const {rootId} = parseFactId(factId);
     if (facts.isAvailable(factId) || !system.factsById.has(rootId)) {
       return [];
     }
     return facts.isMeasurement(rootId)
-      ? [facts.getRow(rootId)]
+      ? [getRow(rootId)]
       : getInputFactIds(system.factsById.get(rootId)).flatMap(getBlockingRows);
   }
 
@@ -102,15 +106,15 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
     decimalSeparator,
     getDefinition,
     getBlockingRows,
-    getValue: memoizeById(calculateValue),
-    getRow: memoizeById(calculateRow),
-    getDecidingRule: memoizeById((criterionId) => decideCriterion(getDefinition(criterionId), facts)),
-    getState: (factId) => (getKind(factId) === 'measurement' ? facts.getRow(factId).flag : facts.getValue(factId)),
+    getValue,
+    getRow,
+    getDecidingRule: memoizeById((criterionId) => findMatchingRule(getDefinition(criterionId), facts)),
+    getState: (factId) => (factId in measured.values ? getRow(factId).flag : getValue(factId)),
     getName: (factId) => getDefinition(factId).name,
     formatFact: (factId, format) => formatFact(factId, format, facts),
-    isAvailable: (factId) => facts.getValue(factId) !== null,
-    isMeasurement: (factId) => getKind(factId) === 'measurement',
-    isCriterion: (factId) => getKind(factId) === 'criterion',
+    isAvailable: (factId) => getValue(factId) !== null,
+    isMeasurement: (factId) => factId in measured.values,
+    isCriterion: (factId) => system.factsById.get(factId)?.kind === 'criterion',
   };
   return facts;
 }

@@ -27,11 +27,12 @@ export function compileDerivedValue(definition, functions) {
 /** Returns the values of `factIds` by id, or null when one is n/a. */
 export function readInputs(factIds, facts) {
   const values = {};
-  for (const factId of factIds) {
-    values[factId] = facts.getValue(factId);
-    if (values[factId] === null) {
+  for (let index = 0; index < factIds.length; index += 1) {
+    const value = facts.getValue(factIds[index]);
+    if (value === null) {
       return null;
     }
+    values[factIds[index]] = value;
   }
   return values;
 }

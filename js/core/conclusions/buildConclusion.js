@@ -1,24 +1,22 @@
 import {VOTE_SIDES} from './countVotes';
 import {explainUnavailable} from './explainUnavailable';
-import {compilePassage, compileRule, findMatchingRule, getRequiredFactIds, writeParagraph} from './rules';
+import {compilePassage, compileRuleSet, writeParagraph} from './rules';
 
 export const NOT_ENOUGH_DATA = 'Not enough data';
 
 /** Compiles a verbal criterion. Its inputs are the facts that its rules name. */
 export function compileCriterion(definition) {
-  const rules = definition.rules.map(compileRule);
+  const {rules, requiredFactIds} = compileRuleSet(definition.rules, definition.optionalInputs);
   return {
-    ...definition,
+    id: definition.id,
+    topic: definition.topic,
+    vote: definition.vote ?? null,
+    unavailableText: definition.unavailableText ?? '',
     rules,
-    requiredFactIds: getRequiredFactIds(rules, definition.optionalInputs),
+    requiredFactIds,
     evidence: definition.evidence ?? [],
     remarks: (definition.remarks ?? []).map(compilePassage),
   };
-}
-
-/** Returns the rule that decides `criterion`, or null when an input is n/a. */
-export function decideCriterion(criterion, facts) {
-  return criterion.requiredFactIds.every(facts.isAvailable) ? findMatchingRule(criterion.rules, facts) : null;
 }
 
 function describeRow({measurementId, shortName, valueText, flag, norm}) {
@@ -57,7 +55,7 @@ function buildUnavailableConclusion(criterion, facts) {
     isAvailable: false,
     category: null,
     title: NOT_ENOUGH_DATA,
-    text: explanation?.text ?? criterion.unavailableText ?? '',
+    text: explanation?.text ?? criterion.unavailableText,
     evidence: [],
     unavailable: explanation?.unavailable ?? null,
   };
@@ -69,17 +67,20 @@ export function buildConclusion(criterion, facts) {
   if (rule === null) {
     return buildUnavailableConclusion(criterion, facts);
   }
-  const vote = criterion.vote ? describeVote(criterion.vote, facts) : null;
-  const evidence = criterion.evidence.filter(facts.isAvailable).map((factId) => describeFact(factId, facts));
-  return {
+  const conclusion = {
     id: criterion.id,
     topic: criterion.topic,
     isAvailable: true,
     category: rule.definition.category ?? null,
     title: rule.title.fill(facts),
-    text: `${rule.text.fill(facts)} ${writeParagraph(criterion.remarks, facts)}`.trim(),
-    evidence,
+    text: writeParagraph(criterion.remarks, facts, rule.text.fill(facts)),
+    evidence: criterion.evidence.filter(facts.isAvailable).map((factId) => describeFact(factId, facts)),
     unavailable: null,
-    ...(vote && {evidence: [...vote.evidence, ...evidence], tally: vote.tally}),
   };
+  if (criterion.vote) {
+    const {evidence, tally} = describeVote(criterion.vote, facts);
+    conclusion.evidence = evidence.concat(conclusion.evidence);
+    conclusion.tally = tally;
+  }
+  return conclusion;
 }

@@ -31,9 +31,13 @@ function compileClauses(key, expectation) {
   if (typeof expectation === 'object' && !Array.isArray(expectation)) {
     return Object.entries(expectation).map(([operator, limit]) => compileComparison(key, operator, limit));
   }
-  const states = [expectation].flat();
-  return [{factIds: [key], test: (facts) => states.includes(facts.getState(key))}];
+  const test = Array.isArray(expectation)
+    ? (facts) => expectation.includes(facts.getState(key))
+    : (facts) => facts.getState(key) === expectation;
+  return [{factIds: [key], test}];
 }
+
+const joinTests = (firstTest, secondTest) => (facts) => firstTest(facts) && secondTest(facts);
 
 /**
  * Compiles a condition such as `{"anb": {"gt": 4}, "snb": "below"}` into `{factIds, clauses, test}`. Every entry must
@@ -41,9 +45,10 @@ function compileClauses(key, expectation) {
  */
 export function compileCondition(definition = {}) {
   const clauses = Object.entries(definition).flatMap(([key, expectation]) => compileClauses(key, expectation));
+  const [firstTest = () => true, ...otherTests] = clauses.map((clause) => clause.test);
   return {
     factIds: clauses.flatMap((clause) => clause.factIds),
     clauses,
-    test: clauses.length === 1 ? clauses[0].test : (facts) => clauses.every((clause) => clause.test(facts)),
+    test: otherTests.reduce(joinTests, firstTest),
   };
 }

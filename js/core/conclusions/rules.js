@@ -1,43 +1,57 @@
 import {compileCondition} from './conditions';
 import {compileTemplate} from './templates';
 
-/** Compiles `{when, category, title, text}`, all optional. */
-export function compileRule(definition) {
+function compileRule(definition, isOptional) {
   const condition = compileCondition(definition.when);
   const title = compileTemplate(definition.title);
   const text = compileTemplate(definition.text);
   const quotedFactIds = [...title.factIds, ...text.factIds];
-  return {definition, condition, title, text, quotedFactIds, factIds: [...condition.factIds, ...quotedFactIds]};
+  const factIds = [...condition.factIds, ...quotedFactIds];
+  return {definition, condition, title, text, factIds, optionalQuotedFactIds: quotedFactIds.filter(isOptional)};
 }
 
-/** Returns the first rule whose condition holds and whose texts quote no n/a value, or null. */
-export function findMatchingRule(rules, facts) {
-  return rules.find((rule) => rule.condition.test(facts) && rule.quotedFactIds.every(facts.isAvailable)) ?? null;
-}
-
-/** Returns the facts that `rules` cannot be decided without: all that they name, except `optionalInputs`. */
-export function getRequiredFactIds(rules, optionalInputs = []) {
+/**
+ * Compiles `definitions`, each `{when, category, title, text}`, into `{rules, requiredFactIds}`. Every fact that the
+ * rules name is required, except `optionalInputs` and the age.
+ */
+export function compileRuleSet(definitions, optionalInputs = []) {
+  const isOptional = (factId) => factId === 'ageYears' || optionalInputs.includes(factId);
+  const rules = definitions.map((definition) => compileRule(definition, isOptional));
   const factIds = new Set(rules.flatMap((rule) => rule.factIds));
-  return [...factIds].filter((factId) => factId !== 'ageYears' && !optionalInputs.includes(factId));
+  return {rules, requiredFactIds: [...factIds].filter((factId) => !isOptional(factId))};
+}
+
+/** Returns the first rule whose condition holds and whose texts quote no n/a value. Returns null if an input is n/a. */
+export function findMatchingRule({rules, requiredFactIds}, facts) {
+  if (!requiredFactIds.every(facts.isAvailable)) {
+    return null;
+  }
+  for (let index = 0; index < rules.length; index += 1) {
+    const rule = rules[index];
+    if (rule.condition.test(facts) && rule.optionalQuotedFactIds.every(facts.isAvailable)) {
+      return rule;
+    }
+  }
+  return null;
 }
 
 /** Compiles a passage: a text, one rule, or `{rules, optionalInputs}` of which the first match applies. */
 export function compilePassage(definition) {
   const ruleDefinitions = typeof definition === 'string' ? [{text: definition}] : (definition.rules ?? [definition]);
-  const rules = ruleDefinitions.map(compileRule);
-  return {rules, requiredFactIds: getRequiredFactIds(rules, definition.optionalInputs)};
+  return compileRuleSet(ruleDefinitions, definition.optionalInputs);
 }
 
 /** Returns the text of `passage`, or '' when an input is n/a or no rule matches. */
 export function writePassage(passage, facts) {
-  const rule = passage.requiredFactIds.every(facts.isAvailable) ? findMatchingRule(passage.rules, facts) : null;
-  return rule ? rule.text.fill(facts) : '';
+  return findMatchingRule(passage, facts)?.text.fill(facts) ?? '';
 }
 
-/** Joins the texts of the `passages` that apply. */
-export function writeParagraph(passages, facts) {
-  return passages
-    .map((passage) => writePassage(passage, facts))
-    .filter(Boolean)
-    .join(' ');
+/** Returns `openingText` followed by the texts of the `passages` that apply. */
+export function writeParagraph(passages, facts, openingText = '') {
+  let paragraph = openingText;
+  for (let index = 0; index < passages.length; index += 1) {
+    const text = writePassage(passages[index], facts);
+    paragraph += paragraph && text ? ` ${text}` : text;
+  }
+  return paragraph;
 }

@@ -7,11 +7,15 @@ export function compileTemplate(text = '') {
   }
   // Splitting on a capturing group alternates literal text and placeholders.
   const parts = text.split(PLACEHOLDER_PATTERN);
-  const placeholders = parts.filter((_, index) => index % 2 === 1).map((placeholder) => placeholder.split(':'));
+  const placeholders = [];
+  for (let index = 1; index < parts.length; index += 2) {
+    const [factId, format] = parts[index].split(':');
+    placeholders.push({factId, format, followingText: parts[index + 1]});
+  }
   const fill = (facts) =>
     placeholders.reduce(
-      (result, [factId, format], index) => result + facts.formatFact(factId, format) + parts[2 * index + 2],
+      (result, {factId, format, followingText}) => result + facts.formatFact(factId, format) + followingText,
       parts[0],
     );
-  return {factIds: placeholders.map(([factId]) => factId), fill};
+  return {factIds: placeholders.map(({factId}) => factId), fill};
 }

@@ -1,5 +1,6 @@
 const MINUS_SIGN = '−';
 const NO_BREAK_SPACE = '\u00a0';
+const ZERO_TEXTS = ['0', '0.0', '0.00', '0.000', '0.0000', '0.00000', '0.000000'];
 const UNIT_SUFFIXES = {'°': '°', '%': '%', mm: `${NO_BREAK_SPACE}mm`, SD: `${NO_BREAK_SPACE}SD`};
 
 /**
@@ -9,9 +10,9 @@ const UNIT_SUFFIXES = {'°': '°', '%': '%', mm: `${NO_BREAK_SPACE}mm`, SD: `${N
 export function formatNumber(value, options = {}) {
   const {fractionDigits = 1, decimalSeparator = '.', hasPlusSign = false, trimsZeros = false} = options;
   const fixedText = Math.abs(value).toFixed(fractionDigits);
-  const magnitude = Number(fixedText);
-  const digits = (trimsZeros ? String(magnitude) : fixedText).replace('.', decimalSeparator);
-  if (magnitude === 0) {
+  const pointText = trimsZeros ? String(Number(fixedText)) : fixedText;
+  const digits = decimalSeparator === '.' ? pointText : pointText.replace('.', decimalSeparator);
+  if (fixedText === ZERO_TEXTS[fractionDigits]) {
     return digits;
   }
   if (value < 0) {

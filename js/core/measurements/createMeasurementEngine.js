@@ -3,6 +3,7 @@ import {createFormulaCompiler} from './compileFormula';
 import {drawMeasurement, isDrawable, toImageLine} from './drawMeasurement';
 import {evaluateMeasurement, findUnavailableReason} from './evaluateMeasurement';
 import {fitMeanShape} from './fitMeanShape';
+import {memoizeById} from './memoizeById';
 
 /** Adds what the formula implies to `definition`. The fields are getters, so that only formulas in use are compiled. */
 function describeMeasurement(definition, compile) {
@@ -57,7 +58,7 @@ export function createMeasurementEngine({definitions, constructions, meanShape})
     return measurement;
   }
 
-  const compileMeasurement = (id) => compile(getMeasurement(id).id);
+  const compileMeasurement = memoizeById((id) => compile(getMeasurement(id).id));
 
   function measureCase(tracedCase, ids = allIds) {
     const frame = getFrame(tracedCase);

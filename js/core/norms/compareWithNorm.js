@@ -18,7 +18,7 @@ function formatDeviation(deviation, unit, limit, decimalSeparator) {
   while (limit !== null && fractionDigits < MAX_FRACTION_DIGITS && roundToDigits(magnitude, fractionDigits) <= limit) {
     fractionDigits += 1;
   }
-  const roundedDeviation = roundToDigits(removeFloatError(deviation), fractionDigits);
+  const roundedDeviation = roundToDigits(deviation, fractionDigits);
   return formatQuantity(roundedDeviation, unit, {fractionDigits, decimalSeparator, hasPlusSign: true});
 }
 
@@ -36,7 +36,8 @@ export function compareWithNorm(value, norm, unit, decimalSeparator) {
     return NOT_COMPARED;
   }
   if (norm.spreadType === 'none') {
-    return {...NOT_COMPARED, deviationText: formatDeviation(value - norm.mean, unit, null, decimalSeparator)};
+    const deviationText = formatDeviation(removeFloatError(value - norm.mean), unit, null, decimalSeparator);
+    return {flag: 'none', deviationSd: null, gaugePosition: null, deviationText};
   }
   const flag = getFlag(value, norm);
   const gaugePosition = removeFloatError((2 * value - norm.min - norm.max) / (norm.max - norm.min));

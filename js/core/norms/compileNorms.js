@@ -1,5 +1,5 @@
 import {compileCondition} from '../conclusions/conditions';
-import {isConstantNorm} from './normFigures';
+import {dependsOnOtherValues} from './normFigures';
 
 export const ADULT_AGE_YEARS = 18;
 
@@ -48,8 +48,7 @@ export function compileNorms(row, {unit, normDefaults, sources}) {
       enlargement: unit === 'mm' ? (variant.enlargement ?? 1) : 1,
       label: variant.label ?? describePatients(variant),
       sourceText: describeSources(variant, sources),
-      isConstant: isConstantNorm(variant),
-      resultsBySeparator: {},
+      resultCache: dependsOnOtherValues(variant) ? null : new Map(),
       condition: variant.when ? compileCondition(variant.when) : null,
     };
   });

@@ -7,19 +7,22 @@ const FIGURE_KEYS = [...POSITION_KEYS, ...SPREAD_KEYS];
 /** Returns the figures (mean, min, max, sd, tolerance) that `source` has, each passed through `transform`. */
 function mapFigures(source, transform) {
   const figures = {};
-  for (const key of FIGURE_KEYS) {
+  FIGURE_KEYS.forEach((key) => {
     if (source[key] !== undefined) {
       figures[key] = transform(source[key], key);
     }
-  }
+  });
   return figures;
 }
 
 /** Interpolates linearly between the two nearest entries. An age beyond the table takes the nearest entry. */
 function interpolateByAge(entries, ageYears, unit) {
   const upperIndex = entries.findIndex((entry) => entry.age >= ageYears);
-  if (upperIndex <= 0) {
-    return upperIndex === 0 ? entries[0] : entries[entries.length - 1];
+  if (upperIndex === -1) {
+    return entries[entries.length - 1];
+  }
+  if (upperIndex === 0 || entries[upperIndex].age === ageYears) {
+    return entries[upperIndex];
   }
   const lower = entries[upperIndex - 1];
   const upper = entries[upperIndex];
@@ -83,7 +86,7 @@ export function isFloatingNorm(variant) {
   return POSITION_KEYS.some((key) => typeof variant[key] === 'string');
 }
 
-/** Returns whether `variant` gives the same figures to every patient to whom it applies. */
-export function isConstantNorm(variant) {
-  return !variant.table && !variant.byAge && variant.perYear === undefined && !isFloatingNorm(variant);
+/** Returns whether `variant` reads other values of the tracing, and not only the patient's age and sex. */
+export function dependsOnOtherValues(variant) {
+  return Boolean(variant.when || variant.table) || isFloatingNorm(variant);
 }

@@ -4,21 +4,20 @@ import {removeFloatError, roundToDigits} from './rounding';
 
 const POOLED_LABEL = 'Midpoint of the female and male norms';
 
-function matchesPatient(variant, {sex, ageYears}) {
+function appliesTo(variant, patient, facts) {
   return (
-    (variant.sex === undefined || variant.sex === sex) &&
-    (variant.fromAge === undefined || ageYears >= variant.fromAge) &&
-    (variant.belowAge === undefined || ageYears < variant.belowAge)
+    (variant.sex === undefined || variant.sex === patient.sex) &&
+    (variant.fromAge === undefined || patient.ageYears >= variant.fromAge) &&
+    (variant.belowAge === undefined || patient.ageYears < variant.belowAge) &&
+    (variant.condition === null || variant.condition.test(facts))
   );
 }
 
 function selectVariant(variants, patient, facts) {
   for (const variant of variants) {
-    if (matchesPatient(variant, patient) && (variant.condition === null || variant.condition.test(facts))) {
-      const figures = variant.isConstant ? variant : getPublishedFigures(variant, patient, facts.getValue);
-      if (figures) {
-        return {variant, figures, isPooled: false};
-      }
+    const figures = appliesTo(variant, patient, facts) && getPublishedFigures(variant, patient, facts.getValue);
+    if (figures) {
+      return {variant, figures, isPooled: false};
     }
   }
   return null;
@@ -46,16 +45,17 @@ function getLimits({mean, sd, tolerance, min, max}) {
   return {spreadType, mean, sd: spread, min: removeFloatError(mean - spread), max: removeFloatError(mean + spread)};
 }
 
-function getEffectiveAge({variant, isPooled}, patient) {
+function getEffectiveAge(variant, patient) {
   if (variant.byAge) {
     return Math.max(variant.byAge[0].age, Math.min(patient.ageYears, variant.byAge[variant.byAge.length - 1].age));
   }
-  return variant.perYear === undefined || isPooled ? null : getGrowthAge(variant, patient);
+  return variant.perYear === undefined ? null : getGrowthAge(variant, patient);
 }
 
 function describeAdjustments(selection, patient, publishedText, decimalSeparator) {
   const {variant, isPooled} = selection;
-  const age = getEffectiveAge(selection, patient);
+  // The sexes stop growing at different ages, so a pooled yearly norm has no one age.
+  const age = isPooled && !variant.byAge ? null : getEffectiveAge(variant, patient);
   const sentences = [
     isPooled && `${POOLED_LABEL}, because the sex is not recorded.`,
     age !== null && `Norm for age ${formatFigure(roundToDigits(age, 1), decimalSeparator)}.`,
@@ -92,11 +92,21 @@ function describeSelection(selection, patient, decimalSeparator) {
   return {norm, note: null};
 }
 
-/** A constant norm is the same for every patient, so it is described once for each decimal separator. */
-function describeConstantSelection(selection, patient, decimalSeparator) {
-  const {resultsBySeparator} = selection.variant;
-  resultsBySeparator[decimalSeparator] ??= describeSelection(selection, patient, decimalSeparator);
-  return resultsBySeparator[decimalSeparator];
+function describeVariant(variant, patient, {getValue, decimalSeparator}) {
+  const figures = getPublishedFigures(variant, patient, getValue);
+  return figures && describeSelection({variant, figures, isPooled: false}, patient, decimalSeparator);
+}
+
+/** A variant that reads no other value gives one result for each age, however the points move, so that is cached. */
+function describeCachedVariant(variant, patient, facts) {
+  const age = getEffectiveAge(variant, patient);
+  const key = age === null ? facts.decimalSeparator : facts.decimalSeparator + age;
+  let result = variant.resultCache.get(key);
+  if (result === undefined) {
+    result = describeVariant(variant, patient, facts);
+    variant.resultCache.set(key, result);
+  }
+  return result;
 }
 
 /**
@@ -106,14 +116,16 @@ function describeConstantSelection(selection, patient, decimalSeparator) {
  */
 export function resolveNorm(variants, facts) {
   const patient = {sex: facts.sex, ageYears: facts.ageYears ?? Infinity};
-  const selection =
-    selectVariant(variants, patient, facts) ??
-    (patient.sex === 'U' ? selectPooledVariant(variants, patient, facts) : null);
-  if (!selection) {
-    return {norm: null, note: null};
+  for (let index = 0; index < variants.length; index += 1) {
+    const variant = variants[index];
+    const describe = variant.resultCache ? describeCachedVariant : describeVariant;
+    const result = appliesTo(variant, patient, facts) && describe(variant, patient, facts);
+    if (result) {
+      return result;
+    }
   }
-  const describe = selection.variant.isConstant && !selection.isPooled ? describeConstantSelection : describeSelection;
-  return describe(selection, patient, facts.decimalSeparator);
+  const selection = patient.sex === 'U' && selectPooledVariant(variants, patient, facts);
+  return selection ? describeSelection(selection, patient, facts.decimalSeparator) : {norm: null, note: null};
 }
 
 /** Returns the adult norm among `variants` that depends on none of the patient's values, or null. */

@@ -1,11 +1,10 @@
-import {isFloatingNorm} from '../norms/normFigures';
+import {dependsOnOtherValues} from '../norms/normFigures';
 
 const MAX_DIAGRAM_MEASUREMENTS = 8;
 const TYPED_SOURCE_ID = 'typed';
 const OWN_GROUP = {id: 'own', name: 'Your own norms'};
 const UNCOMPARED_GROUP = {id: 'uncompared', name: 'Without a norm'};
 
-const dependsOnOtherValues = (variant) => Boolean(variant.when || variant.table) || isFloatingNorm(variant);
 const hasFigures = (variant) => [variant.mean, variant.min, variant.byAge].some((figure) => figure !== undefined);
 
 /** Returns the norm variants of `system` for `measurementId` that need none of its other rows, or [] if it has none. */

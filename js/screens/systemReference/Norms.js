@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   },
   tableRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny},
   ruledRow: {paddingTop: 2, borderTopWidth: 1, borderColor: colors.divider},
-  keyCell: {flex: 1.7},
+  keyCell: {flex: 2},
   valueCell: {flex: 2.6, textAlign: 'right'},
   notes: {paddingHorizontal: spacing.medium, paddingBottom: 10},
 });

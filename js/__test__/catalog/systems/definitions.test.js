@@ -10,7 +10,7 @@ import {listRuleSets} from '../../support/findRuleWitnesses';
 const NORM_FIELDS = [
   ...['mean', 'sd', 'tolerance', 'min', 'max', 'perYear', 'growth', 'byAge', 'table', 'enlargement'],
   ...['sex', 'fromAge', 'belowAge', 'when', 'label', 'source', 'spreadSource', 'isIndicative', 'note'],
-  ...['unit', 'sourceText', 'condition', 'isConstant', 'resultsBySeparator'],
+  ...['unit', 'sourceText', 'condition', 'resultCache'],
 ];
 
 const hasFigures = (variant) => ['mean', 'min', 'byAge', 'table'].some((key) => variant[key] !== undefined);
