@@ -96,7 +96,14 @@ export function NormNotes({norms}) {
 const styles = StyleSheet.create({
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.large, rowGap: spacing.tiny, marginTop: 2},
   figure: {maxWidth: '100%'},
-  tables: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small, padding: 10, paddingTop: 0},
+  tables: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.small,
+    padding: 10,
+    paddingTop: 0,
+  },
   table: {
     flexGrow: 1,
     flexShrink: 1,
