@@ -8,6 +8,7 @@ import {Banner} from '../../components/Banner';
 import {BottomBar} from '../../components/BottomBar';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {IconButton} from '../../components/IconButton';
+import {LeaveDialog} from '../../components/LeaveDialog';
 import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
 import {SegmentedTabs} from '../../components/SegmentedTabs';
@@ -113,16 +114,7 @@ export function BlumEditorScreen({navigation}) {
         onConfirm={resetSelection}
         onCancel={() => setIsConfirmingReset(false)}
       />
-      <ConfirmDialog
-        isVisible={guard.isAsking}
-        isDestructive
-        title={t('systems.blum.discardTitle')}
-        message={t('systems.blum.discardMessage')}
-        confirmLabel={t('systems.blum.discard')}
-        cancelLabel={t('systems.blum.keepEditing')}
-        onConfirm={guard.confirmLeave}
-        onCancel={guard.cancelLeave}
-      />
+      <LeaveDialog guard={guard} message={t('systems.blum.discardMessage')} />
     </Screen>
   );
 }

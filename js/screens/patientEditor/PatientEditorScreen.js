@@ -7,6 +7,7 @@ import {Banner} from '../../components/Banner';
 import {BottomBar} from '../../components/BottomBar';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {IconButton} from '../../components/IconButton';
+import {LeaveDialog} from '../../components/LeaveDialog';
 import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
 import {usePageStyle} from '../../components/ScrollContent';
@@ -122,16 +123,7 @@ export function PatientEditorScreen({navigation, route}) {
           onPress={savePatient}
         />
       </BottomBar>
-      <ConfirmDialog
-        isVisible={guard.isAsking}
-        isDestructive
-        title={t('patients.editor.discardTitle')}
-        message={t('patients.editor.discardMessage')}
-        confirmLabel={t('patients.editor.discard')}
-        cancelLabel={t('patients.editor.keepEditing')}
-        onConfirm={guard.confirmLeave}
-        onCancel={guard.cancelLeave}
-      />
+      <LeaveDialog guard={guard} message={t('patients.editor.discardMessage')} />
       <ConfirmDialog
         isVisible={isConfirmingDelete}
         isDestructive
