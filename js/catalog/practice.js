@@ -4,7 +4,7 @@ import {compareConclusions} from '../core/practice/compareAnalyses';
 import {scoreAttempt} from '../core/practice/scoreAttempt';
 import {listAcceptedCalls} from '../core/practice/summarizeAttempts';
 import {analyseCase} from './analysis';
-import {LANDMARK_GROUPS, LANDMARKS} from './landmarks';
+import {LANDMARK_GROUPS, LANDMARKS, sortLandmarkCodes} from './landmarks';
 import {getMeasurement, measureCase} from './measurements';
 import {getSystem, SYSTEMS} from './systems';
 
@@ -22,6 +22,9 @@ const codesByUse = LANDMARKS.map(({code}) => ({code, systemCount: countSystems(c
 /** Every landmark code in the order of learning: the classic skeletal points, then those that most analyses need. */
 export const CURRICULUM_CODES = [...new Set([...FIRST_CODES, ...codesByUse])];
 
+/** The landmarks that a test's view contains, whichever system is tested. No system requires one of the spine. */
+export const TEST_VIEW_CODES = LANDMARKS.filter(({group}) => group !== 'spine').map(({code}) => code);
+
 /** The anatomical regions, each `{id, name, codes}`. */
 export const PRACTICE_REGIONS = LANDMARK_GROUPS.map((group) => ({
   ...group,
@@ -36,6 +39,19 @@ export const getTypicalMistake = (code) => feedbackByCode[code].mistake;
 /** Returns the attempt that scoreAttempt describes, scored with the landmark's own tolerance. */
 export function scorePoint(sample, code, point) {
   return scoreAttempt(sample, code, point, getTolerance(code));
+}
+
+/**
+ * Scores the landmarks of `system` that are in `landmarks`, `{[code]: {point}}`. Returns their `attempts`, and the
+ * `unscoredCodes` of those that `sample` does not show clearly.
+ */
+export function scoreTracing(system, sample, landmarks) {
+  const codes = sortLandmarkCodes(system.landmarkCodes).filter((code) => landmarks[code]);
+  const isUnscored = (code) => sample.unscoredCodes.includes(code);
+  return {
+    attempts: codes.filter((code) => !isUnscored(code)).map((code) => scorePoint(sample, code, landmarks[code].point)),
+    unscoredCodes: codes.filter(isUnscored),
+  };
 }
 
 /** Analyses `points` as a tracing of `sample`. `options` are those of analyseCase. */

@@ -2,7 +2,10 @@ import caseFile from '../../json/samples.json';
 
 const toPoint = ([x, y]) => ({x, y});
 
-/** The simulated patients in display order. `referencePoints` and `calibPoints` are in image pixels. */
+/**
+ * The simulated patients in display order. `referencePoints` and `calibPoints` are in image pixels. `unscoredCodes` are
+ * the landmarks that are hidden or ambiguous on the image: they have a reference point, but practice must not grade them.
+ */
 export const SAMPLES = caseFile.cases.map(({landmarks, calibPoints, ...sample}) => ({
   ...sample,
   calibPoints: calibPoints.map(toPoint),

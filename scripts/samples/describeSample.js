@@ -24,6 +24,7 @@ export function describeSample(patient, scene) {
     calibLengthMm: ruler.lengthMm,
     isNaturalHeadPosition,
     teachingNote,
+    unscoredCodes: patient.unscoredCodes,
     landmarks: mapValues(scene.landmarks, toPixels),
   };
 }

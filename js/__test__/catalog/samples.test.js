@@ -13,6 +13,10 @@ describe.each(SAMPLES)('sample $id', (sample) => {
     expect(Object.keys(sample.referencePoints)).toEqual(LANDMARKS.map(({code}) => code));
   });
 
+  it('names only landmarks as unscored', () => {
+    expect(LANDMARKS.map(({code}) => code)).toEqual(expect.arrayContaining(sample.unscoredCodes));
+  });
+
   it('has its reference and calibration points inside the image', () => {
     const isOutside = ({x, y}) => x < 0 || x > sample.widthPx || y < 0 || y > sample.heightPx;
     expect([...Object.values(sample.referencePoints), ...sample.calibPoints].filter(isOutside)).toEqual([]);
@@ -72,6 +76,10 @@ it.each([
 it('covers every maturation stage', () => {
   const stages = new Set(SAMPLES.map(({teachingNote}) => teachingNote.maturationStage));
   expect([...stages].sort()).toEqual(['CS1', 'CS2', 'CS3', 'CS4', 'CS5', 'CS6']);
+});
+
+it('has more than one sample on which any round or test can be scored', () => {
+  expect(SAMPLES.filter(({unscoredCodes}) => unscoredCodes.length === 0).length).toBeGreaterThan(1);
 });
 
 it('has one sample that faces left', () => {

@@ -20,6 +20,7 @@ import {ValueTable} from './ValueTable';
 export function ComparisonView({
   sample,
   attempts,
+  unscoredCodes,
   analysis,
   referenceAnalysis,
   firstTab,
@@ -64,7 +65,7 @@ export function ComparisonView({
       scrollRef={scrollRef}>
       {tab === 'first' && firstTab.content}
       {tab === 'points' && (
-        <PointList {...{attempts, selectedCode, scrollRef, onMovePoint}} onSelect={setSelectedCode} />
+        <PointList {...{attempts, unscoredCodes, selectedCode, scrollRef, onMovePoint}} onSelect={setSelectedCode} />
       )}
       {tab === 'values' && <ValueTable analysis={analysis} referenceAnalysis={referenceAnalysis} />}
     </PracticePanel>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getLandmark} from '../../catalog/landmarks';
 import {getTypicalMistake} from '../../catalog/practice';
 import {GRADES} from '../../core/practice/scoreAttempt';
 import {radii, spacing} from '../../theme/spacing';
@@ -39,7 +40,8 @@ function SelectedPoint({attempt, scrollRef, onClose, onMovePoint}) {
 }
 
 /** Lists `attempts`, worst first, as direct children of the scroll view `scrollRef`. The selected one is expanded. */
-export function PointList({attempts, selectedCode, scrollRef, onSelect, onMovePoint}) {
+export function PointList({attempts, unscoredCodes = [], selectedCode, scrollRef, onSelect, onMovePoint}) {
+  const {t} = useTranslation();
   const renderAttempt = (attempt) =>
     attempt.code === selectedCode ? (
       <SelectedPoint key={attempt.code} {...{attempt, scrollRef, onMovePoint}} onClose={() => onSelect(null)} />
@@ -56,6 +58,11 @@ export function PointList({attempts, selectedCode, scrollRef, onSelect, onMovePo
     <>
       <GradeSummary attempts={attempts} />
       {[...attempts].sort(compareWorstFirst).map(renderAttempt)}
+      {unscoredCodes.length > 0 && (
+        <AppText variant="small" color="textSecondary">
+          {t('practice.comparison.unscored', {names: unscoredCodes.map((code) => getLandmark(code).name).join(', ')})}
+        </AppText>
+      )}
     </>
   );
 }

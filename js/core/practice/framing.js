@@ -32,6 +32,7 @@ export function frameAttempts({mmPerPx}, attempts) {
   return getBoundingRectangle(points, OVERVIEW_MARGIN_MM.landmarks / mmPerPx);
 }
 
-export function frameHead({referencePoints, mmPerPx}) {
-  return getBoundingRectangle(Object.values(referencePoints), OVERVIEW_MARGIN_MM.head / mmPerPx);
+export function frameHead({referencePoints, mmPerPx}, codes) {
+  const points = codes.map((code) => referencePoints[code]);
+  return getBoundingRectangle(points, OVERVIEW_MARGIN_MM.head / mmPerPx);
 }

@@ -1,12 +1,16 @@
-// A round is a list of items `{code, sampleId}`. `random` returns numbers from 0 up to 1, as Math.random does.
+// A round is a list of items `{code, sampleId}`. A `context` is `{schedule, samples, random}`, where `random` returns
+// numbers from 0 up to 1, as Math.random does.
 
 export const ROUND_LENGTH = 10;
 
 const MAX_LEADING_WEAK_COUNT = 3;
 const MAX_DRILL_REPEAT_COUNT = 5;
 
-/** Returns one of `sampleIds` that is not among `usedIds`, or any of them when all are. */
-export function pickSampleId(sampleIds, usedIds, random) {
+/** Returns the id of one of `samples` that scores all `codes`. It is not among `usedIds`, unless all such ids are. */
+function pickSampleId(codes, usedIds, {samples, random}) {
+  const sampleIds = samples
+    .filter(({unscoredCodes}) => !unscoredCodes.some((code) => codes.includes(code)))
+    .map(({id}) => id);
   const unusedIds = sampleIds.filter((id) => !usedIds.includes(id));
   const candidateIds = unusedIds.length > 0 ? unusedIds : sampleIds;
   return candidateIds[Math.floor(random() * candidateIds.length)];
@@ -23,19 +27,23 @@ export function chooseRoundCodes(codes, schedule) {
   return [...new Set(rankedCodes)].slice(0, ROUND_LENGTH);
 }
 
-/** Plans `codes` on one patient, on whom none of them was last attempted. */
-export function planGuidedRound(codes, {schedule, sampleIds, random}) {
-  const lastIds = codes.map((code) => schedule[code]?.sampleId);
-  const sampleId = pickSampleId(sampleIds, lastIds, random);
+/** Returns the id of one patient for all `codes`, if possible one on whom none of them was last attempted. */
+export function pickSharedSampleId(codes, context) {
+  const lastIds = codes.map((code) => context.schedule[code]?.sampleId);
+  return pickSampleId(codes, lastIds, context);
+}
+
+export function planGuidedRound(codes, context) {
+  const sampleId = pickSharedSampleId(codes, context);
   return codes.map((code) => ({code, sampleId}));
 }
 
 /** Plans each of `codes`, which may repeat, on a patient other than those of its last attempt and its repeats. */
-export function planMixedRound(codes, {schedule, sampleIds, random}) {
+export function planMixedRound(codes, context) {
   const items = [];
   for (const code of codes.slice(0, ROUND_LENGTH)) {
     const plannedIds = items.filter((item) => item.code === code).map(({sampleId}) => sampleId);
-    items.push({code, sampleId: pickSampleId(sampleIds, [schedule[code]?.sampleId, ...plannedIds], random)});
+    items.push({code, sampleId: pickSampleId([code], [context.schedule[code]?.sampleId, ...plannedIds], context)});
   }
   return items;
 }

@@ -11,12 +11,12 @@ export const CALL_OPTIONS = {
   growthPattern: ['horizontal', 'average', 'vertical'],
 };
 
-// A conclusion that lies between two options accepts both.
-const OPTIONS_BY_CATEGORY = {
-  borderlineII: ['classI', 'classII'],
-  borderlineIII: ['classI', 'classIII'],
-  verticalTendency: ['average', 'vertical'],
-  horizontalTendency: ['average', 'horizontal'],
+// A conclusion that lies between two options supports the one that it tends towards.
+const OPTION_BY_CATEGORY = {
+  borderlineII: 'classII',
+  borderlineIII: 'classIII',
+  verticalTendency: 'vertical',
+  horizontalTendency: 'horizontal',
 };
 
 /**
@@ -26,7 +26,7 @@ const OPTIONS_BY_CATEGORY = {
 export function listAcceptedCalls(teachingNote, referenceAnalysis) {
   const listCalls = ([topic, options]) => {
     const category = referenceAnalysis.conclusionsById[topic]?.category;
-    const categories = [teachingNote[topic], ...(OPTIONS_BY_CATEGORY[category] ?? [category])];
+    const categories = [teachingNote[topic], OPTION_BY_CATEGORY[category] ?? category];
     return [topic, options.filter((option) => categories.includes(option))];
   };
   return Object.fromEntries(Object.entries(CALL_OPTIONS).map(listCalls));

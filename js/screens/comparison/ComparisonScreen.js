@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {sortLandmarkCodes} from '../../catalog/landmarks';
-import {scorePoint} from '../../catalog/practice';
+import {scoreTracing} from '../../catalog/practice';
 import {getSample} from '../../catalog/samples';
 import {AppBar} from '../../components/AppBar';
 import {CaseworkFallback} from '../../components/CaseworkFallback';
@@ -21,19 +20,13 @@ function TracingComparison({sample, systemId, onMovePoint}) {
   const landmarks = useSelector((state) => selectLandmarks(state, sample.id));
   const analysis = useSelector((state) => selectAnalysis(state, sample.id, systemId));
   const referenceAnalysis = useSelector((state) => selectAnalysis(state, sample.id, systemId, true));
-  const attempts = useMemo(
-    () =>
-      sortLandmarkCodes(system.landmarkCodes)
-        .filter((code) => landmarks[code])
-        .map((code) => scorePoint(sample, code, landmarks[code].point)),
-    [sample, system, landmarks],
-  );
+  const {attempts, unscoredCodes} = useMemo(() => scoreTracing(system, sample, landmarks), [system, sample, landmarks]);
   return (
     <ComparisonView
       testID="comparisonScreen"
       title={t('practice.comparison.title')}
       subtitle={`${sample.label} · ${system.name}`}
-      {...{sample, attempts, analysis, referenceAnalysis, onMovePoint}}
+      {...{sample, attempts, unscoredCodes, analysis, referenceAnalysis, onMovePoint}}
     />
   );
 }

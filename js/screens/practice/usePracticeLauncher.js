@@ -5,21 +5,19 @@ import {CURRICULUM_CODES} from '../../catalog/practice';
 import {SAMPLES} from '../../catalog/samples';
 import {
   chooseRoundCodes,
-  pickSampleId,
+  pickSharedSampleId,
   planDrill,
   planGuidedRound,
   planMixedRound,
 } from '../../core/practice/planRound';
 import {selectPracticeSchedule} from '../../state/practice';
 
-const SAMPLE_IDS = SAMPLES.map(({id}) => id);
-
 /** Returns the functions that plan and open a round or a test. `method` is "navigate" or "replace". */
 export function usePracticeLauncher(method = 'navigate') {
   const navigation = useNavigation();
   const store = useStore();
   const getSchedule = () => selectPracticeSchedule(store.getState());
-  const createContext = () => ({schedule: getSchedule(), sampleIds: SAMPLE_IDS, random: Math.random});
+  const createContext = () => ({schedule: getSchedule(), samples: SAMPLES, random: Math.random});
   const openRound = (mode, items, poolCodes) => navigation[method]('practiceRound', {mode, items, poolCodes});
   return {
     startGuidedRound(poolCodes = CURRICULUM_CODES) {
@@ -29,8 +27,8 @@ export function usePracticeLauncher(method = 'navigate') {
     startReview: (codes) => openRound('review', planMixedRound(codes, createContext())),
     startDrill: (codes) => openRound('review', planDrill(codes, createContext())),
     startTest({id: systemId, requiredLandmarkCodes}) {
-      const lastIds = requiredLandmarkCodes.map((code) => getSchedule()[code]?.sampleId);
-      navigation[method]('practiceTest', {systemId, sampleId: pickSampleId(SAMPLE_IDS, lastIds, Math.random)});
+      const sampleId = pickSharedSampleId(requiredLandmarkCodes, createContext());
+      navigation[method]('practiceTest', {systemId, sampleId});
     },
   };
 }

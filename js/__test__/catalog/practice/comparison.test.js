@@ -1,4 +1,4 @@
-import {analyseSample} from '../../../catalog/practice';
+import {analyseSample, scoreTracing} from '../../../catalog/practice';
 import {getSample} from '../../../catalog/samples';
 import {getSystem} from '../../../catalog/systems';
 import {addVectors, rotateVector, subtractVectors} from '../../../core/geometry/vectors';
@@ -24,6 +24,15 @@ it('leaves a value that does not use the point unchanged', () => {
 
 it('gives no difference for a value that the tracing lacks', () => {
   expect(findValue(analyse({A: undefined}), 'sna')).toMatchObject({difference: null, isFlagChanged: false});
+});
+
+it('leaves a landmark that the sample hides out of the attempts', () => {
+  const bianca = getSample('bianca');
+  const landmarks = {N: {point: bianca.referencePoints.N}, U3C: {point: null}};
+  expect(scoreTracing(getSystem('ricketts'), bianca, landmarks)).toEqual({
+    attempts: [expect.objectContaining({code: 'N'})],
+    unscoredCodes: ['U3C'],
+  });
 });
 
 it('reports the conclusion that differs', () => {

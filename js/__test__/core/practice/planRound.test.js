@@ -4,8 +4,9 @@ import {chooseRoundCodes, planDrill, planGuidedRound, planMixedRound} from '../.
 
 const RANDOM_VALUES = [0, 0.25, 0.5, 0.999];
 const sampleIds = ['a', 'b', 'c', 'd', 'e', 'f'];
+const samples = sampleIds.map((id) => ({id, unscoredCodes: id === 'f' ? [] : ['U3C']}));
 const createEntry = (isOnTarget, fields) => ({isOnTarget, sampleId: 'a', practisedOn: '2026-01-02', ...fields});
-const context = {schedule: {S: createEntry(false), N: createEntry(false, {sampleId: 'b'})}, sampleIds, random: () => 0};
+const context = {schedule: {S: createEntry(false), N: createEntry(false, {sampleId: 'b'})}, samples, random: () => 0};
 
 describe('chooseRoundCodes', () => {
   it('starts a newcomer on the first ten landmarks', () => {
@@ -29,11 +30,20 @@ it('plans a guided round on one patient on whom no landmark was last tried', () 
 });
 
 it('plans a guided round when every patient has been used', () => {
-  expect(planGuidedRound(['S'], {...context, sampleIds: ['a']})).toEqual([{code: 'S', sampleId: 'a'}]);
+  expect(planGuidedRound(['S'], {...context, samples: samples.slice(0, 1)})).toEqual([{code: 'S', sampleId: 'a'}]);
 });
 
 it.each(RANDOM_VALUES)('reviews a landmark on another patient when random returns %d', (value) => {
   expect(sampleIds.slice(1)).toContain(planMixedRound(['S'], {...context, random: () => value})[0].sampleId);
+});
+
+it.each([
+  ['guided round', planGuidedRound],
+  ['mixed round', planMixedRound],
+  ['drill', planDrill],
+])('plans a landmark of a %s only on a patient where it is scored', (name, planRound) => {
+  const items = planRound(['S', 'U3C'], context).filter(({code}) => code === 'U3C');
+  expect(new Set(items.map(({sampleId}) => sampleId))).toEqual(new Set(['f']));
 });
 
 it('drills one landmark on five different patients', () => {

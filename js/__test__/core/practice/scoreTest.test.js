@@ -26,3 +26,9 @@ it.each([
     growthPattern: acceptedCalls,
   });
 });
+
+it('rejects an average call when the note is vertical and the system tends that way', () => {
+  const analysis = {conclusionsById: {growthPattern: {category: 'verticalTendency'}}};
+  const teachingNote = {...EXPECTED_CALLS, growthPattern: 'vertical'};
+  expect(listAcceptedCalls(teachingNote, analysis).growthPattern).toEqual(['vertical']);
+});

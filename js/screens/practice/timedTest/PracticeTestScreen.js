@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {TEST_VIEW_CODES} from '../../../catalog/practice';
 import {getSample} from '../../../catalog/samples';
 import {getSystem} from '../../../catalog/systems';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
@@ -36,7 +37,7 @@ function TestWorkspace({test}) {
       viewerProps={{
         ...stage.viewerProps,
         label: t('tracing.viewer.label', {name: identity}),
-        focusRectangle: frameHead(sample),
+        focusRectangle: frameHead(sample, TEST_VIEW_CODES),
       }}
     />
   );

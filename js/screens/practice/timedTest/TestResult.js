@@ -19,6 +19,7 @@ function Score({test: {sample, calls, result}}) {
   useAnnouncement(scoreText);
   const renderCall = (topic) => {
     const isCorrect = result.acceptedCalls[topic].includes(calls[topic]);
+    const correctKey = calls[topic] === teachingNote[topic] ? 'practice.test.correct' : 'practice.test.accepted';
     const names = {
       call: t(`practice.test.calls.${calls[topic]}`),
       expected: t(`practice.test.calls.${teachingNote[topic]}`),
@@ -27,7 +28,7 @@ function Score({test: {sample, calls, result}}) {
       <VerdictRow
         key={topic}
         topic={t(`practice.test.topics.${topic}`)}
-        text={t(isCorrect ? 'practice.test.correct' : 'practice.test.incorrect', names)}
+        text={t(isCorrect ? correctKey : 'practice.test.incorrect', names)}
         isCorrect={isCorrect}
       />
     );
