@@ -1,4 +1,4 @@
-export const DEFAULT_SWITCHES = {
+const DEFAULT_SWITCHES = {
   purchaseOutcome: 'purchased',
   billingDelayMs: 0,
   isStorageFull: false,

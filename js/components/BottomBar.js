@@ -6,13 +6,12 @@ import {READING_WIDTH, spacing} from '../theme/spacing';
 import {usePalette} from '../theme/ToneProvider';
 
 /** One or two pills of equal width above the bottom safe area. */
-export function BottomBar({hasDivider = true, children}) {
+export function BottomBar({children}) {
   const palette = usePalette();
   const {margin} = useLayout();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.medium);
-  const dividerStyle = {borderTopWidth: hasDivider ? 1 : 0, borderColor: palette.divider};
   return (
-    <View style={[{backgroundColor: palette.surface, paddingBottom}, dividerStyle]}>
+    <View style={[styles.bar, {backgroundColor: palette.surface, borderColor: palette.divider, paddingBottom}]}>
       <View style={[styles.row, {paddingHorizontal: margin}]}>
         {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
       </View>
@@ -21,6 +20,7 @@ export function BottomBar({hasDivider = true, children}) {
 }
 
 const styles = StyleSheet.create({
+  bar: {borderTopWidth: 1},
   row: {flexDirection: 'row', alignSelf: 'center', gap: 10, width: '100%', maxWidth: READING_WIDTH, paddingTop: 10},
   cell: {flex: 1, justifyContent: 'center'},
 });

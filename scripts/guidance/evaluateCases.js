@@ -42,7 +42,7 @@ export function checkSwaps(points, mmPerPx) {
 }
 
 /** Returns `points` as a user places them who runs `stepCount` prompts ahead from the prompt at `startIndex`. */
-export function shiftPrompts(points, stepCount, startIndex = 0) {
+function shiftPrompts(points, stepCount, startIndex = 0) {
   const codes = sortLandmarkCodes(Object.keys(points));
   const getPoint = (index) => points[codes[index < startIndex ? index : index + stepCount]];
   return Object.fromEntries(codes.slice(0, -stepCount).map((code, index) => [code, getPoint(index)]));

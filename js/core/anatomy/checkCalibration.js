@@ -1,6 +1,6 @@
 import {measureDistance} from '../geometry/vectors';
 
-export const SELLA_NASION_RANGE_MM = {min: 50, max: 90};
+const SELLA_NASION_RANGE_MM = {min: 50, max: 90};
 
 /**
  * Returns `{sellaNasionMm, reason: 'tooShort' | 'tooLong'}` when `mmPerPx` gives S–N an implausible length.

@@ -1,7 +1,7 @@
 // The anatomical frame has x anterior, y superior and millimetres as its unit, whichever way the image faces.
 import {fitMeanShape} from './fitMeanShape';
 
-export function toAnatomicalPoint(imagePoint, frame) {
+function toAnatomicalPoint(imagePoint, frame) {
   return {x: imagePoint.x * frame.scaleX, y: imagePoint.y * frame.scaleY};
 }
 

@@ -1,4 +1,4 @@
-// Helpers for a `point` that lies on the infinite line through the drawn `segment`.
+// Each function takes a `point` that lies on the infinite line through the drawn `segment`.
 import {measureDistance} from '../geometry/vectors';
 
 const MIN_GAP_MM = 1e-6;

@@ -33,7 +33,7 @@ export const PointSketch = memo(function PointSketch({entry: {code, isConstructe
   );
 });
 
-/** The place of a glossary `entry` in the whole head. */
+/** The position of a glossary `entry` in the whole head. */
 export const PointOverview = memo(function PointOverview({entry: {code}, ...canvasProps}) {
   return (
     <AtlasSketch

@@ -1,6 +1,6 @@
 import {RECORD_TYPES} from './recordTypes';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export function toRecordKey({type, id}) {
   return `${type}/${id}`;
