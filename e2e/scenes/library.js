@@ -43,10 +43,10 @@ export const scenes = [
     prepare: (page) => pressControl(page, 'Restore purchase'),
   },
   {name: 'settings-about', scenario: showRoute('about')},
-  {name: 'settings-licences', scenario: showRoute('licences')},
+  {name: 'settings-licenses', scenario: showRoute('licenses')},
   {
-    name: 'settings-licence-text',
-    scenario: showRoute('licences'),
+    name: 'settings-license-text',
+    scenario: showRoute('licenses'),
     prepare: (page) => pressControl(page, /^Material Design Icons/),
   },
 ];

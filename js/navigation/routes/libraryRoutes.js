@@ -1,5 +1,5 @@
 import {AboutScreen} from '../../screens/about/AboutScreen';
-import {LicencesScreen} from '../../screens/about/LicencesScreen';
+import {LicensesScreen} from '../../screens/about/LicensesScreen';
 import {GlossaryScreen} from '../../screens/library/GlossaryScreen';
 import {LandmarkScreen} from '../../screens/library/LandmarkScreen';
 import {LibraryScreen} from '../../screens/library/LibraryScreen';
@@ -13,5 +13,5 @@ export const libraryRoutes = {
   landmark: {component: LandmarkScreen},
   settings: {component: SettingsScreen},
   about: {component: AboutScreen},
-  licences: {component: LicencesScreen},
+  licenses: {component: LicensesScreen},
 };

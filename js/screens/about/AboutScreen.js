@@ -63,10 +63,10 @@ export function AboutScreen({navigation}) {
         <Card>
           <ListRow
             leading={<IconDisc name="license" size={36} />}
-            title={t('settings.about.licences')}
-            subtitle={t('settings.about.licencesSummary')}
-            aria-label={t('settings.about.licences')}
-            onPress={() => navigation.navigate('licences')}
+            title={t('settings.about.licenses')}
+            subtitle={t('settings.about.licensesSummary')}
+            aria-label={t('settings.about.licenses')}
+            onPress={() => navigation.navigate('licenses')}
           />
         </Card>
       </ScrollContent>

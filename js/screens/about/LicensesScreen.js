@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import licences from '../../../json/licences.json';
+import licenses from '../../../json/licenses.json';
 import {AppBar} from '../../components/AppBar';
 import {AppText} from '../../components/AppText';
 import {BottomSheet} from '../../components/BottomSheet';
@@ -10,38 +10,38 @@ import {Screen} from '../../components/Screen';
 import {usePageStyle} from '../../components/ScrollContent';
 import {colors} from '../../theme/colors';
 
-const getLicenceKey = ({name}) => name;
+const getLicenseKey = ({name}) => name;
 
 function Separator() {
   return <View style={styles.separator} />;
 }
 
-export function LicencesScreen() {
+export function LicensesScreen() {
   const {t} = useTranslation();
   const pageStyle = usePageStyle();
-  const [openLicence, setOpenLicence] = useState(null);
-  const renderLicence = ({item}) => (
-    <ListRow title={item.name} subtitle={item.licence} onPress={() => setOpenLicence(item)} style={styles.row} />
+  const [openLicense, setOpenLicense] = useState(null);
+  const renderLicense = ({item}) => (
+    <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenLicense(item)} style={styles.row} />
   );
   return (
-    <Screen testID="licencesScreen">
-      <AppBar title={t('settings.about.licences')} />
+    <Screen testID="licensesScreen">
+      <AppBar title={t('settings.about.licenses')} />
       <FlatList
-        data={licences}
-        keyExtractor={getLicenceKey}
-        renderItem={renderLicence}
+        data={licenses}
+        keyExtractor={getLicenseKey}
+        renderItem={renderLicense}
         ItemSeparatorComponent={Separator}
         initialNumToRender={14}
         contentContainerStyle={pageStyle}
       />
-      {openLicence && (
+      {openLicense && (
         <BottomSheet
           isVisible
-          title={openLicence.licence}
-          subtitle={openLicence.name}
-          onClose={() => setOpenLicence(null)}>
+          title={openLicense.license}
+          subtitle={openLicense.name}
+          onClose={() => setOpenLicense(null)}>
           <AppText variant="small" selectable>
-            {openLicence.text}
+            {openLicense.text}
           </AppText>
         </BottomSheet>
       )}
