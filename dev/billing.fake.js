@@ -10,7 +10,7 @@ export function createFakeBilling({switches, purchases}) {
 
   const findProductIds = (state) => purchases.getKeys().filter((productId) => purchases.get(productId) === state);
 
-  async function contactStore() {
+  async function simulateStoreRequest() {
     if (switches.billingDelayMs > 0) {
       await new Promise((resolve) => setTimeout(resolve, switches.billingDelayMs));
     }
@@ -20,11 +20,11 @@ export function createFakeBilling({switches, purchases}) {
   }
 
   async function getOwnedProductIds() {
-    await contactStore();
+    await simulateStoreRequest();
     return findProductIds('purchased');
   }
 
-  function subscribe(listeners, listener) {
+  function addListener(listeners, listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
@@ -40,11 +40,11 @@ export function createFakeBilling({switches, purchases}) {
 
   return {
     async getProduct() {
-      await contactStore();
+      await simulateStoreRequest();
       return PRICE;
     },
     async buy(productId) {
-      await contactStore();
+      await simulateStoreRequest();
       const outcome = switches.purchaseOutcome;
       if (outcome === 'purchased' || outcome === 'pending') {
         await purchases.setMany([[productId, outcome]]);
@@ -53,8 +53,8 @@ export function createFakeBilling({switches, purchases}) {
     },
     restore: getOwnedProductIds,
     getOwnedProductIds,
-    onPurchased: (listener) => subscribe(purchaseListeners, listener),
-    onRevoked: (listener) => subscribe(revocationListeners, listener),
+    onPurchased: (listener) => addListener(purchaseListeners, listener),
+    onRevoked: (listener) => addListener(revocationListeners, listener),
     completePendingPurchase: () => changePurchases('pending', 'purchased', purchaseListeners),
     revokePurchase: () => changePurchases('purchased', 'revoked', revocationListeners),
   };

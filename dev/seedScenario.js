@@ -64,8 +64,8 @@ async function seedReport({run, services}, {html = '<h1>Report</h1>', fileName =
 export async function seedScenario(services, scenario, readSampleImages) {
   const {isUnlocked, isRevoked, settings, patients = [], tracings = [], scenarios = [], reports = []} = scenario;
   const store = createAppStore(services);
-  const run = (thunk) => store.dispatch(thunk).unwrap();
-  const context = {store, run, services, readSampleImages};
+  const runThunk = (thunk) => store.dispatch(thunk).unwrap();
+  const context = {store, run: runThunk, services, readSampleImages};
   const ids = {};
   const resolveIds = (item) => ({
     ...item,
@@ -73,12 +73,12 @@ export async function seedScenario(services, scenario, readSampleImages) {
     scenarioId: ids[item.scenarioId],
   });
 
-  await run(startApp());
+  await runThunk(startApp());
   if (isUnlocked || isRevoked || patients.length > 0) {
-    await run(buyUnlock());
+    await runThunk(buyUnlock());
   }
   if (settings) {
-    await run(updateSettings(settings));
+    await runThunk(updateSettings(settings));
   }
   for (const [index, patient] of patients.entries()) {
     ids[patient.id ?? `patient${index}`] = await seedPatient(context, patient);
@@ -89,18 +89,18 @@ export async function seedScenario(services, scenario, readSampleImages) {
     await seedTracing(context, resolveIds(tracing), getSample(sampleId).referencePoints);
   }
   for (const [index, vtoScenario] of scenarios.entries()) {
-    ids[vtoScenario.id ?? `scenario${index}`] = await run(saveScenario(resolveIds(vtoScenario)));
+    ids[vtoScenario.id ?? `scenario${index}`] = await runThunk(saveScenario(resolveIds(vtoScenario)));
   }
   for (const [index, report] of reports.entries()) {
     ids[report.id ?? `report${index}`] = await seedReport(context, resolveIds(report));
   }
   if (scenario.practice) {
-    await seedPractice(run, scenario.practice);
+    await seedPractice(runThunk, scenario.practice);
   }
   if (isRevoked) {
     await services.billing.revokePurchase();
     // Writes are stored in order, so the revocation is stored once a later write is.
-    await run(updateSettings({}));
+    await runThunk(updateSettings({}));
   }
   return ids;
 }

@@ -3,7 +3,7 @@ import {getControl, pressControl} from '../support/queries';
 const editor = {routes: [{name: 'home'}, {name: 'blumEditor'}]};
 const singleRow = {...editor, settings: {blumSelection: [{measurementId: 'anb', mean: 3, sd: 1.5}]}};
 
-const search = (query) => async (page) => {
+const searchCatalog = (query) => async (page) => {
   await pressControl(page, 'All measurements', 'tab');
   await getControl(page, 'Search measurements', 'searchbox').fill(query);
 };
@@ -25,8 +25,8 @@ export const scenes = [
   {name: 'blum-editor-norms', scenario: editor, prepare: (page) => pressControl(page, /^SNA/)},
   {name: 'blum-editor-invalid', scenario: singleRow, prepare: saveInvalidNorm},
   {name: 'blum-editor-empty', scenario: singleRow, prepare: (page) => pressControl(page, /^Remove ANB/)},
-  {name: 'blum-editor-catalog', scenario: editor, prepare: search('incisor')},
-  {name: 'blum-editor-no-match', scenario: editor, prepare: search('zygoma')},
+  {name: 'blum-editor-catalog', scenario: editor, prepare: searchCatalog('incisor')},
+  {name: 'blum-editor-no-match', scenario: editor, prepare: searchCatalog('zygoma')},
   {
     name: 'blum-editor-reset',
     scenario: singleRow,

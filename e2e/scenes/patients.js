@@ -29,7 +29,7 @@ const showUnlock = (switches) => ({switches, routes: buildRoutes(['unlock'])});
 const showNewEditor = (switches) => ({isUnlocked: true, switches, routes: buildRoutes(['patientEditor'])});
 const EDITOR = {patients: [OWN_PATIENT], ...showDetail('p1', ['patientEditor', {patientId: 'p1'}])};
 
-const press = (name) => (page) => pressControl(page, name);
+const createPressStep = (name) => (page) => pressControl(page, name);
 const pressAndWait = (name, text) => async (page) => {
   await pressControl(page, name);
   await getVisibleText(page, text).last().scrollIntoViewIfNeeded();
@@ -47,19 +47,19 @@ async function fillEditor(page) {
 export const scenes = [
   {name: 'home-empty'},
   {name: 'home-patients', scenario: {patients: PATIENTS}},
-  {name: 'home-all-samples', prepare: press(/^See all/), devices: ['smallPhone', 'phone', 'phoneLargeText']},
+  {name: 'home-all-samples', prepare: createPressStep(/^See all/), devices: ['smallPhone', 'phone', 'phoneLargeText']},
   {name: 'home-no-match', scenario: {patients: PATIENTS}, prepare: (page) => fillSearch(page, 'xyz')},
   {name: 'home-notices', scenario: {patients: PATIENTS, isRevoked: true, records: {'patient/damaged': '{'}}},
 
   {name: 'unlock-offer', scenario: showUnlock()},
   {name: 'unlock-loading', scenario: showUnlock({billingDelayMs: 60000})},
   {name: 'unlock-offline', scenario: showUnlock({isOffline: true})},
-  {name: 'unlock-pending', scenario: showUnlock({purchaseOutcome: 'pending'}), prepare: press(/^Buy for/)},
-  {name: 'unlock-failed', scenario: showUnlock({purchaseOutcome: 'failed'}), prepare: press(/^Buy for/)},
-  {name: 'unlock-nothing-to-restore', scenario: showUnlock(), prepare: press('Restore purchase')},
+  {name: 'unlock-pending', scenario: showUnlock({purchaseOutcome: 'pending'}), prepare: createPressStep(/^Buy for/)},
+  {name: 'unlock-failed', scenario: showUnlock({purchaseOutcome: 'failed'}), prepare: createPressStep(/^Buy for/)},
+  {name: 'unlock-nothing-to-restore', scenario: showUnlock(), prepare: createPressStep('Restore purchase')},
 
   {name: 'editor-new', scenario: showNewEditor()},
-  {name: 'editor-invalid', scenario: showNewEditor(), prepare: press('Save')},
+  {name: 'editor-invalid', scenario: showNewEditor(), prepare: createPressStep('Save')},
   {
     name: 'editor-permission-denied',
     scenario: showNewEditor({isPermissionDenied: true}),
@@ -83,8 +83,8 @@ export const scenes = [
     },
   },
   {name: 'editor-existing', scenario: EDITOR},
-  {name: 'editor-replace-image', scenario: EDITOR, prepare: press('Files')},
-  {name: 'editor-delete', scenario: EDITOR, prepare: press('Delete patient')},
+  {name: 'editor-replace-image', scenario: EDITOR, prepare: createPressStep('Files')},
+  {name: 'editor-delete', scenario: EDITOR, prepare: createPressStep('Delete patient')},
   {
     name: 'editor-discard',
     scenario: EDITOR,
@@ -107,7 +107,7 @@ export const scenes = [
   {
     name: 'detail-reset',
     scenario: {...buildCasework('bianca'), ...showDetail('bianca')},
-    prepare: press('Reset Steiner'),
+    prepare: createPressStep('Reset Steiner'),
   },
 
   {

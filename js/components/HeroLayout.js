@@ -18,8 +18,8 @@ function getHeroSize({width, height, isTablet, isLandscape, hasLargeText}, inset
   if (isLandscape) {
     return {width: Math.round(width * LANDSCAPE_HERO_FRACTION[deviceClass]), height: height - insets.top};
   }
-  const isCramped = hasLargeText || height < SMALL_PHONE_MAX_HEIGHT;
-  return {width, height: Math.round(height * PORTRAIT_HERO_FRACTION[isCramped ? 'smallPhone' : deviceClass])};
+  const isCompact = hasLargeText || height < SMALL_PHONE_MAX_HEIGHT;
+  return {width, height: Math.round(height * PORTRAIT_HERO_FRACTION[isCompact ? 'smallPhone' : deviceClass])};
 }
 
 /**

@@ -34,7 +34,7 @@ async function finishPurchase(purchase) {
   }
 }
 
-function subscribe(listeners, listener) {
+function addListener(listeners, listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -134,7 +134,7 @@ export function createBilling() {
       await queryStore(restorePurchases);
       return getOwnedProductIds();
     },
-    onPurchased: (listener) => subscribe(purchasedListeners, listener),
-    onRevoked: (listener) => subscribe(revokedListeners, listener),
+    onPurchased: (listener) => addListener(purchasedListeners, listener),
+    onRevoked: (listener) => addListener(revokedListeners, listener),
   };
 }

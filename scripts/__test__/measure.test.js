@@ -13,7 +13,7 @@ const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'turcica-measure-'));
 afterAll(() => rmSync(temporaryDirectory, {recursive: true}));
 
 const serializeCase = (fields) => JSON.stringify({cases: [{...BASE_CASE, ...fields}]});
-const evaluate = (fields) => evaluateCase(parseCases(JSON.parse(serializeCase(fields)))[0]);
+const evaluateFields = (fields) => evaluateCase(parseCases(JSON.parse(serializeCase(fields)))[0]);
 
 function writeCaseFile(content) {
   const filePath = path.join(temporaryDirectory, 'cases.json');
@@ -48,28 +48,28 @@ it('reads a file with a byte order mark', () => {
 });
 
 it('treats a null landmark as not placed', () => {
-  expect(evaluate({landmarks: {...BASE_CASE.landmarks, B: null}}).result.values.snb).toBeNull();
+  expect(evaluateFields({landmarks: {...BASE_CASE.landmarks, B: null}}).result.values.snb).toBeNull();
 });
 
 it('counts an unavailable value as a mismatch', () => {
-  expect(evaluate({expectedValues: {wits: 0}}).mismatches).toEqual(['a: wits is null, expected 0']);
+  expect(evaluateFields({expectedValues: {wits: 0}}).mismatches).toEqual(['a: wits is null, expected 0']);
 });
 
 it('lists an unknown expected id without a mismatch', () => {
-  expect(evaluate({expectedValues: {xyz: 1}})).toMatchObject({
+  expect(evaluateFields({expectedValues: {xyz: 1}})).toMatchObject({
     mismatches: [],
     warnings: [expect.stringContaining('xyz')],
   });
 });
 
 it('applies the moves of a case', () => {
-  expect(evaluate({moves: [{segment: 'mandible', dxMm: 3}]}).result.values.snb).toBeGreaterThan(
-    evaluate({}).result.values.snb + 1,
+  expect(evaluateFields({moves: [{segment: 'mandible', dxMm: 3}]}).result.values.snb).toBeGreaterThan(
+    evaluateFields({}).result.values.snb + 1,
   );
 });
 
 it('reports a clamped move', () => {
-  expect(evaluate({moves: [{segment: 'mandible', dxMm: 18}]}).warnings).toEqual([
+  expect(evaluateFields({moves: [{segment: 'mandible', dxMm: 18}]}).warnings).toEqual([
     'a: mandible dxMm 18 was clamped to ±15',
   ]);
 });
@@ -90,5 +90,5 @@ it.each([
   [{moves: [{segment: 'mandible', rotDeg: 2}]}, 'the mandible move cannot be applied: the case lacks CoC'],
   [{mmPerPx: null, moves: [{segment: 'mandible', dxMm: 2}]}, 'mmPerPx'],
 ])('rejects %j', (fields, expectedMessage) => {
-  expect(() => evaluate(fields)).toThrow(expectedMessage);
+  expect(() => evaluateFields(fields)).toThrow(expectedMessage);
 });

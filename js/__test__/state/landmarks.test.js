@@ -5,7 +5,7 @@ import {markLandmarkNotVisible, placeLandmark, redoLandmark, undoLandmark} from 
 import {createTestApp} from '../support/createTestApp';
 
 const patientId = 'adam';
-const place = (code, x, systemId = 'steiner') => placeLandmark({patientId, systemId, code, point: {x, y: 0}});
+const createPlacement = (code, x, systemId = 'steiner') => placeLandmark({patientId, systemId, code, point: {x, y: 0}});
 
 let app;
 
@@ -15,26 +15,26 @@ beforeEach(async () => {
 });
 
 it('shows a point before it is stored', () => {
-  app.store.dispatch(place('S', 1.5));
+  app.store.dispatch(createPlacement('S', 1.5));
   expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1.5, y: 0}});
 });
 
 it('keeps stored points when several are placed before the patient has been opened', async () => {
-  await app.run(place('S', 1));
+  await app.run(createPlacement('S', 1));
   const {run, select} = await app.restart();
-  await Promise.all([run(place('N', 2)), run(place('A', 3))]);
+  await Promise.all([run(createPlacement('N', 2)), run(createPlacement('A', 3))]);
   expect(Object.keys(select(selectPoints, patientId))).toEqual(['S', 'N', 'A']);
 });
 
 it('remembers the system that first placed a point', async () => {
-  await app.run(place('S', 1, 'steiner'));
-  await app.run(place('S', 2, 'downs'));
+  await app.run(createPlacement('S', 1, 'steiner'));
+  await app.run(createPlacement('S', 2, 'downs'));
   expect(app.select(selectLandmarks, patientId).S).toMatchObject({point: {x: 2}, systemId: 'steiner'});
 });
 
 it('undoes a move, then the placement', async () => {
-  await app.run(place('S', 1));
-  await app.run(place('S', 2));
+  await app.run(createPlacement('S', 1));
+  await app.run(createPlacement('S', 2));
   await app.run(undoLandmark(patientId));
   expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1, y: 0}});
   await app.run(undoLandmark(patientId));
@@ -42,21 +42,21 @@ it('undoes a move, then the placement', async () => {
 });
 
 it('redoes an undone step and names its landmark', async () => {
-  await app.run(place('S', 1));
+  await app.run(createPlacement('S', 1));
   await app.run(undoLandmark(patientId));
   expect(await app.run(redoLandmark(patientId))).toBe('S');
   expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1, y: 0}});
 });
 
 it('cannot redo after a new edit', async () => {
-  await app.run(place('S', 1));
+  await app.run(createPlacement('S', 1));
   await app.run(undoLandmark(patientId));
-  await app.run(place('N', 2));
+  await app.run(createPlacement('N', 2));
   expect(app.select(selectRedoCode, patientId)).toBeNull();
 });
 
 it('restores a point when "not visible" is undone', async () => {
-  await app.run(place('S', 1));
+  await app.run(createPlacement('S', 1));
   await app.run(markLandmarkNotVisible({patientId, systemId: 'steiner', code: 'S'}));
   expect(app.select(selectPoints, patientId)).toEqual({});
   await app.run(undoLandmark(patientId));
@@ -65,12 +65,12 @@ it('restores a point when "not visible" is undone', async () => {
 
 it('rolls back every unsaved point and its undo step when storage is full', async () => {
   app.services.setSwitches({isStorageFull: true});
-  await Promise.all([app.store.dispatch(place('S', 1)), app.store.dispatch(place('N', 2))]);
+  await Promise.all([app.store.dispatch(createPlacement('S', 1)), app.store.dispatch(createPlacement('N', 2))]);
   expect(app.select(selectPoints, patientId)).toEqual({});
   expect(app.select(selectUndoCode, patientId)).toBeNull();
   expect(app.select(selectAutosaveError)).toBe('storageFull');
 });
 
 it('refuses a coordinate that JSON cannot hold', async () => {
-  await expect(app.run(place('S', NaN))).rejects.toMatchObject({code: 'valueInvalid'});
+  await expect(app.run(createPlacement('S', NaN))).rejects.toMatchObject({code: 'valueInvalid'});
 });

@@ -19,23 +19,24 @@ export async function createTestApp({isUnlocked, device = createFakeDevice(), co
   const services = createFakeServices({device, ...options});
   configureServices?.(services);
   const store = createAppStore(services);
-  const run = (thunk) => store.dispatch(thunk).unwrap();
+  const runThunk = (thunk) => store.dispatch(thunk).unwrap();
   const prepareImage = (sampleId = 'adam') => prepareSampleImage(services.fileSystem, sampleId);
 
   await store.dispatch(startApp());
   await flushPromises();
   if (isUnlocked) {
-    await run(buyUnlock());
+    await runThunk(buyUnlock());
   }
 
   return {
     device,
     services,
     store,
-    run,
+    run: runThunk,
     prepareImage,
     select: (selector, ...selectorArguments) => selector(store.getState(), ...selectorArguments),
-    addPatient: async (fields) => run(createPatient({label: 'Test patient', image: await prepareImage(), ...fields})),
+    addPatient: async (fields) =>
+      runThunk(createPatient({label: 'Test patient', image: await prepareImage(), ...fields})),
     restart: (restartOptions) => createTestApp({device, ...restartOptions}),
   };
 }

@@ -44,13 +44,13 @@ function getTargets(atlas, structure, placed, getPosition) {
 function fitStructure(atlas, structure, targets, toothSimilarity) {
   const controls = listControls(atlas, targets);
   const similarity = toothSimilarity ?? fitSimilarity(controls, BONE_STIFFNESS_RADIUS_MM);
-  const warp = (radii) => ({...structure, nodes: warpNodes(structure.nodes, similarity, controls, radii)});
-  const smooth = warp(structure.isTooth ? [] : BONE_WARP_RADII_MM);
+  const warpStructure = (radii) => ({...structure, nodes: warpNodes(structure.nodes, similarity, controls, radii)});
+  const smooth = warpStructure(structure.isTooth ? [] : BONE_WARP_RADII_MM);
   const pinned = pinOutline(smooth, targets, atlas.slidingCodes);
   if (controls.length < 2 || !isSelfCrossing(pinned)) {
     return pinned;
   }
-  const finelyPinned = pinOutline(warp(FINE_WARP_RADII_MM), targets, atlas.slidingCodes);
+  const finelyPinned = pinOutline(warpStructure(FINE_WARP_RADII_MM), targets, atlas.slidingCodes);
   return isSelfCrossing(finelyPinned) ? smooth : finelyPinned;
 }
 

@@ -35,9 +35,9 @@ export function warpNodes(nodes, similarity, controls, radii) {
       const {target} = controls[index];
       return {sourceX: source.x, sourceY: source.y, x: target.x - source.x, y: target.y - source.y};
     });
-    const displace = (point) => displacePoint(point, residuals, radius * radius);
-    warpedNodes = warpedNodes.map(displace);
-    sources = sources.map(displace);
+    const applyField = (point) => displacePoint(point, residuals, radius * radius);
+    warpedNodes = warpedNodes.map(applyField);
+    sources = sources.map(applyField);
   }
   return warpedNodes;
 }

@@ -84,21 +84,25 @@ export function createFormulaCompiler(formulasByName) {
   function compileName(name) {
     let node = nodesByName.get(name);
     if (!node) {
-      node = formulasByName.has(name) ? compileNamed(name, compile(formulasByName.get(name))) : compileLandmark(name);
+      node = formulasByName.has(name)
+        ? compileNamed(name, compileFormula(formulasByName.get(name)))
+        : compileLandmark(name);
       nodesByName.set(name, node);
     }
     return node;
   }
 
-  function compile(formula) {
+  function compileFormula(formula) {
     if (typeof formula === 'string') {
       return compileName(formula);
     }
     if (Array.isArray(formula)) {
-      return compileOperation({type: 'line', points: formula}, compile);
+      return compileOperation({type: 'line', points: formula}, compileFormula);
     }
-    return formula.type === 'original' ? compileOriginal(compile(formula.of)) : compileOperation(formula, compile);
+    return formula.type === 'original'
+      ? compileOriginal(compileFormula(formula.of))
+      : compileOperation(formula, compileFormula);
   }
 
-  return compile;
+  return compileFormula;
 }

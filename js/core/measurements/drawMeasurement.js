@@ -84,13 +84,13 @@ export function drawMeasurement(node, frame) {
   if (!labelAnchor) {
     return null;
   }
-  const collect = (key) => parts.flatMap((part) => part[key] ?? []);
-  const points = removeDuplicates(collect('points'), ({code}) => code);
+  const collectField = (key) => parts.flatMap((part) => part[key] ?? []);
+  const points = removeDuplicates(collectField('points'), ({code}) => code);
   return {
-    lines: removeDuplicates(collect('lines'), getLineKey).map((line) => toImageLine(line, frame)),
-    arcs: collect('arcs').map((arc) => toImageArc(arc, frame)),
+    lines: removeDuplicates(collectField('lines'), getLineKey).map((line) => toImageLine(line, frame)),
+    arcs: collectField('arcs').map((arc) => toImageArc(arc, frame)),
     points: points.map((point) => ({...point, ...toImagePoint(point, frame)})),
-    feet: collect('feet').map((foot) => toImagePoint(foot, frame)),
+    feet: collectField('feet').map((foot) => toImagePoint(foot, frame)),
     labelAnchor: toImagePoint(labelAnchor, frame),
   };
 }

@@ -30,16 +30,16 @@ function computeScatter(points, meanShape) {
       sum.squares += x * x + y * y;
     }
   }
-  const center = (productSum, firstSum, secondSum) => (count < 2 ? 0 : productSum - (firstSum * secondSum) / count);
+  const centerSum = (productSum, firstSum, secondSum) => (count < 2 ? 0 : productSum - (firstSum * secondSum) / count);
   return {
-    uu: center(sum.uu, sum.u, sum.u),
-    uv: center(sum.uv, sum.u, sum.v),
-    vv: center(sum.vv, sum.v, sum.v),
-    ux: center(sum.ux, sum.u, sum.x),
-    uy: center(sum.uy, sum.u, sum.y),
-    vx: center(sum.vx, sum.v, sum.x),
-    vy: center(sum.vy, sum.v, sum.y),
-    imageTotal: center(sum.squares, sum.x, sum.x) + center(0, sum.y, sum.y),
+    uu: centerSum(sum.uu, sum.u, sum.u),
+    uv: centerSum(sum.uv, sum.u, sum.v),
+    vv: centerSum(sum.vv, sum.v, sum.v),
+    ux: centerSum(sum.ux, sum.u, sum.x),
+    uy: centerSum(sum.uy, sum.u, sum.y),
+    vx: centerSum(sum.vx, sum.v, sum.x),
+    vy: centerSum(sum.vy, sum.v, sum.y),
+    imageTotal: centerSum(sum.squares, sum.x, sum.x) + centerSum(0, sum.y, sum.y),
   };
 }
 

@@ -14,7 +14,7 @@ import {selectSystem} from '../../state/tracingSelectors';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 
-const LOOKS = {
+const STATUS_APPEARANCES = {
   in_progress: {labelKey: 'inProgress', icon: 'progress-pencil', color: 'warning', border: 'accent'},
   complete: {labelKey: 'complete', icon: 'check', color: 'success', border: 'success'},
 };
@@ -25,7 +25,7 @@ export function TracingCard({patient, tracing, canTrace, onReset}) {
   const navigation = useNavigation();
   const {systemId, status, placedCount, notVisibleCount, requiredCount} = tracing;
   const system = useSelector((state) => selectSystem(state, systemId));
-  const look = LOOKS[status];
+  const appearance = STATUS_APPEARANCES[status];
   const isComplete = status === 'complete';
   const openRoute = (routeName) => navigation.navigate(routeName, {patientId: patient.id, systemId});
   const progressText = t(notVisibleCount > 0 ? 'patients.detail.progressWithNotVisible' : 'patients.detail.progress', {
@@ -35,15 +35,15 @@ export function TracingCard({patient, tracing, canTrace, onReset}) {
   });
 
   return (
-    <Card borderColor={look.border} testID={`tracingCard-${systemId}`}>
+    <Card borderColor={appearance.border} testID={`tracingCard-${systemId}`}>
       <View style={styles.row}>
         <Touchable onPress={() => openRoute(canTrace && !isComplete ? 'tracing' : 'results')} style={styles.summary}>
-          <IconDisc name={look.icon} color={look.color} backgroundColor={`${look.color}Container`} />
+          <IconDisc name={appearance.icon} color={appearance.color} backgroundColor={`${appearance.color}Container`} />
           <View style={styles.texts}>
             <AppText variant="label">{system.name}</AppText>
             <AppText variant="small" color="textSecondary">
-              <AppText variant="small" weight={500} color={look.color}>
-                {t(`patients.detail.${look.labelKey}`)}
+              <AppText variant="small" weight={500} color={appearance.color}>
+                {t(`patients.detail.${appearance.labelKey}`)}
               </AppText>
               {` · ${progressText}`}
             </AppText>

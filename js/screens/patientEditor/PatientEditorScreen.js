@@ -39,7 +39,7 @@ export function PatientEditorScreen({navigation, route}) {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [failureCode, setFailureCode] = useState(null);
 
-  async function submit(thunk, leaveScreen) {
+  async function submitChange(thunk, leaveScreen) {
     setIsBusy(true);
     setFailureCode(null);
     const {payload, error} = await dispatch(thunk);
@@ -64,7 +64,7 @@ export function PatientEditorScreen({navigation, route}) {
       return;
     }
     const values = {...form.fields, image: form.image};
-    submit(patientId ? updatePatient({patientId, ...values}) : createPatient(values), (createdId) => {
+    submitChange(patientId ? updatePatient({patientId, ...values}) : createPatient(values), (createdId) => {
       // Results that opened the editor still apply, unless a new image has cleared their points.
       if (patientId && !values.image) {
         navigation.goBack();
@@ -80,7 +80,7 @@ export function PatientEditorScreen({navigation, route}) {
 
   function removePatient() {
     setIsConfirmingDelete(false);
-    submit(deletePatient(patientId), () => navigation.popTo('home'));
+    submitChange(deletePatient(patientId), () => navigation.popTo('home'));
   }
 
   return (

@@ -24,11 +24,11 @@ describe.each(SYNTHETIC_CASES)('$id', (syntheticCase) => {
   });
 
   it('puts the centre and both ends of each angle’s arc on drawn lines', () => {
-    const strayCounts = mapGeometries(ANGLES, ({lines, arcs: [{center, radius, startAngle, sweepAngle}]}) => {
+    const offLineCounts = mapGeometries(ANGLES, ({lines, arcs: [{center, radius, startAngle, sweepAngle}]}) => {
       const ends = [startAngle, startAngle + sweepAngle].map((angle) => findPointOnCircle(center, radius, angle));
       return [center, ...ends].filter((point) => lines.every((line) => measureGap(point, line) > 0)).length;
     });
-    expect(Object.keys(strayCounts).filter((id) => strayCounts[id] > 0)).toEqual([]);
+    expect(Object.keys(offLineCounts).filter((id) => offLineCounts[id] > 0)).toEqual([]);
   });
 
   it('draws each length as a dimension line of its value', () => {
