@@ -93,6 +93,13 @@ test('a hovering stylus does not turn stylus mode on', async () => {
   expect(await readInputMode(page)).toBe('auto');
 });
 
+test('a hover that is reported as a mouse does not turn stylus mode off', async () => {
+  const {page, finger, center} = await openTablet('stylus');
+  await page.mouse.move(center.x, center.y, {steps: 3});
+  await finger.tap(center);
+  expect(await readStoredPoints(page)).toEqual({});
+});
+
 test('a finger places nothing in stylus mode until the switch restores it', async () => {
   const {page, finger, center} = await openTablet('stylus');
   await finger.tap(center);

@@ -31,6 +31,11 @@ describe.each(SYNTHETIC_CASES)('$id', (tracedCase) => {
   });
 });
 
+it('gives Björk’s sum without a calibration', () => {
+  const {bjorkSum} = measureCase({...CLASS_I_CASE, mmPerPx: null});
+  expect(bjorkSum).toBeCloseTo(CLASS_I_CASE.expectedValues.bjorkSum, 2);
+});
+
 it('relates the head, the neck and the true vertical', () => {
   const {nslOpt, nslVer, optHor} = measureCase(CLASS_I_CASE);
   expect(nslOpt).toBeCloseTo(nslVer + 90 - optHor, 6);
