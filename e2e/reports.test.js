@@ -48,6 +48,12 @@ it('includes the radiograph when Export is the first screen to show it', async (
   expect(channels[0].mean).toBeGreaterThan(35);
 });
 
+it('exports a tracing without points, with the radiograph and no empty diagram', async () => {
+  const page = await openApp({scenario: createExportScenario({tracing: {pointCount: 0}})});
+  const {html} = await exportReport(page);
+  expect(html.match(/alt="[^"]*"/g)).toEqual(['alt="Image with tracing"']);
+});
+
 it('saves one report after a double tap', async () => {
   const page = await openApp({scenario: createExportScenario()});
   await getControl(page, 'Save and share').dblclick();

@@ -10,7 +10,7 @@ import {ShapeCanvas} from '../ShapeCanvas';
 /**
  * A still picture of the tracing `model`, `width` by `height`, cropped to the face. In a dark tone it lies on the
  * radiograph `source`, whose `imageSize` is `{widthPx, heightPx}`; in a light tone it is the white tracing.
- * `layers`, `selectedDrawing` and `obstacles` are those of buildTracingFigure, and `label` is the text equivalent.
+ * `layers`, `selectedDrawing`, `obstacles` and `strokeWeight` go to buildTracingFigure; `label` is the text equivalent.
  */
 export const TracingFigure = memo(function TracingFigure(props) {
   const {
@@ -22,6 +22,7 @@ export const TracingFigure = memo(function TracingFigure(props) {
     layers,
     selectedDrawing,
     obstacles,
+    strokeWeight,
     label,
     onImageLoad,
     onImageError,
@@ -31,7 +32,15 @@ export const TracingFigure = memo(function TracingFigure(props) {
   const viewport = {width, height};
   const image = {width: imageSize.widthPx, height: imageSize.heightPx};
   const view = fitRectangle(getFocusRectangle(model, selectedDrawing), {image, viewport});
-  const {shapes} = buildTracingFigure(model, {view, viewport, palette, layers, selectedDrawing, obstacles});
+  const {shapes} = buildTracingFigure(model, {
+    view,
+    viewport,
+    palette,
+    layers,
+    selectedDrawing,
+    obstacles,
+    strokeWeight,
+  });
   const opacity = getRadiographOpacity(layers, palette);
   const imageFrame = {left: view.x, top: view.y, width: image.width * view.scale, height: image.height * view.scale};
   return (

@@ -75,12 +75,16 @@ function buildOverviewLayer(model, {view, shown, palette, drawings, styles, plac
 /**
  * Draws the tracing `model` in a `viewport` of `{width, height}` under `view`, `{scale, x, y}`. A light `palette` gives
  * the white tracing. `layers` switches off any of ALL_LAYERS; `selectedDrawing` brings one measurement forward; labels
- * avoid the rectangles in `obstacles`. Returns `shapes`, and the `labels` and `drawings` that findMeasurementAt needs.
+ * avoid the rectangles in `obstacles`; `strokeWeight` scales the lines. Returns `shapes`, and the `labels` and
+ * `drawings` that findMeasurementAt needs.
  */
-export function buildTracingFigure(model, {view, viewport, palette, layers, selectedDrawing = null, obstacles = []}) {
+export function buildTracingFigure(
+  model,
+  {view, viewport, palette, layers, selectedDrawing = null, obstacles = [], strokeWeight = 1},
+) {
   const shown = {...ALL_LAYERS, ...layers};
   const shorterSide = Math.min(viewport.width, viewport.height);
-  const styles = getTracingStyles(palette, shorterSide <= THUMBNAIL_MAX_SIDE ? THUMBNAIL_STROKE_WEIGHT : 1);
+  const styles = getTracingStyles(palette, shorterSide <= THUMBNAIL_MAX_SIDE ? THUMBNAIL_STROKE_WEIGHT : strokeWeight);
   const toView = (point) => toScreenPoint(point, view);
   const selection =
     selectedDrawing && enlargeArc(transformDrawing(selectedDrawing, view), SELECTED_ARC_SHARE * shorterSide);

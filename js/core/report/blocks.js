@@ -1,10 +1,10 @@
-import {countWrappedLines, estimateTextHeight, markup} from './markup';
+import {countWrappedLines, estimateTextHeight, markup, renderMarkedText} from './markup';
 import {estimateTextWidth} from '../diagram/estimateTextWidth';
-import {BLOCK_GAP, BODY_TEXT, NOTE_TEXT, PANEL_INSET, ROW_INSET} from './reportStyles';
+import {BLOCK_GAP, BODY_TEXT, COLUMN_GAP, NOTE_TEXT, PANEL_INSET, ROW_INSET} from './reportStyles';
 
 const HEADING_HEIGHT = 24;
 const CELL_PADDING = 8;
-const WRAP_GAP = 16;
+const PANEL_PART_GAP = 6;
 const MARK_WIDTH = 13;
 
 // A part is `{content, height}`. A block is a part that includes the gap below it.
@@ -31,11 +31,21 @@ export function createTextPart(text, width, textStyle = BODY_TEXT, className = '
 
 export const createNotePart = (text, width) => createTextPart(text, width, NOTE_TEXT, 'note');
 
-/** Returns `items`, each `{content, text}` with a mark before its text, as lines that wrap at `width`. */
-export function createWrappedPart(items, width) {
-  const itemWidths = items.map(({text}) => MARK_WIDTH + estimateTextWidth(text, BODY_TEXT.fontSize));
-  const height = BODY_TEXT.lineHeight * countWrappedLines(itemWidths, width, WRAP_GAP);
-  return {content: markup`<div class="wrap">${items.map((item) => item.content)}</div>`, height};
+/** Returns `entries`, each `{kind, text}`, as marked texts that wrap at `width`, or null when there are none. */
+export function createMarkedPart(entries, width, palette) {
+  if (entries.length === 0) {
+    return null;
+  }
+  const itemWidths = entries.map(({text}) => MARK_WIDTH + estimateTextWidth(text, BODY_TEXT.fontSize));
+  const items = entries.map(({kind, text}) => renderMarkedText(kind, text, palette));
+  const height = BODY_TEXT.lineHeight * countWrappedLines(itemWidths, width, COLUMN_GAP);
+  return {content: markup`<div class="wrap">${items}</div>`, height};
+}
+
+/** Returns `columns`, each a part with a `width`, side by side. */
+export function joinColumns(columns) {
+  const cells = columns.map(({content, width}) => markup`<div style="width:${width}px">${content}</div>`);
+  return {content: markup`<div class="columns">${cells}</div>`, height: Math.max(...columns.map(({height}) => height))};
 }
 
 /** Returns `parts` one below the other, `gap` apart. Null parts are left out. */
@@ -51,11 +61,15 @@ export function stackParts(parts, gap = 4) {
 
 /** Returns an outlined block around the parts that `buildParts(innerWidth)` returns. */
 export function createPanelBlock(paper, className, buildParts) {
-  const {content, height} = stackParts(buildParts(paper.contentWidth - 2 * PANEL_INSET));
+  const {content, height} = stackParts(buildParts(paper.contentWidth - 2 * PANEL_INSET), PANEL_PART_GAP);
   return createBlock({
     content: markup`<div class="panel ${className}">${content}</div>`,
     height: height + 2 * PANEL_INSET,
   });
+}
+
+export function createNoticeBlock(texts, paper) {
+  return createPanelBlock(paper, 'notice', (width) => texts.map((text) => createTextPart(text, width)));
 }
 
 /** Returns a table row of `cells`, each `{width, text?, content?, className?}`. A cell's `text` sets its height. */

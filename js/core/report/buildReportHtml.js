@@ -1,9 +1,10 @@
-import {buildConclusionBlocks, buildSummaryBlock} from './conclusionBlocks';
+import {buildConclusionBlocks} from './conclusionBlocks';
 import {buildDiagramBlocks} from './diagramBlocks';
 import {markup} from './markup';
 import {buildOpeningBlocks} from './openingBlocks';
 import {paginateBlocks} from './paginateBlocks';
 import {buildStyleSheet} from './reportStyles';
+import {buildSummaryBlock} from './summaryBlock';
 import {buildTableBlocks} from './tableBlocks';
 import {buildVtoBlocks} from './vtoBlocks';
 

@@ -1,59 +1,47 @@
-import {FLAGS} from '../diagram/marks';
-import {createHeadingBlock, createPanelBlock, createTextPart, createWrappedPart} from './blocks';
-import {markup, renderMarkedText} from './markup';
-import {BODY_TEXT, TITLE_TEXT} from './reportStyles';
+import {createBlock, createHeadingBlock, createMarkedPart, createTextPart, joinColumns, stackParts} from './blocks';
+import {markup} from './markup';
+import {BLOCK_GAP, BODY_TEXT, COLUMN_GAP, SUBTITLE_TEXT} from './reportStyles';
 
-/** Returns the first line of a panel that draws a conclusion: its `topic`, and the label that qualifies it. */
-function createTopicPart(topic, t) {
-  const content = markup`<div class="line"><span class="overline">${topic}</span><span class="warning">${t('common.preliminary')}</span></div>`;
-  return {content, height: BODY_TEXT.lineHeight};
-}
+const TOPIC_WIDTH = 160;
 
-function createMarkedPart(entries, width, palette) {
-  const items = entries.map(({kind, text}) => ({text, content: renderMarkedText(kind, text, palette)}));
-  return items.length > 0 ? createWrappedPart(items, width) : null;
-}
-
-export function buildSummaryBlock({analysis: {summary}, paper, palette, t}) {
-  const counts = FLAGS.map((kind) => ({
-    kind,
-    text: t(`results.flagCounts.${kind}`, {count: summary.flagCounts[kind]}),
-  }));
-  return createPanelBlock(paper, '', (width) => [
-    createTopicPart(t('reports.pdf.summary'), t),
-    createTextPart(summary.title, width, TITLE_TEXT, 'title'),
-    createTextPart(summary.detail, width),
-    createMarkedPart(counts, width, palette),
+/** Returns a ruled entry: its `topic` and the label that qualifies it, beside the parts of `buildParts(width)`. */
+function createEntryBlock(topic, {paper, t}, buildParts) {
+  const width = paper.contentWidth - TOPIC_WIDTH - COLUMN_GAP;
+  const topicParts = [
+    createTextPart(topic, TOPIC_WIDTH, BODY_TEXT, 'topic'),
+    {content: markup`<p class="warning light">${t('common.preliminary')}</p>`, height: BODY_TEXT.lineHeight},
+  ];
+  const {content, height} = joinColumns([
+    {...stackParts(topicParts, 0), width: TOPIC_WIDTH},
+    {...stackParts(buildParts(width), 3), width},
   ]);
+  return createBlock({content: markup`<div class="entry">${content}</div>`, height: height + BLOCK_GAP});
 }
 
-function buildConclusionBlock({topic, title, text, evidence, tally = []}, {paper, palette, t}) {
+function buildConclusionBlock({topic, title, text, evidence, tally = []}, report) {
+  const {palette, t} = report;
   const votes = tally.map(({vote, count, label}) => ({
     kind: vote,
     text: t('results.conclusions.tally', {count, label}),
   }));
   const values = evidence.map((item) => ({kind: item.vote ?? item.flag, text: `${item.label} ${item.valueText}`}));
-  return createPanelBlock(paper, '', (width) => [
-    createTopicPart(topic, t),
-    createTextPart(title, width, TITLE_TEXT, 'title'),
+  return createEntryBlock(topic, report, (width) => [
+    createTextPart(title, width, SUBTITLE_TEXT, 'subtitle'),
     createTextPart(text, width),
     createMarkedPart(votes, width, palette),
     createMarkedPart(values, width, palette),
   ]);
 }
 
-function buildUnavailableBlock(conclusions, {paper, t}) {
-  return createPanelBlock(paper, 'plain', (width) => [
-    createTopicPart(conclusions[0].title, t),
+function buildUnavailableBlock(conclusions, report) {
+  return createEntryBlock(conclusions[0].title, report, (width) => [
     createTextPart(conclusions.map(({topic}) => topic).join(' · '), width, BODY_TEXT, 'muted'),
   ]);
 }
 
-function buildAuthorBlock({analysis: {authorAnalysis}, paper, t}) {
-  return createPanelBlock(paper, 'plain', (width) => [
-    createTopicPart(authorAnalysis.heading, t),
-    ...authorAnalysis.paragraphs.map((paragraph) => createTextPart(paragraph, width)),
-  ]);
+function buildAuthorBlock(report) {
+  const {heading, paragraphs} = report.analysis.authorAnalysis;
+  return createEntryBlock(heading, report, (width) => paragraphs.map((paragraph) => createTextPart(paragraph, width)));
 }
 
 /** Returns each criterion with its evidence, the author's analysis, and a list of the criteria that lack data. */

@@ -15,7 +15,7 @@ function buildChartBlock(rows, {paper, palette, t}) {
   return createPanelBlock(paper, 'plain', (width) => {
     const chart = buildDeviationChart(rows, {width, palette, labels, rowHeight: CHART_ROW_HEIGHT, fontSize: 11});
     return [
-      createTextPart(t('results.chart.title'), width, TITLE_TEXT, 'title'),
+      createTextPart(t('reports.pdf.chart'), width, TITLE_TEXT, 'title'),
       createSvgPart(chart.shapes, width, chart.height),
       createSvgPart(chart.axisShapes, width, chart.axisHeight),
       createNotePart(t('results.chart.hint'), width),

@@ -1,14 +1,17 @@
 import {BRAND_MARK_SIZE, buildBrandMarkShapes} from '../brand/brandMark';
-import {createBlock, createPanelBlock, createTextPart} from './blocks';
+import {createBlock, createNoticeBlock} from './blocks';
 import {estimateTextHeight, markup, renderSvg} from './markup';
 import {BLOCK_GAP, BODY_TEXT, NOTE_TEXT} from './reportStyles';
 
 /** The size in points at which the traced image and the diagram are captured. */
 export const FIGURE_SIZE = {width: 460, height: 470};
 
+/** The part of a captured figure that its tag covers in print. */
+export const TAG_RECTANGLE = {x: 0, y: FIGURE_SIZE.height - 40, width: 200, height: 40};
+
 const HEADER_HEIGHT = 58;
 const LOGO_SIZE = 30;
-const MIN_LABEL_WIDTH = 170;
+const MIN_LABEL_WIDTH = 110;
 
 function buildHeaderBlock({subtitle, palette, t}) {
   const tile = {type: 'rect', width: BRAND_MARK_SIZE, height: BRAND_MARK_SIZE, rx: 245, fill: palette.primary};
@@ -27,12 +30,12 @@ function buildHeaderBlock({subtitle, palette, t}) {
 function buildPatientBlock({patient, t}) {
   const renderField = ({name, value}) => markup`<div class="fixed"><p class="note">${name}</p><b>${value}</b></div>`;
   const content = markup`<div class="line">
-    <div style="flex:1;min-width:${MIN_LABEL_WIDTH}px"><p class="note">${t('reports.pdf.patient')}</p><b><bdi>${patient.label}</bdi></b></div>
+    <div style="min-width:${MIN_LABEL_WIDTH}px"><p class="note">${t('reports.pdf.patient')}</p><b><bdi>${patient.label}</bdi></b></div>
     ${patient.fields.map(renderField)}</div>`;
-  // Scripts outside the estimate's classes, such as Chinese, are up to twice as wide.
+  // A long label gets over twice MIN_LABEL_WIDTH, which allows for wide scripts such as Chinese.
   return createBlock({
     content,
-    height: NOTE_TEXT.lineHeight + estimateTextHeight(patient.label, MIN_LABEL_WIDTH / 2, BODY_TEXT),
+    height: NOTE_TEXT.lineHeight + estimateTextHeight(patient.label, MIN_LABEL_WIDTH, BODY_TEXT),
   });
 }
 
@@ -43,8 +46,9 @@ function buildFigureBlock({figures, paper}) {
     uri,
     description,
     tag,
+    isLight,
   }) => markup`<div class="figure" style="width:${width}px;height:${height}px">
-    <img src="${uri}" alt="${description}" style="width:100%;height:100%">${tag && markup`<span class="tag">${tag}</span>`}</div>`;
+    <img src="${uri}" alt="${description}" style="width:100%;height:100%">${tag && markup`<span class="tag ${isLight && 'light'}">${tag}</span>`}</div>`;
   const content = markup`<div class="line" style="justify-content:center;gap:${BLOCK_GAP}px">${figures.map(renderFigure)}</div>`;
   return createBlock({content, height});
 }
@@ -56,7 +60,6 @@ export function buildOpeningBlocks(report) {
     buildHeaderBlock(report),
     sections.patient && buildPatientBlock(report),
     figures.length > 0 && buildFigureBlock(report),
-    cautions.length > 0 &&
-      createPanelBlock(paper, 'notice', (width) => cautions.map((text) => createTextPart(text, width))),
+    cautions.length > 0 && createNoticeBlock(cautions, paper),
   ].filter(Boolean);
 }

@@ -3,7 +3,7 @@ import {hasMark} from '../diagram/marks';
 import {createBlock, createNotePart, createTableBlocks, SPACER_BLOCK, stackParts} from './blocks';
 import {markup, renderMarkedText, renderSvg} from './markup';
 
-const WIDTHS = {value: 92, norm: 118, gauge: 116, deviation: 82, flag: 72};
+const WIDTHS = {value: 92, norm: 112, gauge: 126, deviation: 82, flag: 72};
 const GAUGE_SIZE = {width: WIDTHS.gauge - 16, height: GAUGE_HEIGHT};
 const INDICATIVE_MARK = '*';
 

@@ -4,16 +4,16 @@ import {
   createBlock,
   createHeadingBlock,
   createNotePart,
+  createNoticeBlock,
   createTableBlocks,
   createTextPart,
   SPACER_BLOCK,
   stackParts,
 } from './blocks';
 import {markup, renderMarkedText, renderSvg} from './markup';
-import {BODY_TEXT, TITLE_TEXT} from './reportStyles';
+import {BODY_TEXT, COLUMN_GAP, TITLE_TEXT} from './reportStyles';
 
 const FIGURE_VIEWPORT = {width: 380, height: 360};
-const COLUMN_GAP = 16;
 const VALUE_WIDTH = 88;
 const FLAG_WIDTH = 104;
 const LEGEND_KEYS = ['before', 'after', 'profile'];
@@ -59,6 +59,13 @@ function buildRowCells({name, remark, before, after, changeText}, nameWidth, {pa
 /** Returns the scenario's figure, its moves, and the values that it changes or cannot simulate. */
 export function buildVtoBlocks(report) {
   const {vto, paper, t} = report;
+  const openingBlocks = [
+    createHeadingBlock(t('reports.pdf.vto')),
+    ...(vto.caution ? [{...createNoticeBlock([vto.caution], paper), keepsWithNext: true}] : []),
+  ];
+  if (!vto.comparison) {
+    return openingBlocks;
+  }
   const nameWidth = paper.contentWidth - 3 * VALUE_WIDTH - 2 * FLAG_WIDTH;
   const headingCells = [
     {width: nameWidth, text: t('reports.pdf.measurement')},
@@ -67,7 +74,7 @@ export function buildVtoBlocks(report) {
     {width: FLAG_WIDTH + VALUE_WIDTH, text: t('vto.table.change'), className: 'end'},
   ];
   return [
-    createHeadingBlock(t('reports.pdf.vto')),
+    ...openingBlocks,
     buildOverviewBlock(report),
     ...createTableBlocks(
       headingCells,

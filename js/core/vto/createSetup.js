@@ -80,3 +80,8 @@ export function getFrame(setup, moves) {
   const pivotCodes = Object.fromEntries(rotatedSegments.map((id) => [id, setup.segments[id].pivotCodes]));
   return moves.length > 0 && setup.axis ? {axisId: setup.axis.id, pivotCodes} : null;
 }
+
+/** Returns whether the landmarks of the axis that `frame` names have been removed from the case of `setup`. */
+export function isAxisLost(frame, setup) {
+  return Boolean(frame) && frame.axisId !== setup.axis?.id;
+}

@@ -9,6 +9,7 @@ import {PillButton} from '../../components/PillButton';
 import {ProgressBar} from '../../components/ProgressBar';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useLayout} from '../../hooks/useLayout';
 import {selectScenarios} from '../../state/scenarios';
 import {colors} from '../../theme/colors';
 import {READING_WIDTH, spacing} from '../../theme/spacing';
@@ -23,11 +24,12 @@ const STEP_FRACTIONS = {figures: 0.3, pdf: 0.75};
 
 function ExportStatus({step, errorKey, hasContent}) {
   const {t} = useTranslation();
+  const statusStyle = [styles.status, {paddingHorizontal: useLayout().margin}];
   const stepText = step && t(`reports.export.steps.${step}`);
   useAnnouncement(stepText);
   if (step) {
     return (
-      <View role="status" aria-live="polite" style={styles.status}>
+      <View role="status" aria-live="polite" style={statusStyle}>
         <AppText variant="small" color="textSecondary">
           {stepText}
         </AppText>
@@ -37,9 +39,9 @@ function ExportStatus({step, errorKey, hasContent}) {
   }
   const banner = hasContent
     ? errorKey && {variant: 'error', message: t(errorKey)}
-    : {message: t('reports.export.noSection')};
+    : {message: t('reports.export.noSection'), isAnnounced: true};
   return banner ? (
-    <View style={styles.status}>
+    <View style={statusStyle}>
       <Banner {...banner} />
     </View>
   ) : null;
@@ -48,6 +50,7 @@ function ExportStatus({step, errorKey, hasContent}) {
 export function ExportForm({params}) {
   const {patientId, systemId, isReference} = params;
   const {t} = useTranslation();
+  const {isTablet, isLandscape} = useLayout();
   const results = useResults(params);
   const scenarios = useSelector((state) => selectScenarios(state, patientId, systemId, isReference));
   const [sections, setSections] = useState(ALL_SECTIONS);
@@ -67,7 +70,7 @@ export function ExportForm({params}) {
           {results.isViewOnly && (
             <Banner icon="lock-outline" title={t('patients.viewOnly')} message={t('reports.export.viewOnly')} />
           )}
-          <ReportCover results={results} />
+          {(isTablet || !isLandscape) && <ReportCover results={results} />}
           <SectionChoices
             sections={sections}
             onSectionsChange={setSections}
@@ -101,7 +104,6 @@ const styles = StyleSheet.create({
     gap: 6,
     width: '100%',
     maxWidth: READING_WIDTH,
-    paddingHorizontal: spacing.large,
     paddingVertical: spacing.small,
   },
 });

@@ -24,6 +24,7 @@ function listFigures(figureUris, {patient}, t) {
       uri: figureUris.diagram,
       description: t('reports.sections.diagram.title'),
       tag: t('results.diagram.legend.estimatedShort'),
+      isLight: true,
     },
   ].filter(({uri}) => uri);
 }

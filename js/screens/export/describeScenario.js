@@ -1,6 +1,7 @@
 import {compareScenario} from '../../catalog/vto';
 import {describeMove, describeNote, describeSpaceChange, getComparisonRowName} from '../../components/vto/vtoTexts';
-import {isZeroMove} from '../../core/vto/moves';
+import {isAxisLost} from '../../core/vto/createSetup';
+import {areMovesEqual, isZeroMove} from '../../core/vto/moves';
 
 function describeRow(row, t) {
   const name = getComparisonRowName(row, t);
@@ -11,15 +12,26 @@ function describeRow(row, t) {
   };
 }
 
-/** Returns the report's account of a VTO `scenario` on `results`. `format` is useFormat's result with `t`. */
+/**
+ * Returns the report's account of a VTO `scenario` on `results`. `format` is useFormat's result with `t`. It has a
+ * `caution` when the tracing no longer supports the saved moves, and nothing else when it supports none of them.
+ */
 export function describeScenario(scenario, {system, measurementCase}, format) {
   const {t, decimalSeparator} = format;
   const comparison = compareScenario(system, measurementCase, scenario, {decimalSeparator});
-  const moves = Object.values(comparison.placements).map((placement) => placement.move);
+  const {placements, outline, setup} = comparison;
+  const moves = Object.values(placements)
+    .map(({move}) => move)
+    .filter((move) => !isZeroMove(move));
+  if (moves.length === 0 || outline.length === 0) {
+    return {caution: t('reports.pdf.vtoUnavailable')};
+  }
+  const isAsSaved = areMovesEqual(moves, scenario.moves) && !isAxisLost(scenario.frame, setup);
   return {
     comparison,
-    subtitle: `${t('vto.subtitle')} · ${t(`vto.axes.${comparison.setup.axis.id}`)}`,
-    moveTexts: moves.filter((move) => !isZeroMove(move)).map((move) => describeMove(move, format)),
+    caution: isAsSaved ? null : t('reports.pdf.vtoAltered'),
+    subtitle: `${t('vto.subtitle')} · ${t(`vto.axes.${setup.axis.id}`)}`,
+    moveTexts: moves.map((move) => describeMove(move, format)),
     noteTexts: comparison.notes.map((note) => describeNote(note, format)),
     rows: comparison.rows.filter((row) => row.status !== 'unchanged').map((row) => describeRow(row, t)),
   };

@@ -34,7 +34,7 @@ export function useReportActions() {
   };
   const remedy =
     failure?.code === 'mailUnavailable'
-      ? {actionLabel: t('reports.shareInstead'), onAction: () => shareFile(failure.report)}
+      ? {isAnnounced: true, actionLabel: t('reports.shareInstead'), onAction: () => shareFile(failure.report)}
       : {variant: 'error'};
   return {shareFile, mailFile, deleteFile, banner: failure && {message: t(`errors.${failure.code}`), ...remedy}};
 }

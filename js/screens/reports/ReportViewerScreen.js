@@ -21,12 +21,14 @@ import {spacing} from '../../theme/spacing';
 import {useReportActions} from '../hooks/useReportActions';
 import {DeleteReportDialog} from './DeleteReportDialog';
 
+const MIN_WIDTH_FOR_MAIL_ICON = 380;
+
 /** Shows a saved PDF. The route's `isNew` marks one that was just exported, which goes to the share sheet at once. */
 export function ReportViewerScreen({navigation, route}) {
   const {reportId, isNew} = route.params;
   const {t} = useTranslation();
   const {formatTimestamp} = useFormat();
-  const {hasLargeText} = useLayout();
+  const {width, hasLargeText} = useLayout();
   const {PdfViewer} = useServices().components;
   // The last known report keeps the page on screen while it closes after a deletion.
   const [report] = useState(useSelector((state) => selectReport(state, reportId)));
@@ -75,7 +77,7 @@ export function ReportViewerScreen({navigation, route}) {
       <BottomBar>
         <PillButton
           variant="outlined"
-          icon={hasLargeText ? undefined : 'email-outline'}
+          icon={hasLargeText || width < MIN_WIDTH_FOR_MAIL_ICON ? undefined : 'email-outline'}
           label={t('reports.mail')}
           disabled={hasLoadError}
           onPress={() => mailFile(report)}

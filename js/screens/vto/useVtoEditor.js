@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useMemo, useReducer} from 'react';
 import {createVtoSetup} from '../../catalog/vto';
+import {isAxisLost} from '../../core/vto/createSetup';
 import {areMovesEqual, clampMove, roundMove, setMove} from '../../core/vto/moves';
 import {useServices} from '../../hooks/useServices';
 import {createClampNotice, createEditorState, reduceEditor} from './editorReducer';
@@ -64,6 +65,6 @@ export function useVtoEditor({originalCase, scenarios, isViewOnly}, initialScena
     notice: preview ? createClampNotice(preview) : notice,
     openScenario,
     hasUnsavedMoves: !isViewOnly && moves.length > 0 && !areMovesEqual(moves, openScenario?.moves ?? []),
-    isAxisLost: frame !== null && frame.axisId !== setup.axis?.id,
+    isAxisLost: isAxisLost(frame, setup),
   };
 }

@@ -46,3 +46,22 @@ it('prints no measured length for an uncalibrated image', () => {
 it.each(SYSTEMS.map((system) => [system.id, system]))('resolves every text of the %s report', (id, system) => {
   expect(composeSampleReport(system).html).not.toMatch(/undefined|NaN|\[object|\{\{|>(reports|results|vto)\.\w/);
 });
+
+it('lists the other findings in the summary, before the table', () => {
+  const {html} = composeSteinerReport();
+  expect(html.slice(0, html.indexOf('class="row'))).toContain('Growth pattern');
+});
+
+describe('a scenario', () => {
+  it('has no caution while the tracing supports its moves', () => {
+    expect(composeSteinerReport().html).not.toContain('have been removed');
+  });
+
+  it('says that its moves differ when the translation has lost its calibration', () => {
+    expect(composeSteinerReport({patientChanges: {mmPerPx: null}}).html).toContain('differ from the saved ones');
+  });
+
+  it('is replaced by the reason when the tracing has no points', () => {
+    expect(composeSteinerReport({patientChanges: {referencePoints: {}}}).html).toContain('scenario cannot be shown');
+  });
+});
