@@ -1,6 +1,6 @@
 import {getSample} from '../../js/catalog/samples';
 import {pressControl, waitForText} from '../support/queries';
-import {createTracingScenario, readPromptCode} from '../support/tracing';
+import {createTracingScenario, readPromptCode, waitForPrompt} from '../support/tracing';
 import {createViewerInput, offsetPoint} from '../support/viewerInput';
 
 const {referencePoints, calibPoints} = getSample('adam');
@@ -23,6 +23,16 @@ async function tapImageCenter(page) {
   await input.finger.tap(await input.readCenter());
 }
 
+async function tapFirstPoints(page) {
+  const input = await createViewerInput(page);
+  for (const code of ['S', 'N']) {
+    await waitForPrompt(page, code);
+    await input.finger.tap(await input.locate(referencePoints[code]));
+  }
+  await waitForText(page, 'check it up close');
+  await input.readView();
+}
+
 async function markShortSpan(page) {
   const input = await createViewerInput(page);
   await input.finger.tap(await input.locate(calibPoints[0]));
@@ -42,6 +52,7 @@ async function saveInvalidDistance(page) {
 
 export const scenes = [
   {name: 'tracing-first-use', scenario: createTracingScenario({pointCount: 0})},
+  {name: 'tracing-close-up', scenario: createTracingScenario({pointCount: 0}), prepare: tapFirstPoints},
   {
     name: 'tracing-loupe',
     scenario: createTracingScenario({pointCount: 11}),

@@ -15,7 +15,8 @@ function renderBlendLayer({blendMode, grey, opacity}, index) {
 }
 
 /** The radiograph, decoded once at full resolution and then only transformed by the shared value `liveView`. */
-export const ImageLayer = memo(function ImageLayer({source, size, liveView, adjustments, opacity, onError, testID}) {
+export const ImageLayer = memo(function ImageLayer(props) {
+  const {source, size, liveView, adjustments, opacity, onLoad, onError, testID} = props;
   const transformStyle = useAnimatedStyle(() => ({transform: getLayerTransform(liveView.get(), size)}));
   const filterStyle = USES_FILTER_STYLE && hasAdjustments(adjustments) && {filter: buildFilters(adjustments)};
   return (
@@ -27,6 +28,7 @@ export const ImageLayer = memo(function ImageLayer({source, size, liveView, adju
           contentFit="fill"
           allowDownscaling={false}
           cachePolicy="memory"
+          onLoad={onLoad}
           onError={onError}
           style={StyleSheet.absoluteFill}
         />

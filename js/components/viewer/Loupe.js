@@ -39,10 +39,7 @@ export const Loupe = memo(function Loupe(props) {
   const crosshairShapes = useMemo(() => buildCrosshairShapes(radius), [radius]);
 
   const drawnView = {scale: settledView.scale * magnification, x: 0, y: 0};
-  const renderRing = (marker) => {
-    const {x, y} = toScreenPoint(marker, drawnView);
-    return <MarkerRing key={marker.id} style={{transform: [{translateX: x}, {translateY: y}]}} />;
-  };
+  const renderRing = (marker) => <MarkerRing key={marker.id} {...toScreenPoint(marker, drawnView)} />;
   return (
     <Animated.View testID="loupe" style={[styles.frame, size, motion.frameStyle]}>
       <Animated.View style={[styles.leader, motion.leaderStyle]}>

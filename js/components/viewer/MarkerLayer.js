@@ -2,7 +2,7 @@ import {memo, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useDerivedValue, useSharedValue, withTiming} from 'react-native-reanimated';
 import {LABEL_HEIGHT, layOutMarkerLabels} from '../../core/viewer/labelLayout';
-import {toScreenPoint} from '../../core/viewer/viewTransform';
+import {clampPoint, toScreenPoint} from '../../core/viewer/viewTransform';
 import {colors} from '../../theme/colors';
 import {radii} from '../../theme/spacing';
 import {AppText} from '../AppText';
@@ -10,8 +10,11 @@ import {MARKER_COLORS, MarkerRing} from './MarkerRing';
 
 const ENTRY_SCALE = 1.4;
 const ENTRY_TIMING = {duration: 160};
+// How far a ring, halo or label can reach from its marker.
+const MARKER_REACH = 80;
 
-const Marker = memo(function Marker({id, x, y, label, variant, left, top, width, isNew, liveView, draggedId}) {
+const Marker = memo(function Marker(props) {
+  const {id, x, y, label, variant, left, top, width, isNew, liveView, viewport, draggedId} = props;
   const scale = useSharedValue(isNew ? ENTRY_SCALE : 1);
   useEffect(() => {
     if (isNew) {
@@ -20,10 +23,13 @@ const Marker = memo(function Marker({id, x, y, label, variant, left, top, width,
   }, [isNew, scale]);
   const positionStyle = useAnimatedStyle(() => {
     const position = toScreenPoint({x, y}, liveView.get());
-    return {
-      opacity: draggedId.get() === id ? 0 : 1,
-      transform: [{translateX: position.x}, {translateY: position.y}, {scale: scale.get()}],
-    };
+    const clampedPosition = clampPoint(position, viewport, -MARKER_REACH);
+    const isInView = clampedPosition.x === position.x && clampedPosition.y === position.y;
+    // Reanimated skips an unchanged style, so a hidden marker costs no update while the view moves.
+    if (!isInView || draggedId.get() === id) {
+      return {opacity: 0};
+    }
+    return {opacity: 1, transform: [{translateX: position.x}, {translateY: position.y}, {scale: scale.get()}]};
   });
   const color = variant && variant !== 'placed' ? MARKER_COLORS[variant] : colors.darkTextPrimary;
   return (
@@ -55,6 +61,7 @@ export const MarkerLayer = memo(function MarkerLayer({markers, liveView, settled
       {...labelBoxes[marker.id]}
       isNew={!initialIds.has(marker.id)}
       liveView={liveView}
+      viewport={viewport}
       draggedId={draggedId}
     />
   ));

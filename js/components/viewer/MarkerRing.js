@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../theme/colors';
 
@@ -19,16 +20,17 @@ function createCircleStyle(radius) {
   };
 }
 
-/** A hollow ring centred on its parent's top-left corner. The active ring is larger and has a halo. */
-export function MarkerRing({variant = 'placed', style}) {
+/** A hollow ring centred at `x` and `y` in its parent. The active ring is larger and has a halo. */
+export const MarkerRing = memo(function MarkerRing({variant = 'placed', x = 0, y = 0}) {
   const isActive = variant === 'active';
+  const position = {transform: [{translateX: x}, {translateY: y}]};
   return (
     <>
-      {isActive && <View style={styles.halo} />}
-      <View style={[isActive ? styles.activeRing : styles.ring, {borderColor: MARKER_COLORS[variant]}, style]} />
+      {isActive && <View style={[styles.halo, position]} />}
+      <View style={[isActive ? styles.activeRing : styles.ring, {borderColor: MARKER_COLORS[variant]}, position]} />
     </>
   );
-}
+});
 
 const CASING = '0 0 0 1px rgba(0, 0, 0, 0.6), inset 0 0 0 1px rgba(0, 0, 0, 0.6)';
 

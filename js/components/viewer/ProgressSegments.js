@@ -12,8 +12,17 @@ export function ProgressSegments({colorRoles}) {
   const [size, onLayout] = useMeasuredSize();
   const pitch = (size?.width ?? 0) / colorRoles.length;
   const gap = Math.min(MAX_GAP, pitch / 4);
-  const segment = {type: 'rect', width: pitch - gap, height: HEIGHT, rx: HEIGHT / 2};
-  const shapes = colorRoles.map((role, index) => ({...segment, x: index * pitch + gap / 2, fill: palette[role]}));
+  // A segment stays longer than it is thick: a stroke of zero length is not drawn on every platform.
+  const thickness = Math.min(HEIGHT, 0.9 * (pitch - gap));
+  const buildSegmentData = (index) =>
+    `M${index * pitch + (gap + thickness) / 2} ${HEIGHT / 2}h${pitch - gap - thickness}`;
+  const shapes = [...new Set(colorRoles)].map((role) => ({
+    type: 'path',
+    d: colorRoles.map((segmentRole, index) => (segmentRole === role ? buildSegmentData(index) : '')).join(''),
+    stroke: palette[role],
+    strokeWidth: thickness,
+    strokeLinecap: 'round',
+  }));
   return (
     <View onLayout={onLayout} style={styles.track}>
       {size && <ShapeCanvas shapes={shapes} width={size.width} height={HEIGHT} style={styles.canvas} />}

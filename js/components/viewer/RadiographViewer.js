@@ -13,8 +13,9 @@ import {ViewerStage} from './ViewerStage';
  * Image: `source`, `imageSize` {widthPx, heightPx}, `label`, `mmPerPx`, `adjustments`, `imageOpacity`.
  * View: it opens on `focusRectangle` and eases to each new one. `ref` has showRectangle(rectangle?) and zoomBy(factor).
  * Drawing: `buildOverlay(view, viewport)` returns shapes in screen points; `markers` are {id, x, y, label?, variant?}.
- * Input: `onTap(point, view)`; `canPlace` with `onPlace(point)`; `onMoveMarker(id, point)`; `onSelectMarker(id)`;
- * `inputMode`, `onStylusDetected` and `isLeftHanded`. The loupe briefly shows each new `inspectedPoint`.
+ * Input: `onTap(point, view)`; `canPlace` with `onPlace(point, {isCoarse})`, where coarse is a tap on the whole image;
+ * `onMoveMarker(id, point)`; `onSelectMarker(id)`; `inputMode`, `onStylusDetected` and `isLeftHanded`. The loupe briefly
+ * shows each new `inspectedPoint`.
  * Handles: `handles` are undrawn drag targets {id, x, y}, reported by `onHandleDrag(id, point, phase)`. The shared
  * values `dragValue` and `viewValue` receive the drag and the view on the UI thread.
  * `children` lie above the image and below the loupe; `bottomInset` raises the scale bar.

@@ -1,9 +1,7 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
 import {useAnimatedReaction} from 'react-native-reanimated';
 import {DEFAULT_ADJUSTMENTS} from '../../core/viewer/imageAdjustments';
-import {getCenter, toImagePoint} from '../../core/viewer/viewTransform';
 import {Deferred} from '../Deferred';
 import {ShapeCanvas} from '../ShapeCanvas';
 import {CursorMarker} from './CursorMarker';
@@ -12,11 +10,11 @@ import {ImageLayer} from './ImageLayer';
 import {Loupe} from './Loupe';
 import {MarkerLayer} from './MarkerLayer';
 import {ScaleBar} from './ScaleBar';
+import {TouchSurface} from './TouchSurface';
 import {useViewerCamera} from './useViewerCamera';
 import {useViewerEditing} from './useViewerEditing';
 
 const NO_ITEMS = [];
-const PLACE_ACTIONS = [{name: 'activate'}];
 
 /** Copies the live view and the handle drag into the caller's shared values, where it passed them. */
 function usePublishedValues({liveView, cursor, viewValue, dragValue}) {
@@ -57,7 +55,7 @@ export function ViewerStage({
   const {viewport} = bounds;
   const camera = useViewerCamera({ref, bounds, focusRectangle});
   const {liveView, settledView} = camera;
-  const {cursor, viewerGesture} = useViewerEditing({
+  const {cursor, placeAtCenter, viewerGesture} = useViewerEditing({
     camera,
     bounds,
     markers,
@@ -70,42 +68,36 @@ export function ViewerStage({
   usePublishedValues({liveView, cursor, viewValue, dragValue});
   const shapes = useMemo(() => buildOverlay?.(settledView, viewport), [buildOverlay, settledView, viewport]);
   const isEditable = canPlace || Boolean(listeners.onMoveMarker);
-  const placeAtCenter = () => listeners.onPlace(toImagePoint(getCenter(viewport), settledView));
+  const hasMarkers = markers !== NO_ITEMS;
+  // The loupe waits for the image, so that it takes the decoded bitmap from the memory cache and not a second one.
+  const [isImageLoaded, setIsImageLoaded] = useState(false);
+  const onImageLoad = useCallback(() => setIsImageLoaded(true), []);
 
   return (
     <>
-      <GestureDetector gesture={viewerGesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={label}
-          accessibilityActions={canPlace ? PLACE_ACTIONS : NO_ITEMS}
-          onAccessibilityAction={placeAtCenter}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}>
-          <View aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
-            <ImageLayer
-              testID="radiographImage"
-              source={source}
-              size={bounds.image}
-              liveView={liveView}
-              adjustments={adjustments}
-              opacity={imageOpacity}
-              onError={onImageError}
-            />
-            {shapes && (
-              <FollowingLayer liveView={liveView} drawnView={settledView} size={viewport}>
-                <ShapeCanvas shapes={shapes} {...viewport} />
-              </FollowingLayer>
-            )}
-            <MarkerLayer {...{markers, liveView, settledView, viewport, cursor, canPlace}} />
-            {Boolean(mmPerPx) && <ScaleBar scale={settledView.scale} {...{mmPerPx, liveView, bottomInset}} />}
-            {isEditable && <CursorMarker cursor={cursor} liveView={liveView} />}
-          </View>
-        </View>
-      </GestureDetector>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
+        <ImageLayer
+          testID="radiographImage"
+          source={source}
+          size={bounds.image}
+          liveView={liveView}
+          adjustments={adjustments}
+          opacity={imageOpacity}
+          onLoad={onImageLoad}
+          onError={onImageError}
+        />
+        {shapes && (
+          <FollowingLayer liveView={liveView} drawnView={settledView} size={viewport}>
+            <ShapeCanvas shapes={shapes} {...viewport} />
+          </FollowingLayer>
+        )}
+        {hasMarkers && <MarkerLayer {...{markers, liveView, settledView, viewport, cursor, canPlace}} />}
+        {Boolean(mmPerPx) && <ScaleBar scale={settledView.scale} {...{mmPerPx, liveView, bottomInset}} />}
+        {isEditable && <CursorMarker cursor={cursor} liveView={liveView} />}
+      </View>
+      <TouchSurface gesture={viewerGesture} label={label} onActivate={canPlace ? placeAtCenter : undefined} />
       {children}
-      {isEditable && (
+      {isEditable && isImageLoaded && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.layers]}>
           <Deferred>
             <Loupe {...{source, adjustments, bounds, markers, cursor, liveView, settledView, isLeftHanded}} />

@@ -65,12 +65,10 @@ export function useViewerCamera({ref, bounds, focusRectangle}) {
       const view = framing.current
         ? fitRectangle(framing.current.rectangle, bounds)
         : zoomAboutCenter(liveView.get(), 1, bounds, previousViewport);
-      // The contacts' coordinates belong to the previous viewport, so their gesture ends without an edit.
-      gesture.set(IDLE_GESTURE);
       liveView.set(view);
       settleView(view);
     }
-  }, [bounds, gesture, liveView, settleView]);
+  }, [bounds, liveView, settleView]);
 
   const focusKey = JSON.stringify(focusRectangle ?? null);
   const previousFocusKey = useRef(focusKey);

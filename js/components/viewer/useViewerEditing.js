@@ -1,8 +1,8 @@
-import {useCallback, useEffect, useLayoutEffect, useMemo, useReducer, useRef} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnUI} from 'react-native-worklets';
-import {endsEdit} from '../../core/viewer/gestureEditing';
-import {toScreenPoint} from '../../core/viewer/viewTransform';
+import {getCenter, isOverview, toImagePoint, toScreenPoint} from '../../core/viewer/viewTransform';
+import {useActionQueue} from './useActionQueue';
 import {useViewerGesture} from './useViewerGesture';
 
 const INSPECTION_DURATION_MS = 1200;
@@ -24,14 +24,15 @@ function inspectPoint(cursor, liveView, point) {
   }
 }
 
-function notifyListener(action, view, listeners) {
+function notifyListener(action, view, {listeners, bounds, canPlace}) {
   switch (action.type) {
     case 'startGesture':
       return action.tool === 'stylus' && listeners.onStylusDetected?.();
     case 'tap':
       return listeners.onTap?.(action.point, view);
     case 'place':
-      return listeners.onPlace?.(action.point);
+      // The UI thread learns of the last placement a frame late, so `canPlace` is checked again.
+      return canPlace && listeners.onPlace(action.point, {isCoarse: !action.hadLoupe && isOverview(view, bounds)});
     case 'moveMarker':
       return listeners.onMoveMarker?.(action.id, action.point);
     case 'selectMarker':
@@ -42,17 +43,15 @@ function notifyListener(action, view, listeners) {
 }
 
 /**
- * Connects the viewer's gestures to `listeners`. Returns the gesture to attach and `cursor`, the shared value of the
- * point under the contact: `{edit, point, touch, target?, isReleased?}` or null.
+ * Connects the viewer's gestures to `listeners`. Returns the gesture to attach, `placeAtCenter` for screen readers, and
+ * `cursor`, the shared value of the point under the contact: `{edit, point, touch, target?, isReleased?}` or null.
  */
 export function useViewerEditing({camera, bounds, markers, handles, canPlace, inputMode, inspectedPoint, listeners}) {
   const {liveView, gesture, settleView, clearFraming} = camera;
   const cursor = useSharedValue(null);
-  const [editCount, countEdit] = useReducer((count) => count + 1, 0);
-  const latestListeners = useRef(listeners);
-  useLayoutEffect(() => {
-    latestListeners.current = listeners;
-  });
+  const {enqueueAction, editCount} = useActionQueue((action, view) =>
+    notifyListener(action, view, {listeners, bounds, canPlace}),
+  );
   useEffect(() => scheduleOnUI(clearReleasedCursor, cursor), [cursor, editCount]);
   useEffect(() => {
     scheduleOnUI(inspectPoint, cursor, liveView, inspectedPoint);
@@ -63,21 +62,23 @@ export function useViewerEditing({camera, bounds, markers, handles, canPlace, in
   const onAction = useCallback(
     (action, view) => {
       settleView(view);
-      notifyListener(action, view, latestListeners.current);
       if (action.type === 'endPan') {
         clearFraming();
-      } else if (endsEdit(action)) {
-        countEdit();
       }
+      enqueueAction(action, view);
     },
-    [settleView, clearFraming],
+    [settleView, clearFraming, enqueueAction],
   );
+  const placeAtCenter = useCallback(() => {
+    const view = liveView.get();
+    enqueueAction({type: 'place', point: toImagePoint(getCenter(bounds.viewport), view)}, view);
+  }, [liveView, bounds, enqueueAction]);
 
   const canMoveMarkers = Boolean(listeners.onMoveMarker);
   const canSelectMarkers = Boolean(listeners.onSelectMarker);
-  const rules = useMemo(
+  const currentRules = useMemo(
     () => ({bounds, markers, handles, inputMode, canPlace, canMoveMarkers, canSelectMarkers}),
     [bounds, markers, handles, inputMode, canPlace, canMoveMarkers, canSelectMarkers],
   );
-  return {cursor, viewerGesture: useViewerGesture({rules, liveView, gesture, cursor, onAction})};
+  return {cursor, placeAtCenter, viewerGesture: useViewerGesture({currentRules, liveView, gesture, cursor, onAction})};
 }

@@ -1,31 +1,27 @@
-import {useMemo} from 'react';
+import {useEffect, useLayoutEffect, useMemo} from 'react';
 import {Gesture, PointerType} from 'react-native-gesture-handler';
 import {cancelAnimation, ReduceMotion, useSharedValue, withTiming} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
+import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import {endsEdit} from '../../core/viewer/gestureEditing';
 import {HOLD_DURATION_MS, IDLE_GESTURE, reduceGesture} from '../../core/viewer/gestureMachine';
 import {containsPoint, toImagePoint} from '../../core/viewer/viewTransform';
 
-// Android reports a stylus's eraser end as OTHER.
-const TOOLS = {
-  [PointerType.TOUCH]: 'finger',
-  [PointerType.STYLUS]: 'stylus',
-  [PointerType.MOUSE]: 'mouse',
-  [PointerType.OTHER]: 'eraser',
-};
+const TOOLS = {[PointerType.TOUCH]: 'finger', [PointerType.STYLUS]: 'stylus', [PointerType.MOUSE]: 'mouse'};
 const HOLD_TIMING = {duration: HOLD_DURATION_MS, reduceMotion: ReduceMotion.Never};
 
 function toMachineEvent(type, touchEvent) {
   'worklet';
   const touches = touchEvent.changedTouches.map(({id, x, y}) => ({id, x, y}));
-  return {type, tool: TOOLS[touchEvent.pointerType], touches};
+  // Android reports a stylus's eraser end as its native OTHER, 3, which is not the value of PointerType.OTHER.
+  return {type, tool: TOOLS[touchEvent.pointerType] ?? 'eraser', touches};
 }
 
-function createTouchGesture({rules, liveView, gesture, cursor, holdTimer, onAction}) {
-  function applyEvent(event) {
+/** Returns the worklet that runs one event through the gesture machine and publishes the result. */
+function createEventHandler({rules, liveView, gesture, cursor, onAction}) {
+  return (event) => {
     'worklet';
     const previous = gesture.get();
-    const {state, view, action} = reduceGesture(previous, event, {...rules, view: liveView.get()});
+    const {state, view, action} = reduceGesture(previous, event, {...rules.get(), view: liveView.get()});
     gesture.set(state);
     if (view) {
       liveView.set(view);
@@ -42,8 +38,10 @@ function createTouchGesture({rules, liveView, gesture, cursor, holdTimer, onActi
     if (previous.phase !== state.phase && (state.phase === 'idle' || previous.phase === 'panning')) {
       scheduleOnRN(onAction, {type: previous.phase === 'panning' ? 'endPan' : 'endGesture'}, liveView.get());
     }
-  }
+  };
+}
 
+function createTouchGesture({applyEvent, liveView, gesture, cursor, holdTimer, onAction}) {
   function startGesture(event, stateManager) {
     'worklet';
     cancelAnimation(liveView);
@@ -63,6 +61,7 @@ function createTouchGesture({rules, liveView, gesture, cursor, holdTimer, onActi
   }
 
   return Gesture.Manual()
+    .withTestId('viewerTouches')
     .onTouchesDown((touchEvent, stateManager) => {
       'worklet';
       const event = toMachineEvent('down', touchEvent);
@@ -102,10 +101,11 @@ function createHoverGesture({rules, liveView, gesture, cursor}) {
       'worklet';
       // A hovering stylus can be reported as a mouse.
       const tool = TOOLS[pointerType];
-      const isStylus = tool === 'stylus' || (tool === 'mouse' && rules.inputMode === 'stylus');
-      if (rules.canPlace && isStylus && gesture.get().phase === 'idle') {
+      const {inputMode, canPlace, bounds} = rules.get();
+      const isStylus = tool === 'stylus' || (tool === 'mouse' && inputMode === 'stylus');
+      if (canPlace && isStylus && gesture.get().phase === 'idle') {
         const point = toImagePoint({x, y}, liveView.get());
-        cursor.set(containsPoint(rules.bounds.image, point) ? {edit: 'hover', point, touch: {x, y}} : null);
+        cursor.set(containsPoint(bounds.image, point) ? {edit: 'hover', point, touch: {x, y}} : null);
       }
     })
     .onFinalize(() => {
@@ -117,13 +117,24 @@ function createHoverGesture({rules, liveView, gesture, cursor}) {
 }
 
 /**
- * Feeds touches to the gesture machine on the UI thread. `rules` is the machine's context without the view.
+ * Feeds touches to the gesture machine on the UI thread. `currentRules` is the machine's context without the view.
  * `onAction(action, view)` runs on the JavaScript thread for the machine's actions and at each start and end.
  */
-export function useViewerGesture({rules, liveView, gesture, cursor, onAction}) {
+export function useViewerGesture({currentRules, liveView, gesture, cursor, onAction}) {
   const holdTimer = useSharedValue(0);
+  // The rules are a shared value, so that the gesture is built once and not for each change of the markers.
+  const rules = useSharedValue(currentRules);
+  useLayoutEffect(() => rules.set(currentRules), [rules, currentRules]);
+
+  const applyEvent = useMemo(
+    () => createEventHandler({rules, liveView, gesture, cursor, onAction}),
+    [rules, liveView, gesture, cursor, onAction],
+  );
+  // After a resize the contacts' coordinates belong to the previous viewport, so their gesture ends without an edit.
+  useEffect(() => scheduleOnUI(applyEvent, {type: 'cancel'}), [applyEvent, currentRules.bounds]);
+
   return useMemo(() => {
-    const inputs = {rules, liveView, gesture, cursor, holdTimer, onAction};
+    const inputs = {applyEvent, rules, liveView, gesture, cursor, holdTimer, onAction};
     return Gesture.Simultaneous(createTouchGesture(inputs), createHoverGesture(inputs));
-  }, [rules, liveView, gesture, cursor, holdTimer, onAction]);
+  }, [applyEvent, rules, liveView, gesture, cursor, holdTimer, onAction]);
 }

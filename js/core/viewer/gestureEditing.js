@@ -90,7 +90,12 @@ export function commitEdit(state) {
   if (edit === 'moveMarker' && cursor.point.x === target.x && cursor.point.y === target.y) {
     return {type: 'selectMarker', id: target.id};
   }
-  return {type: edit, id: target?.id, point: cursor.point, phase: 'end'};
+  return {
+    type: edit,
+    id: target?.id,
+    point: cursor.point,
+    ...(edit === 'dragHandle' ? {phase: 'end'} : {hadLoupe: true}),
+  };
 }
 
 export function endsEdit({type, phase}) {

@@ -1,10 +1,9 @@
 import {measureScreenDistance} from './touchGeometry';
-import {clampPoint, getFitScale} from './viewTransform';
+import {clampPoint, isOverview} from './viewTransform';
 
 const EDGE_MARGIN = 10;
 const PREFERRED_GAP = 56;
 const MIN_GAP = 32;
-const OVERVIEW_ZOOM = 1.5;
 const OVERVIEW_MAGNIFICATION = 4;
 const DIAGONAL = Math.SQRT1_2;
 
@@ -42,9 +41,8 @@ export function getLoupeCenter(touch, radius, viewport, isLeftHanded) {
 export function getLoupeSize(view, bounds, isTablet) {
   const {width, height} = bounds.viewport;
   const size = isTablet ? {diameter: 168, magnification: 2.5} : {diameter: 136, magnification: 2};
-  const isOverview = view.scale < getFitScale(bounds.image, bounds.viewport) * OVERVIEW_ZOOM;
   return {
     diameter: Math.min(size.diameter, 2 * Math.round(Math.min(width, height) / 4)),
-    magnification: isOverview ? OVERVIEW_MAGNIFICATION : size.magnification,
+    magnification: isOverview(view, bounds) ? OVERVIEW_MAGNIFICATION : size.magnification,
   };
 }

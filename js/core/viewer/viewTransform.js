@@ -1,6 +1,7 @@
 // A view is `{scale, x, y}`: screen point = image pixel × scale + (x, y). `bounds` is `{image, viewport}`, two sizes.
 
 const MAX_SCALE = 8;
+const MAX_OVERVIEW_ZOOM = 1.5;
 
 export function toScreenPoint(point, view) {
   'worklet';
@@ -40,6 +41,11 @@ export function alignView(imagePoint, screenPoint, scale) {
 export function getFitScale(size, viewport) {
   'worklet';
   return Math.min(viewport.width / size.width, viewport.height / size.height);
+}
+
+/** Returns whether `view` shows the whole image, or nearly. */
+export function isOverview(view, bounds) {
+  return view.scale < getFitScale(bounds.image, bounds.viewport) * MAX_OVERVIEW_ZOOM;
 }
 
 /** Like alignView, with the scale limited and the image kept under the viewport's centre. */

@@ -27,8 +27,8 @@ function describeSuspects({suspectCodes, code, showPrompt}, t) {
   );
 }
 
-/** The one most urgent remark on the tracing: view only, an implausible point, or a doubtful calibration. */
-export function TracingNotice({session}) {
+/** The most urgent remark: view only, an implausible point, a doubtful calibration or a coarse point. */
+export function TracingNotice({session, closeUpNotice}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormat();
   const navigation = useNavigation();
@@ -55,7 +55,7 @@ export function TracingNotice({session}) {
     onPress: () =>
       canCalibrate ? navigation.navigate('calibration', {patientId: patient.id}) : session.showPrompt('S'),
   };
-  const notice = [describeSuspects(session, t), calibrationNotice].find(
+  const notice = [describeSuspects(session, t), calibrationNotice, closeUpNotice].find(
     (item) => item && !dismissedIds.includes(item.id),
   );
   if (!notice) {

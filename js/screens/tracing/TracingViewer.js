@@ -16,6 +16,7 @@ import {getImageSource} from '../../image/getImageSource';
 import {colors} from '../../theme/colors';
 import {useViewerInput} from '../hooks/useViewerInput';
 import {TracingNotice} from './TracingNotice';
+import {useCloseUpNotice} from './useCloseUpNotice';
 import {usePlacementHint} from './usePlacementHint';
 import {useGuidedView} from './useGuidedView';
 
@@ -57,6 +58,13 @@ export function TracingViewer({session, viewerRef, adjustments}) {
   const canPlace = canTrace && code !== null;
   // While a landmark awaits its point, a tap on a marker places that point there.
   const canSelect = !canPlace || Boolean(points[code]);
+  const {recordCoarsePoint, closeUpNotice} = useCloseUpNotice(session);
+  const placePoint = (point, {isCoarse}) => {
+    session.placePoint(point);
+    if (isCoarse) {
+      recordCoarsePoint(point);
+    }
+  };
 
   const nudgePad = canTrace && selectedCode && (
     <NudgePad
@@ -85,14 +93,14 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       inspectedPoint={session.nudgedPoint}
       bottomInset={useViewerInsets().bottom}
       canPlace={canPlace}
-      onPlace={session.placePoint}
+      onPlace={placePoint}
       onMoveMarker={canTrace ? session.movePoint : undefined}
       onSelectMarker={canSelect ? session.selectPoint : undefined}
       {...(canTrace && inputProps)}>
       <Deferred>
         <ViewerControls viewerRef={viewerRef} hasFitButton={!isTablet} footer={footer}>
           {canTrace && <InputModeSwitch inputMode={inputProps.inputMode} onChange={onInputModeChange} />}
-          <TracingNotice session={session} />
+          <TracingNotice session={session} closeUpNotice={closeUpNotice} />
         </ViewerControls>
       </Deferred>
     </RadiographViewer>

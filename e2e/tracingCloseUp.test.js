@@ -1,0 +1,37 @@
+import {getSample} from '../js/catalog/samples';
+import {measureDistance} from '../js/core/geometry/vectors';
+import {openApp} from './support/browser';
+import {getControl, pressControl} from './support/queries';
+import {openTracing, readStoredPoints, waitForPrompt} from './support/tracing';
+import {offsetPoint} from './support/viewerInput';
+
+const {referencePoints, mmPerPx} = getSample('adam');
+
+/** Places sella 2 screen points off and then nasion, both on the whole image, with `tool`. */
+async function placeFirstPoints(page, tool) {
+  const input = await openTracing(page, {pointCount: 0});
+  await input[tool].tap(offsetPoint(await input.locate(referencePoints.S), 2, 0));
+  await waitForPrompt(page, 'N');
+  await input[tool].tap(await input.locate(referencePoints.N));
+  await waitForPrompt(page, 'A');
+  return input;
+}
+
+test('a point that was tapped on the whole image can be corrected at the guided zoom', async () => {
+  const page = await openApp();
+  const {finger, locate, readView} = await placeFirstPoints(page, 'finger');
+  await pressControl(page, /^Sella: check it up close/);
+  await waitForPrompt(page, 'S');
+  expect((await readView()).scale / mmPerPx).toBeGreaterThanOrEqual(6);
+
+  await finger.tap(await locate(referencePoints.S));
+  expect(measureDistance((await readStoredPoints(page)).S, referencePoints.S)).toBeLessThan(1);
+  await getControl(page, /^Nasion: check it up close/).waitFor();
+});
+
+test('points that were placed under the loupe get no close-up offer', async () => {
+  const page = await openApp();
+  const {readView} = await placeFirstPoints(page, 'stylus');
+  await readView();
+  expect(await getControl(page, /check it up close/).count()).toBe(0);
+});
