@@ -9,7 +9,7 @@ import {
   OWN_PATIENT,
   SAMPLE_IMAGE_PATH,
 } from './support/patients';
-import {getControl, getVisibleText, pressControl, waitForText} from './support/queries';
+import {getControl, getVisibleText, pressControl, waitForScreen, waitForText} from './support/queries';
 
 const NEW_EDITOR = {isUnlocked: true, routes: buildRoutes(['patientEditor'])};
 const EDITOR = {
@@ -19,7 +19,6 @@ const EDITOR = {
 };
 
 const readRecords = (page) => page.evaluate(() => window.preview.readRecords());
-const waitForScreen = (page, route) => page.getByTestId(`${route}Screen`).waitFor();
 
 it('saves a new patient, leads to Calibration, and lists the patient after a restart', async () => {
   const page = await openApp({scenario: NEW_EDITOR});

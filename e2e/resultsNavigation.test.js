@@ -1,9 +1,7 @@
 import {openApp} from './support/browser';
-import {getControl, pressControl} from './support/queries';
+import {getControl, pressControl, waitForScreen} from './support/queries';
 import {createResultsScenario, showInList} from './support/results';
 import {waitForPrompt} from './support/tracing';
-
-const waitForScreen = (page, routeName) => page.getByTestId(`${routeName}Screen`).waitFor();
 
 /** Opens Results on a patient of the user's, above that patient's details. */
 function openOwnResults(patient, tracing) {

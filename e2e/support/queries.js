@@ -16,3 +16,7 @@ export function getVisibleText(page, text) {
 export function waitForText(page, text) {
   return getVisibleText(page, text).last().innerText();
 }
+
+export function waitForScreen(page, routeName) {
+  return page.getByTestId(`${routeName}Screen`).waitFor();
+}
