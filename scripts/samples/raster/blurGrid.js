@@ -1,17 +1,26 @@
+import {clampNumber} from '../../../js/core/geometry/scalars';
 import {createGrid} from './grid';
 
 const PASS_COUNT = 3;
 
+const getBoxVariance = (radius) => (radius * (radius + 1)) / 3;
+
 /** Returns the box filter with `variance`, in cells: `whole` cells each side of the centre, and a `fraction` more. */
 function createBox(variance) {
-  const whole = Math.floor((Math.sqrt(12 * variance + 1) - 1) / 2);
-  const fraction = ((2 * whole + 1) * (variance - (whole * (whole + 1)) / 3)) / (2 * ((whole + 1) ** 2 - variance));
-  return {whole, fraction, gain: 1 / (2 * (whole + fraction) + 1)};
+  let whole = 0;
+  while (getBoxVariance(whole + 1) <= variance) {
+    whole += 1;
+  }
+  // The two outer cells, at a distance of `whole` + 1, take the weight that supplies the missing variance.
+  const innerCellCount = 2 * whole + 1;
+  const missingVariance = variance - getBoxVariance(whole);
+  const fraction = (innerCellCount * missingVariance) / (2 * ((whole + 1) ** 2 - variance));
+  return {whole, fraction, gain: 1 / (innerCellCount + 2 * fraction)};
 }
 
 /** Returns the source indices of a line of `count` cells padded by `padding` on each side. */
 function padIndices(count, padding, isPeriodic) {
-  const getIndex = (position) => (isPeriodic ? (position + count) % count : Math.max(0, Math.min(count - 1, position)));
+  const getIndex = (position) => (isPeriodic ? (position + count) % count : clampNumber(position, 0, count - 1));
   return new Int32Array(count + 2 * padding).map((_, index) => getIndex(index - padding));
 }
 

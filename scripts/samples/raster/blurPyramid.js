@@ -1,3 +1,4 @@
+import {clampNumber} from '../../../js/core/geometry/scalars';
 import {blurGrid} from './blurGrid';
 import {addResampled, createGrid} from './grid';
 
@@ -15,7 +16,7 @@ export function createPyramid(bounds, pixelSpacing) {
 /** Returns the level of `pyramid` whose blur is nearest to `sigma` mm. */
 export function selectLevel(pyramid, sigma) {
   const level = Math.round(Math.log2(sigma / (SIGMA_IN_CELLS * pyramid[0].spacing)));
-  return pyramid[Math.max(0, Math.min(LEVEL_COUNT - 1, level))];
+  return pyramid[clampNumber(level, 0, LEVEL_COUNT - 1)];
 }
 
 /** Blurs each level of `pyramid` and returns their sum at the finest spacing. */

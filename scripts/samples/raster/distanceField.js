@@ -1,3 +1,4 @@
+import {clampNumber} from '../../../js/core/geometry/scalars';
 import {createGrid} from './grid';
 
 // Distances interpolate well, so a large structure gets a field that is coarser than the image.
@@ -24,7 +25,7 @@ function findNearestIndices(points, {left, top, spacing, columnCount, rowCount})
   }
 
   // A point outside the grid seeds the border cell nearest to it.
-  const clampIndex = (position, count) => Math.max(0, Math.min(count - 1, Math.round(position)));
+  const clampIndex = (position, count) => clampNumber(Math.round(position), 0, count - 1);
   points.forEach((_, index) =>
     offerPoint(index, clampIndex(columns[index], columnCount), clampIndex(rows[index], rowCount)),
   );
@@ -123,7 +124,7 @@ export function computeDistanceField(points, isClosed, bounds, finestSpacing) {
 
 /** Returns the index of the contour point that is nearest to (x, y), to within one cell of `field`. */
 export function getNearestIndex(field, nearestIndices, x, y) {
-  const column = Math.max(0, Math.min(field.columnCount - 1, (x - field.left) / field.spacing)) | 0;
-  const row = Math.max(0, Math.min(field.rowCount - 1, (y - field.top) / field.spacing)) | 0;
+  const column = clampNumber((x - field.left) / field.spacing, 0, field.columnCount - 1) | 0;
+  const row = clampNumber((y - field.top) / field.spacing, 0, field.rowCount - 1) | 0;
   return nearestIndices[row * field.columnCount + column];
 }

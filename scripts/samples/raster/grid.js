@@ -1,3 +1,5 @@
+import {clampNumber} from '../../../js/core/geometry/scalars';
+
 const BLOCK_SIZE = 8;
 
 /**
@@ -24,8 +26,8 @@ export function getClippedBounds(points, margin, limits) {
 /** Interpolates `grid` bilinearly at (x, y); positions outside it take the nearest edge value. */
 export function sampleGrid(grid, x, y) {
   const {values, columnCount} = grid;
-  const u = Math.max(0, Math.min(columnCount - 1.001, (x - grid.left) / grid.spacing - 0.5));
-  const v = Math.max(0, Math.min(grid.rowCount - 1.001, (y - grid.top) / grid.spacing - 0.5));
+  const u = clampNumber((x - grid.left) / grid.spacing - 0.5, 0, columnCount - 1.001);
+  const v = clampNumber((y - grid.top) / grid.spacing - 0.5, 0, grid.rowCount - 1.001);
   const column = u | 0;
   const row = v | 0;
   const index = row * columnCount + column;
@@ -85,7 +87,7 @@ export function addToBand(grid, getValue, field, [minimum, maximum]) {
 export function addResampled(target, source) {
   const {columnCount, values} = target;
   const ratio = target.spacing / source.spacing;
-  const locate = (index, count) => Math.max(0, Math.min(count - 1.001, (index + 0.5) * ratio - 0.5));
+  const locate = (index, count) => clampNumber((index + 0.5) * ratio - 0.5, 0, count - 1.001);
   const sourceColumns = Float64Array.from({length: columnCount}, (_, column) => locate(column, source.columnCount));
   const line = new Float32Array(source.columnCount);
   for (let row = 0; row < target.rowCount; row++) {

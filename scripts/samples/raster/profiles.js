@@ -1,6 +1,8 @@
+import {clampNumber} from '../../../js/core/geometry/scalars';
+
 /** Returns 0 at `start`, 1 at `end` and a cubic ease between them. `start` may exceed `end`. */
 export function smoothStep(start, end, value) {
-  const fraction = Math.max(0, Math.min(1, (value - start) / (end - start)));
+  const fraction = clampNumber((value - start) / (end - start), 0, 1);
   return fraction * fraction * (3 - 2 * fraction);
 }
 

@@ -3,12 +3,17 @@ import {getPeak, smoothStep} from './profiles';
 
 // Each texture has a mean near zero, so it changes the detail of a structure and not its brightness.
 
+/** Returns 1 where `noise` is zero, and less to either side: the faster, the greater `sharpness` is. */
+function getSheetProfile(noise, sharpness) {
+  return 1 / (1 + sharpness * noise * noise);
+}
+
 /** Returns trabecular bone: sheets along the zero contours of noise, over the mottle of marrow spaces. */
 export function sampleTrabeculae(x, y) {
   const bend = 0.22 * sampleNoise(x / 3.1 + 11, y / 3.1);
   const fine = sampleNoise(x / 1.3 + bend, y / 1.1 - bend);
   const medium = sampleNoise(x / 2.5 + 57 - bend, y / 2 + bend);
-  const sheets = 1 / (1 + 2.5 * fine * fine) + 1 / (1 + 4 * medium * medium) - 0.95;
+  const sheets = getSheetProfile(fine, 2.5) + getSheetProfile(medium, 4) - 0.95;
   const sheetGain = Math.max(0.2, 1 + 0.44 * sampleNoise(x / 7, y / 7 + 91));
   return sheetGain * sheets + 0.4 * sampleNoise(x / 1.1, y / 1.1 + 19) + 0.25 * sampleNoise(x / 3.7 + 80, y / 3.7);
 }
@@ -50,6 +55,18 @@ export function sampleAirCells(x, y) {
 
 const FOLD_SET_SPREAD_DEGREES = 11;
 const GRADIENT_STEP = 0.17;
+const FOLD_TAIL = {weight: 0.45, lengthInWidths: 5};
+const FOLD_PROFILE_MEAN = 0.22;
+
+/** Returns the brightness at the signed `distance` from a fold: a peak, with a tail on the positive side. */
+function getFoldProfile(distance, lineWidth) {
+  const peak = getPeak(distance, lineWidth);
+  if (distance < 0) {
+    return peak;
+  }
+  const tail = Math.exp(-distance / (FOLD_TAIL.lengthInWidths * lineWidth));
+  return peak + FOLD_TAIL.weight * (tail - peak);
+}
 
 /**
  * Returns a sampler of thin curved plates seen edge-on. Each zero contour of stretched noise is a line of `lineWidth`
@@ -72,8 +89,7 @@ export function createFoldSampler({length, spacing, degrees = 0, setCount = 3, l
     const slopeAcross = (sampleNoise(u, v + GRADIENT_STEP) - sampleNoise(u, v - GRADIENT_STEP)) / spacing;
     const gradient = Math.sqrt(slopeAlong * slopeAlong + slopeAcross * slopeAcross) / (2 * GRADIENT_STEP);
     const distance = sampleNoise(u, v) / (gradient + 0.35 / spacing);
-    const line = getPeak(distance, lineWidth);
-    return envelope * ((distance < 0 ? line : 0.55 * line + 0.45 * Math.exp(-distance / (5 * lineWidth))) - 0.22);
+    return envelope * (getFoldProfile(distance, lineWidth) - FOLD_PROFILE_MEAN);
   }
 
   return (x, y) => {
