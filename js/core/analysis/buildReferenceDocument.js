@@ -1,14 +1,9 @@
-import {formatNumber, getUnitSuffix} from '../format/formatNumber';
+import {formatNumber, getUnitSuffix, localizeDecimals} from '../format/formatNumber';
 import {formatFigure, formatNorm} from '../norms/formatNorm';
 import {isFloatingNorm, scaleToTrueSize} from '../norms/normFigures';
 import {formatEnlargement} from '../norms/resolveNorm';
 
-const SECTION_HEADINGS = {
-  history: 'History',
-  purpose: 'What it is for',
-  interpretation: 'How it is read',
-  limits: 'Limits',
-};
+const SECTION_IDS = ['history', 'purpose', 'interpretation', 'limits'];
 
 /** The keys of a table by another measurement are enlarged too, so each is followed by its true size. */
 function describeKeys({byAge, table, enlargement}, system, decimalSeparator) {
@@ -67,7 +62,7 @@ function describeVariant(variant, system, decimalSeparator) {
   const sentences = [
     variant.perYear !== undefined && describeYearlyChange(variant, decimalSeparator),
     isScaled && `Published at ${formatEnlargement(variant, decimalSeparator)} film enlargement.`,
-    variant.note,
+    localizeDecimals(variant.note, decimalSeparator),
   ];
   return {
     label: describePatients(variant),
@@ -84,8 +79,11 @@ function describeVariant(variant, system, decimalSeparator) {
 /** Returns the reference document of `system`. Its figures come from the norms that the results use. */
 export function buildReferenceDocument(system, {decimalSeparator = '.'} = {}) {
   const {reference} = system;
+  const localizeText = (text) => localizeDecimals(text, decimalSeparator);
   const describeRow = ({norms, meaning, fractionDigits, ...row}) => ({
     ...row,
+    definition: localizeText(row.definition),
+    note: localizeText(row.note),
     norms: norms.map((variant) => describeVariant(variant, system, decimalSeparator)),
   });
   return {
@@ -94,11 +92,12 @@ export function buildReferenceDocument(system, {decimalSeparator = '.'} = {}) {
     author: system.author,
     year: system.year,
     pointCount: system.requiredLandmarkCodes.length,
-    intro: reference.intro,
-    population: reference.population,
-    sections: Object.entries(SECTION_HEADINGS)
-      .filter(([id]) => reference[id])
-      .map(([id, heading]) => ({id, heading, paragraphs: reference[id]})),
+    intro: localizeText(reference.intro),
+    population: localizeText(reference.population),
+    sections: SECTION_IDS.filter((id) => reference[id]).map((id) => ({
+      id,
+      paragraphs: reference[id].map(localizeText),
+    })),
     groups: system.groups.map(({id, name, isOptional, rows}) => ({
       id,
       name,

@@ -1,5 +1,5 @@
 import {writePassage} from '../conclusions/rules';
-import {formatQuantity} from '../format/formatNumber';
+import {formatQuantity, localizeDecimals} from '../format/formatNumber';
 import {compareWithNorm} from '../norms/compareWithNorm';
 import {resolveNorm} from '../norms/resolveNorm';
 
@@ -30,7 +30,7 @@ export function buildRow(row, {value, unavailable}, facts) {
     name: row.name,
     shortName: row.shortName,
     unit,
-    definition: row.definition,
+    definition: localizeDecimals(row.definition, decimalSeparator),
     high: row.high,
     low: row.low,
     value,
@@ -41,7 +41,7 @@ export function buildRow(row, {value, unavailable}, facts) {
     deviationText,
     meaning: describeMeaning(row, flag, facts),
     norm,
-    note: note ?? row.note,
+    note: localizeDecimals(note ?? row.note, decimalSeparator),
     unavailable,
   };
 }

@@ -1,9 +1,11 @@
+import {localizeDecimals} from '../format/formatNumber';
+
 const PLACEHOLDER_PATTERN = /\{([^}]+)\}/;
 
 /** Compiles a text with `{factId}` or `{factId:format}` placeholders into `{factIds, fill}`. */
 export function compileTemplate(text = '') {
   if (!text.includes('{')) {
-    return {factIds: [], fill: () => text};
+    return {factIds: [], fill: (facts) => localizeDecimals(text, facts.decimalSeparator)};
   }
   // Splitting on a capturing group alternates literal text and placeholders.
   const parts = text.split(PLACEHOLDER_PATTERN);
@@ -12,10 +14,12 @@ export function compileTemplate(text = '') {
     const [factId, format] = parts[index].split(':');
     placeholders.push({factId, format, followingText: parts[index + 1]});
   }
-  const fill = (facts) =>
-    placeholders.reduce(
+  const fill = (facts) => {
+    const filledText = placeholders.reduce(
       (result, {factId, format, followingText}) => result + facts.formatFact(factId, format) + followingText,
       parts[0],
     );
+    return localizeDecimals(filledText, facts.decimalSeparator);
+  };
   return {factIds: placeholders.map(({factId}) => factId), fill};
 }

@@ -30,3 +30,8 @@ export function getUnitSuffix(unit) {
 export function formatQuantity(value, unit, options) {
   return formatNumber(value, options) + getUnitSuffix(unit);
 }
+
+/** Returns the prose `text`, which may be absent, with each decimal point replaced by `decimalSeparator`. */
+export function localizeDecimals(text, decimalSeparator) {
+  return text && decimalSeparator !== '.' ? text.replace(/(\d)\.(?=\d)/g, `$1${decimalSeparator}`) : text;
+}

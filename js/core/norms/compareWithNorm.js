@@ -1,4 +1,5 @@
 import {formatQuantity} from '../format/formatNumber';
+import {clampNumber} from '../geometry/scalars';
 import {getFractionDigits, removeFloatError, roundToDigits} from './rounding';
 
 const MAX_FRACTION_DIGITS = 4;
@@ -24,7 +25,7 @@ function formatDeviation(deviation, unit, limit, decimalSeparator) {
 
 /** Returns the signed distance of `value` beyond the nearer limit of `norm`, and 0 between the limits. */
 export function measureExcess(value, {min, max}) {
-  return removeFloatError(value - Math.max(min, Math.min(value, max)));
+  return removeFloatError(value - clampNumber(value, min, max));
 }
 
 /**

@@ -1,3 +1,4 @@
+import {clampNumber} from '../geometry/scalars';
 import {roundForUnit} from './rounding';
 
 const POSITION_KEYS = ['mean', 'min', 'max'];
@@ -32,7 +33,7 @@ function interpolateByAge(entries, ageYears, unit) {
 
 /** Returns the age at which the yearly change of `variant` is evaluated for this patient. */
 export function getGrowthAge({growth}, {ageYears, sex}) {
-  return Math.max(growth.startAge ?? 0, Math.min(ageYears, growth.stopAge[sex]));
+  return clampNumber(ageYears, growth.startAge ?? 0, growth.stopAge[sex]);
 }
 
 function applyYearlyChange(variant, patient) {

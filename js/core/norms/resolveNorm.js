@@ -1,3 +1,5 @@
+import {localizeDecimals} from '../format/formatNumber';
+import {clampNumber} from '../geometry/scalars';
 import {formatFigure, formatNorm} from './formatNorm';
 import {averageFigures, getGrowthAge, getPublishedFigures, scaleToTrueSize} from './normFigures';
 import {removeFloatError, roundToDigits} from './rounding';
@@ -47,7 +49,7 @@ function getLimits({mean, sd, tolerance, min, max}) {
 
 function getEffectiveAge(variant, patient) {
   if (variant.byAge) {
-    return Math.max(variant.byAge[0].age, Math.min(patient.ageYears, variant.byAge[variant.byAge.length - 1].age));
+    return clampNumber(patient.ageYears, variant.byAge[0].age, variant.byAge.at(-1).age);
   }
   return variant.perYear === undefined ? null : getGrowthAge(variant, patient);
 }
@@ -61,7 +63,7 @@ function describeAdjustments(selection, patient, publishedText, decimalSeparator
     age !== null && `Norm for age ${formatFigure(roundToDigits(age, 1), decimalSeparator)}.`,
     publishedText &&
       `Scaled to true size from ${publishedText} at ${formatEnlargement(variant, decimalSeparator)} film enlargement.`,
-    variant.note,
+    localizeDecimals(variant.note, decimalSeparator),
   ];
   return sentences.filter(Boolean).join(' ') || null;
 }
@@ -118,8 +120,8 @@ export function resolveNorm(variants, facts) {
   const patient = {sex: facts.sex, ageYears: facts.ageYears ?? Infinity};
   for (let index = 0; index < variants.length; index += 1) {
     const variant = variants[index];
-    const describe = variant.resultCache ? describeCachedVariant : describeVariant;
-    const result = appliesTo(variant, patient, facts) && describe(variant, patient, facts);
+    const getResult = variant.resultCache ? describeCachedVariant : describeVariant;
+    const result = appliesTo(variant, patient, facts) && getResult(variant, patient, facts);
     if (result) {
       return result;
     }

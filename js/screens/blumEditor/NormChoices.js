@@ -3,10 +3,11 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {TextField} from '../../components/TextField';
 import {ToggleRow} from '../../components/ToggleRow';
-import {getUnitSuffix} from '../../core/format/formatNumber';
+import {getUnitSuffix, localizeDecimals} from '../../core/format/formatNumber';
 import {MAX_FIGURE, NO_NORM, TYPED_NORM, validateDraftRow} from '../../core/systems/selectionDraft';
 import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
+import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme/spacing';
 
 // A mean can be negative, and the decimal keypad of iOS has no minus key.
@@ -50,6 +51,7 @@ function TypedNormFields({row, unit, showsErrors, onChange}) {
 /** The norms that one draft `row` can take: the catalog's `choices`, a typed one or none. */
 export function NormChoices({row, measurement, choices, showsErrors, onChange}) {
   const {t} = useTranslation();
+  const definition = localizeDecimals(measurement.definition, useFormat().decimalSeparator);
   const renderOption = (choice, title, subtitle) => (
     <ToggleRow
       key={choice}
@@ -63,7 +65,7 @@ export function NormChoices({row, measurement, choices, showsErrors, onChange}) 
   return (
     <View style={styles.panel}>
       <AppText variant="small" color="textSecondary" style={styles.definition}>
-        {[measurement.definition, choices.length > 0 && t('systems.blum.adultNormHint')].filter(Boolean).join(' ')}
+        {[definition, choices.length > 0 && t('systems.blum.adultNormHint')].filter(Boolean).join(' ')}
       </AppText>
       <View role="radiogroup" aria-label={t('systems.blum.normFor', {name: measurement.name})}>
         {choices.map((choice) => renderOption(choice.system.id, describeChoice(choice, t), choice.norm.sourceText))}

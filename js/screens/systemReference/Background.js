@@ -8,9 +8,9 @@ import {spacing} from '../../theme/spacing';
 /** The prose of a reference: history, purpose, reading and limits, then the sources. */
 export function Background({reference}) {
   const {t} = useTranslation();
-  const renderSection = ({id, heading, paragraphs}) => (
+  const renderSection = ({id, paragraphs}) => (
     <View key={id}>
-      <SectionHeading title={heading} />
+      <SectionHeading title={t(`library.reference.sections.${id}`)} />
       {paragraphs.map((paragraph) => (
         <AppText key={paragraph} style={styles.paragraph}>
           {paragraph}

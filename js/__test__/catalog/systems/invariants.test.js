@@ -1,4 +1,4 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyseCase, buildReference} from '../../../catalog/analysis';
 import {getMeasurement} from '../../../catalog/measurements';
 import {SYSTEMS} from '../../../catalog/systems';
 import {parseDecimal} from '../../../core/format/parseDecimal';
@@ -12,6 +12,13 @@ const VARIED_CASES = SYNTHETIC_CASES.flatMap((tracedCase) => PATIENTS.map((patie
 const UNCALIBRATED_CASE = {...CLASS_II_CASE, mmPerPx: null};
 
 const listRows = (analysis) => Object.values(analysis.rowsById);
+
+function listStrings(value) {
+  if (typeof value === 'string') {
+    return [value];
+  }
+  return typeof value === 'object' && value !== null ? Object.values(value).flatMap(listStrings) : [];
+}
 
 function getExpectedFlag({valueText, norm}) {
   const shownValue = parseDecimal(valueText.replace('%', ''));
@@ -73,5 +80,12 @@ describe.each(SYSTEMS)('$id', (system) => {
     const rows = listRows(analyse(CLASS_II_CASE, {decimalSeparator: ','}));
     const texts = rows.flatMap((row) => [row.valueText, row.deviationText, row.norm?.text ?? '']);
     expect(texts.filter((text) => text.includes('.'))).toEqual([]);
+  });
+
+  it('writes the figures in its prose with the given decimal separator', () => {
+    const options = {decimalSeparator: ','};
+    const {sources, ...reference} = buildReference(system, options);
+    const documents = [reference, ...SYNTHETIC_CASES.map((tracedCase) => analyse(tracedCase, options))];
+    expect(listStrings(documents).filter((text) => /\d\.\d/.test(text))).toEqual([]);
   });
 });

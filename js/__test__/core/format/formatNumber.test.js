@@ -1,4 +1,4 @@
-import {formatNumber, formatQuantity} from '../../../core/format/formatNumber';
+import {formatNumber, formatQuantity, localizeDecimals} from '../../../core/format/formatNumber';
 
 it('writes a negative value with a typographic minus', () => {
   expect(formatNumber(-1.94)).toBe('−1.9');
@@ -18,4 +18,8 @@ it('drops trailing zeros on request', () => {
 
 it('joins millimetres to their number with a no-break space', () => {
   expect(formatQuantity(7.26, 'mm')).toBe('7.3\u00a0mm');
+});
+
+it('replaces the decimal points of a text, and not its full stops', () => {
+  expect(localizeDecimals('From 0.9 to 1.15. 3 signs agree.', ',')).toBe('From 0,9 to 1,15. 3 signs agree.');
 });
