@@ -18,20 +18,20 @@ const CASE_VARIATIONS = [
 
 /** Returns each list of rules of `system` that is decided by first match: `{name, rules, requiredFactIds}`. */
 export function listRuleSets(system) {
-  const nameRuleSet = (name, ruleSet, parentFactIds = []) => ({
+  const describeRuleSet = (name, ruleSet, parentFactIds = []) => ({
     name,
     rules: ruleSet.rules,
     requiredFactIds: [...parentFactIds, ...ruleSet.requiredFactIds],
   });
   return [
     ...system.criteria.flatMap((criterion) => [
-      nameRuleSet(criterion.id, criterion),
-      ...criterion.remarks.map((remark) => nameRuleSet(`${criterion.id} remark`, remark, [criterion.id])),
+      describeRuleSet(criterion.id, criterion),
+      ...criterion.remarks.map((remark) => describeRuleSet(`${criterion.id} remark`, remark, [criterion.id])),
     ]),
-    ...system.rows.filter((row) => row.meaning).map((row) => nameRuleSet(row.measurementId, row.meaning)),
-    ...system.notes.map((note) => nameRuleSet(`note ${note.id}`, note.passage)),
-    ...Object.values(system.summary).map((passage) => nameRuleSet('summary', passage)),
-    ...system.authorAnalysis.paragraphs.flat().map((passage) => nameRuleSet('author’s analysis', passage)),
+    ...system.rows.filter((row) => row.meaning).map((row) => describeRuleSet(row.measurementId, row.meaning)),
+    ...system.notes.map((note) => describeRuleSet(`note ${note.id}`, note.passage)),
+    ...Object.values(system.summary).map((passage) => describeRuleSet('summary', passage)),
+    ...system.authorAnalysis.paragraphs.flat().map((passage) => describeRuleSet('author’s analysis', passage)),
   ];
 }
 

@@ -14,19 +14,19 @@ export function calculateCompromise({anb}) {
 }
 
 function buildChevron(id, label, values, {decimalSeparator, getValue}) {
-  const describe = (value, unit) =>
+  const describeQuantity = (value, unit) =>
     value === null || (unit === 'mm' && !getValue('isCalibrated'))
       ? null
       : {value, text: formatQuantity(roundForUnit(value, unit), unit, {decimalSeparator, trimsZeros: id === 'ideal'})};
   return {
     id,
     label,
-    anb: describe(values.anb, '°'),
-    u1Distance: describe(values.u1Distance, 'mm'),
-    u1Angle: describe(values.u1Angle, '°'),
-    l1Distance: describe(values.l1Distance, 'mm'),
-    l1Angle: describe(values.l1Angle, '°'),
-    pogToNb: describe(values.pogToNb, 'mm'),
+    anb: describeQuantity(values.anb, '°'),
+    u1Distance: describeQuantity(values.u1Distance, 'mm'),
+    u1Angle: describeQuantity(values.u1Angle, '°'),
+    l1Distance: describeQuantity(values.l1Distance, 'mm'),
+    l1Angle: describeQuantity(values.l1Angle, '°'),
+    pogToNb: describeQuantity(values.pogToNb, 'mm'),
   };
 }
 

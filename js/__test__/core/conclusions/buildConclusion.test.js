@@ -5,7 +5,7 @@ const ROWS = [
   {id: 'snb', norm: {mean: 80, sd: 2}},
 ];
 
-function conclude(criterion, values) {
+function getConclusion(criterion, values) {
   const system = buildTestSystem(ROWS, {criteria: [{id: 'criterion', topic: 'Topic', ...criterion}]});
   return analyseValues(system, values).conclusions[0];
 }
@@ -17,15 +17,15 @@ const RULES = [
 ];
 
 it('uses the first rule that holds', () => {
-  expect(conclude({rules: RULES}, {anb: 6, snb: 75}).title).toBe('First');
+  expect(getConclusion({rules: RULES}, {anb: 6, snb: 75}).title).toBe('First');
 });
 
 it('judges the value as it is shown', () => {
-  expect(conclude({rules: RULES}, {anb: 4.04, snb: 80}).title).toBe('Last');
+  expect(getConclusion({rules: RULES}, {anb: 4.04, snb: 80}).title).toBe('Last');
 });
 
 it('has not enough data when any input is n/a, and names the points', () => {
-  expect(conclude({rules: RULES}, {anb: 1})).toMatchObject({
+  expect(getConclusion({rules: RULES}, {anb: 1})).toMatchObject({
     isAvailable: false,
     category: null,
     title: 'Not enough data',
@@ -35,12 +35,12 @@ it('has not enough data when any input is n/a, and names the points', () => {
 });
 
 it('decides without an optional input', () => {
-  expect(conclude({rules: RULES, optionalInputs: ['snb']}, {anb: 6}).title).toBe('Second');
+  expect(getConclusion({rules: RULES, optionalInputs: ['snb']}, {anb: 6}).title).toBe('Second');
 });
 
 it('leaves out a remark that quotes an n/a value', () => {
   const criterion = {rules: [{title: 'Title'}], remarks: ['ANB is {anb}.', 'SNB is {snb}.']};
-  expect(conclude(criterion, {anb: 6}).text).toBe('ANB is 6.0°.');
+  expect(getConclusion(criterion, {anb: 6}).text).toBe('ANB is 6.0°.');
 });
 
 it.each([
@@ -51,13 +51,13 @@ it.each([
   ['{snb:mean}', '80.0°'],
   ['{snb:excess}', '1.5°'],
 ])('fills %s with %s', (text, expectedText) => {
-  expect(conclude({rules: [{title: 'Title', text}]}, {anb: -3, snb: 83.5}).text).toBe(expectedText);
+  expect(getConclusion({rules: [{title: 'Title', text}]}, {anb: -3, snb: 83.5}).text).toBe(expectedText);
 });
 
 it('rejects an unknown operator', () => {
-  expect(() => conclude({rules: [{when: {anb: {over: 4}}}]}, {})).toThrow('Unknown operator "over"');
+  expect(() => getConclusion({rules: [{when: {anb: {over: 4}}}]}, {})).toThrow('Unknown operator "over"');
 });
 
 it('rejects an unknown fact', () => {
-  expect(() => conclude({rules: [{when: {abn: 'above'}}]}, {})).toThrow('has no fact "abn"');
+  expect(() => getConclusion({rules: [{when: {abn: 'above'}}]}, {})).toThrow('has no fact "abn"');
 });

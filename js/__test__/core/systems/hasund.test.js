@@ -21,25 +21,27 @@ const RETROGNATHIC_FACE = {
   basalPlaneAngle: 24.6,
 };
 
-const analyse = (values) => analyseValues(system, {...ORTHOGNATHIC_FACE, ...values});
+const analyseChanges = (values) => analyseValues(system, {...ORTHOGNATHIC_FACE, ...values});
 
 it.each([ORTHOGNATHIC_FACE, RETROGNATHIC_FACE])(
   'fits the harmony line at the SNA of a harmonious face: $sna',
   (face) => {
-    expect(analyse(face).signatures[0].level).toBe(face.sna);
+    expect(analyseChanges(face).signatures[0].level).toBe(face.sna);
   },
 );
 
 it('accepts a steep mandible in a retrognathic face', () => {
-  expect(analyse(RETROGNATHIC_FACE).rowsById.mandibularPlaneToSn.flag).toBe('normal');
+  expect(analyseChanges(RETROGNATHIC_FACE).rowsById.mandibularPlaneToSn.flag).toBe('normal');
 });
 
 it('flags the same mandible in an orthognathic face', () => {
-  expect(analyse({mandibularPlaneToSn: 35.7}).rowsById.mandibularPlaneToSn.flag).toBe('above');
+  expect(analyseChanges({mandibularPlaneToSn: 35.7}).rowsById.mandibularPlaneToSn.flag).toBe('above');
 });
 
 it('can name the maxilla as the only deviant part', () => {
-  expect(analyse({sna: 87}).conclusionsById.facialHarmony.text).toBe('For the rest of this face, SNA is too large.');
+  expect(analyseChanges({sna: 87}).conclusionsById.facialHarmony.text).toBe(
+    'For the rest of this face, SNA is too large.',
+  );
 });
 
 it('flags each floating norm as the harmony box does', () => {
@@ -52,7 +54,7 @@ it('flags each floating norm as the harmony box does', () => {
 });
 
 it('leaves an angle unflagged while the harmony line cannot be fitted', () => {
-  expect(analyse({nsBa: null, mandibularPlaneToSn: 45}).rowsById.mandibularPlaneToSn.flag).toBe('none');
+  expect(analyseChanges({nsBa: null, mandibularPlaneToSn: 45}).rowsById.mandibularPlaneToSn.flag).toBe('none');
 });
 
 it.each([
@@ -61,7 +63,7 @@ it.each([
   [89, 27, 'Neutral relation (N1)'],
   [89.1, 15, 'Deep relation (T3)'],
 ])('codes an index of %d with ML–NL %d as "%s"', (hasundIndex, basalPlaneAngle, title) => {
-  expect(analyse({hasundIndex, basalPlaneAngle}).conclusionsById.growthPattern.title).toBe(title);
+  expect(analyseChanges({hasundIndex, basalPlaneAngle}).conclusionsById.growthPattern.title).toBe(title);
 });
 
 it.each([
@@ -70,14 +72,16 @@ it.each([
   ['u1ToNaAngle', 21.3],
   ['holdawayAngleToNb', 9.5],
 ])('floats the norm of %s to %d for an ANB of 2 and a chin at 2.3 mm', (id, mean) => {
-  expect(analyse({anb: 2, pogToNb: 2.3}).rowsById[id].norm.mean).toBe(mean);
+  expect(analyseChanges({anb: 2, pogToNb: 2.3}).rowsById[id].norm.mean).toBe(mean);
 });
 
 it('names the angles that leave the frame on the same side together', () => {
-  const {text} = analyse({mandibularPlaneToSn: 38, basalPlaneAngle: 30}).conclusionsById.facialHarmony;
+  const {text} = analyseChanges({mandibularPlaneToSn: 38, basalPlaneAngle: 30}).conclusionsById.facialHarmony;
   expect(text).toContain('ML–NSL and ML–NL are too large');
 });
 
 it('does not accept a skeleton whose jaws lie at opposite edges of the frame', () => {
-  expect(analyse({sna: 80, snb: 82, anb: -2}).authorAnalysis.paragraphs[0]).toContain('an ANB of −2.0° to allow for');
+  expect(analyseChanges({sna: 80, snb: 82, anb: -2}).authorAnalysis.paragraphs[0]).toContain(
+    'an ANB of −2.0° to allow for',
+  );
 });

@@ -19,7 +19,7 @@ const GROWTH_VALUES = {
 };
 const STEEP_MANDIBLE_VALUES = {goGnToSn: 40, fmaGoMe: 34, bjorkSumGoMe: 404, faceHeightRatio: 58};
 
-const conclude = (values, patient) => analyseValues(system, values, patient).conclusionsById;
+const getConclusions = (values, patient) => analyseValues(system, values, patient).conclusionsById;
 
 describe('the set', () => {
   it('has 46 rows', () => {
@@ -45,41 +45,44 @@ describe('the set', () => {
 
 describe('skeletal class', () => {
   it('says when all indicators agree', () => {
-    expect(conclude(CLASS_I_VALUES).skeletalClass).toMatchObject({category: 'classI', text: 'All indicators agree.'});
+    expect(getConclusions(CLASS_I_VALUES).skeletalClass).toMatchObject({
+      category: 'classI',
+      text: 'All indicators agree.',
+    });
   });
 
   it('tallies the votes, largest first', () => {
-    expect(conclude(CLASS_II_VALUES).skeletalClass.tally).toEqual([
+    expect(getConclusions(CLASS_II_VALUES).skeletalClass.tally).toEqual([
       {vote: 'high', label: 'Class II', count: 7},
       {vote: 'neutral', label: 'Class I', count: 1},
     ]);
   });
 
   it('shows each indicator with its norm, vote and weight', () => {
-    expect(conclude(CLASS_II_VALUES).skeletalClass.evidence).toContainEqual(
+    expect(getConclusions(CLASS_II_VALUES).skeletalClass.evidence).toContainEqual(
       expect.objectContaining({id: 'yenAngle', flag: 'below', normText: '117–123°', vote: 'high', weightText: '1/2'}),
     );
   });
 
   it('gives the expected ANB when the individual norm disagrees with the fixed one', () => {
-    expect(conclude(CLASS_II_VALUES).skeletalClass.text).toMatch(/expects an ANB of 5.4°/);
+    expect(getConclusions(CLASS_II_VALUES).skeletalClass.text).toMatch(/expects an ANB of 5.4°/);
   });
 
   it('explains a Wits that disagrees', () => {
-    expect(conclude({...CLASS_II_VALUES, wits: 0}).skeletalClass.text).toMatch(/tilt of the occlusal plane/);
+    expect(getConclusions({...CLASS_II_VALUES, wits: 0}).skeletalClass.text).toMatch(/tilt of the occlusal plane/);
   });
 
   it('reports a conflict when Class II and Class III each have exactly a fifth', () => {
-    expect(conclude({...CLASS_I_VALUES, wits: 5, apdi: 90}).skeletalClass.category).toBe('conflict');
+    expect(getConclusions({...CLASS_I_VALUES, wits: 5, apdi: 90}).skeletalClass.category).toBe('conflict');
   });
 
   it('is borderline when a class has exactly half', () => {
     const values = {...CLASS_I_VALUES, wits: 5, apdi: 74, yenAngle: 114};
-    expect(conclude(values).skeletalClass.category).toBe('borderlineII');
+    expect(getConclusions(values).skeletalClass.category).toBe('borderlineII');
   });
 
   it('has not enough data with two families', () => {
-    expect(conclude({anb: 6, abPlaneAngle: -10, wits: 5}).skeletalClass.title).toBe('Not enough data');
+    expect(getConclusions({anb: 6, abPlaneAngle: -10, wits: 5}).skeletalClass.title).toBe('Not enough data');
   });
 
   it('is decided without calibration', () => {
@@ -87,7 +90,7 @@ describe('skeletal class', () => {
   });
 
   it('says when the Frankfort plane does not confirm the jaw', () => {
-    expect(conclude(CLASS_II_VALUES).jawPosition).toMatchObject({
+    expect(getConclusions(CLASS_II_VALUES).jawPosition).toMatchObject({
       title: 'Mainly a retrusive mandible',
       text: expect.stringMatching(/Frankfort plane do not confirm/),
     });
@@ -101,12 +104,12 @@ describe('growth pattern', () => {
     ['vertical', {...STEEP_MANDIBLE_VALUES, basalPlaneAngleGoMe: 35, yAxisAngle: 66}],
     ['mixed', {...STEEP_MANDIBLE_VALUES, gonialAngleGoMe: 118, yAxisAngle: 52}],
   ])('is %s with the changes %j', (category, changes) => {
-    expect(conclude({...GROWTH_VALUES, ...changes}).growthPattern.category).toBe(category);
+    expect(getConclusions({...GROWTH_VALUES, ...changes}).growthPattern.category).toBe(category);
   });
 
   it('has not enough data without a mandibular slope', () => {
     const values = {yAxisAngle: 60, gonialAngleGoMe: 130, basalPlaneAngleGoMe: 27, lowerFaceHeightRatio: 55};
-    expect(conclude(values).growthPattern.isAvailable).toBe(false);
+    expect(getConclusions(values).growthPattern.isAvailable).toBe(false);
   });
 });
 
@@ -118,7 +121,7 @@ describe('posture and airway', () => {
     ['conflict', {nslOpt: 105, nslCvt: 110, craniovertebralAngle: 110}],
     [null, {nslOpt: 105}],
   ])('reads an adult’s head posture as %s from %j', (category, values) => {
-    expect(conclude(values, {ageYears: 25}).headPosture.category).toBe(category);
+    expect(getConclusions(values, {ageYears: 25}).headPosture.category).toBe(category);
   });
 
   it('asks for natural head position before judging the neck', () => {
@@ -130,7 +133,7 @@ describe('posture and airway', () => {
     [25, 'narrow'],
     [9, 'usual'],
   ])('reads an upper pharynx of 9 mm at age %d as %s', (ageYears, category) => {
-    expect(conclude({upperPharynxWidth: 9, lowerPharynxWidth: 11}, {ageYears}).airway.category).toBe(category);
+    expect(getConclusions({upperPharynxWidth: 9, lowerPharynxWidth: 11}, {ageYears}).airway.category).toBe(category);
   });
 });
 
