@@ -121,5 +121,10 @@ export const scenes = [
   {name: 'comparison-points', scenario: COMPARISON_SCENARIO},
   {name: 'comparison-point', scenario: COMPARISON_SCENARIO, prepare: (page) => pressAndSettle(page, /^Gonion/)},
   {name: 'comparison-values', scenario: COMPARISON_SCENARIO, prepare: press('Values', 'tab')},
+  {
+    name: 'comparison-unscored',
+    scenario: createComparisonScenario({}, {}, 'ricketts'),
+    prepare: (page) => page.getByText(/not scored/).scrollIntoViewIfNeeded(),
+  },
   {name: 'comparison-incomplete', scenario: createComparisonScenario({}, {pointCount: 3})},
 ];

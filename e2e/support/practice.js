@@ -22,9 +22,9 @@ export function offsetReference(sampleId, code, offsetMm = {x: 0, y: 0}) {
   return addScaledVector(referencePoints[code], offsetMm, 1 / mmPerPx);
 }
 
-/** Returns a scenario that opens the comparison of a Steiner tracing with the errors `offsetsMm`, by code. */
-export function createComparisonScenario(offsetsMm, tracing) {
-  const params = {patientId: 'adam', systemId: 'steiner'};
+/** Returns a scenario that opens the comparison of a tracing of Adam with the errors `offsetsMm`, by code. */
+export function createComparisonScenario(offsetsMm, tracing, systemId = 'steiner') {
+  const params = {patientId: 'adam', systemId};
   const points = Object.fromEntries(
     Object.entries(offsetsMm).map(([code, offsetMm]) => [code, offsetReference('adam', code, offsetMm)]),
   );

@@ -11,18 +11,17 @@ import {SampleWorkspace} from '../practice/SampleWorkspace';
 import {useAttemptOverlay} from '../practice/useAttemptOverlay';
 import {SegmentedTabs} from '../SegmentedTabs';
 import {PointList} from './PointList';
-import {ValueTable} from './ValueTable';
 
 /**
  * Compares a tracing of `sample` with its reference: the scored `attempts` on the radiograph and in a list, and the
- * two analyses in a table. `firstTab`, `{label, content}`, precedes those tabs. Other props go to SampleWorkspace.
+ * element `valueTable`, which mounts only when its tab opens. `firstTab`, `{label, content}`, precedes those tabs.
+ * Other props go to SampleWorkspace.
  */
 export function ComparisonView({
   sample,
   attempts,
   unscoredCodes,
-  analysis,
-  referenceAnalysis,
+  valueTable,
   firstTab,
   onMovePoint,
   ...workspaceProps
@@ -67,7 +66,7 @@ export function ComparisonView({
       {tab === 'points' && (
         <PointList {...{attempts, unscoredCodes, selectedCode, scrollRef, onMovePoint}} onSelect={setSelectedCode} />
       )}
-      {tab === 'values' && <ValueTable analysis={analysis} referenceAnalysis={referenceAnalysis} />}
+      {tab === 'values' && valueTable}
     </PracticePanel>
   );
   const legend = <FigureLegend ids={selectedAttempt ? ['area'] : ['reference', 'learner']} />;

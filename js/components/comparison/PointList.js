@@ -1,3 +1,4 @@
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getLandmark} from '../../catalog/landmarks';
@@ -10,9 +11,22 @@ import {PillButton} from '../PillButton';
 import {AttemptRow} from '../practice/AttemptRow';
 import {GradeSummary} from '../practice/GradeSummary';
 
+const FIRST_FRAME_ROW_COUNT = 5;
+
 function compareWorstFirst(first, second) {
   return GRADES.indexOf(second.grade) - GRADES.indexOf(first.grade) || second.distanceMm - first.distanceMm;
 }
+
+const CollapsedPoint = memo(function CollapsedPoint({attempt, onSelect}) {
+  return (
+    <AttemptRow
+      attempt={attempt}
+      aria-expanded={false}
+      onPress={() => onSelect(attempt.code)}
+      style={[styles.item, styles.row]}
+    />
+  );
+});
 
 function SelectedPoint({attempt, scrollRef, onClose, onMovePoint}) {
   const {t} = useTranslation();
@@ -42,22 +56,17 @@ function SelectedPoint({attempt, scrollRef, onClose, onMovePoint}) {
 /** Lists `attempts`, worst first, as direct children of the scroll view `scrollRef`. The selected one is expanded. */
 export function PointList({attempts, unscoredCodes = [], selectedCode, scrollRef, onSelect, onMovePoint}) {
   const {t} = useTranslation();
+  const rowCount = useDeferredValue(attempts.length, FIRST_FRAME_ROW_COUNT);
   const renderAttempt = (attempt) =>
     attempt.code === selectedCode ? (
       <SelectedPoint key={attempt.code} {...{attempt, scrollRef, onMovePoint}} onClose={() => onSelect(null)} />
     ) : (
-      <AttemptRow
-        key={attempt.code}
-        attempt={attempt}
-        aria-expanded={false}
-        onPress={() => onSelect(attempt.code)}
-        style={[styles.item, styles.row]}
-      />
+      <CollapsedPoint key={attempt.code} attempt={attempt} onSelect={onSelect} />
     );
   return (
     <>
       <GradeSummary attempts={attempts} />
-      {[...attempts].sort(compareWorstFirst).map(renderAttempt)}
+      {[...attempts].sort(compareWorstFirst).slice(0, rowCount).map(renderAttempt)}
       {unscoredCodes.length > 0 && (
         <AppText variant="small" color="textSecondary">
           {t('practice.comparison.unscored', {names: unscoredCodes.map((code) => getLandmark(code).name).join(', ')})}

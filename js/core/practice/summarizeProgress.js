@@ -1,5 +1,5 @@
 import {findBias} from './directions';
-import {computeMeanErrorMm, countGrades} from './summarizeAttempts';
+import {computeMeanErrorMm} from './summarizeAttempts';
 
 const MAX_NEXT_COUNT = 3;
 
@@ -9,7 +9,7 @@ function summarizeLandmark(code, {attemptCount, recentAttempts}, isOnTarget) {
     isOnTarget,
     attemptCount,
     recentCount: recentAttempts.length,
-    onTargetCount: countGrades(recentAttempts).onTarget,
+    onTargetCount: recentAttempts.filter(({grade}) => grade === 'onTarget').length,
     meanErrorMm: computeMeanErrorMm(recentAttempts),
     biasDirections: findBias(recentAttempts.map(({offset}) => offset).filter(Boolean)),
   };

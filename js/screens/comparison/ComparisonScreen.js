@@ -6,6 +6,7 @@ import {getSample} from '../../catalog/samples';
 import {AppBar} from '../../components/AppBar';
 import {CaseworkFallback} from '../../components/CaseworkFallback';
 import {ComparisonView} from '../../components/comparison/ComparisonView';
+import {ValueTable} from '../../components/comparison/ValueTable';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
@@ -14,19 +15,24 @@ import {selectLandmarks} from '../../state/landmarkSelectors';
 import {selectSystem, selectTracing} from '../../state/tracingSelectors';
 import {useCasework} from '../hooks/useCasework';
 
+function TracingValues({sample, systemId}) {
+  const analysis = useSelector((state) => selectAnalysis(state, sample.id, systemId));
+  const referenceAnalysis = useSelector((state) => selectAnalysis(state, sample.id, systemId, true));
+  return <ValueTable analysis={analysis} referenceAnalysis={referenceAnalysis} />;
+}
+
 function TracingComparison({sample, systemId, onMovePoint}) {
   const {t} = useTranslation();
   const system = useSelector((state) => selectSystem(state, systemId));
   const landmarks = useSelector((state) => selectLandmarks(state, sample.id));
-  const analysis = useSelector((state) => selectAnalysis(state, sample.id, systemId));
-  const referenceAnalysis = useSelector((state) => selectAnalysis(state, sample.id, systemId, true));
   const {attempts, unscoredCodes} = useMemo(() => scoreTracing(system, sample, landmarks), [system, sample, landmarks]);
   return (
     <ComparisonView
       testID="comparisonScreen"
       title={t('practice.comparison.title')}
       subtitle={`${sample.label} · ${system.name}`}
-      {...{sample, attempts, unscoredCodes, analysis, referenceAnalysis, onMovePoint}}
+      valueTable={<TracingValues sample={sample} systemId={systemId} />}
+      {...{sample, attempts, unscoredCodes, onMovePoint}}
     />
   );
 }

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ATLAS} from '../../../catalog/anatomy';
@@ -16,6 +16,7 @@ import {colors} from '../../../theme/colors';
 import {spacing} from '../../../theme/spacing';
 
 const SKETCH_SIZES = {phone: {width: 136, height: 88}, tablet: {width: 164, height: 132}};
+const FIRST_FRAME_TILE_COUNT = 4;
 const DOT_STYLE = {fill: colors.primary, stroke: colors.background, strokeWidth: 0.75};
 
 const RegionSketch = memo(function RegionSketch({codes, size}) {
@@ -42,6 +43,7 @@ export function RegionGrid({schedule, onStart}) {
   const {t} = useTranslation();
   const {isTablet, isLandscape, hasLargeText} = useLayout();
   const columnCount = (isTablet || isLandscape ? 4 : 2) / (hasLargeText ? 2 : 1);
+  const tileCount = useDeferredValue(PRACTICE_REGIONS.length, FIRST_FRAME_TILE_COUNT);
   const renderRegion = ({id, name, codes}) => {
     const onTargetCount = countOnTarget(schedule, codes);
     return (
@@ -59,7 +61,7 @@ export function RegionGrid({schedule, onStart}) {
       </Card>
     );
   };
-  return <TileGrid columnCount={columnCount}>{PRACTICE_REGIONS.map(renderRegion)}</TileGrid>;
+  return <TileGrid columnCount={columnCount}>{PRACTICE_REGIONS.slice(0, tileCount).map(renderRegion)}</TileGrid>;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {TEST_VIEW_CODES} from '../../../catalog/practice';
 import {getSample} from '../../../catalog/samples';
 import {getSystem} from '../../../catalog/systems';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {LeaveDialog} from '../../../components/LeaveDialog';
 import {SampleWorkspace} from '../../../components/practice/SampleWorkspace';
 import {frameHead} from '../../../core/practice/framing';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
@@ -50,15 +50,12 @@ export function PracticeTestScreen({route: {params}}) {
   return (
     <>
       {test.result ? <TestResult test={test} /> : <TestWorkspace test={test} />}
-      <ConfirmDialog
-        isVisible={guard.isAsking}
-        isDestructive
+      <LeaveDialog
+        guard={guard}
         title={t('practice.test.leaveTitle')}
         message={t('practice.test.leaveMessage')}
         confirmLabel={t('practice.test.leave')}
         cancelLabel={t('practice.test.stay')}
-        onConfirm={guard.confirmLeave}
-        onCancel={guard.cancelLeave}
       />
     </>
   );

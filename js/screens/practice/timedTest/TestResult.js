@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {analyseSample} from '../../../catalog/practice';
 import {AppText} from '../../../components/AppText';
 import {ComparisonView} from '../../../components/comparison/ComparisonView';
+import {ValueTable} from '../../../components/comparison/ValueTable';
 import {GradeSummary} from '../../../components/practice/GradeSummary';
 import {VerdictRow} from '../../../components/practice/VerdictRow';
 import {formatDuration} from '../../../core/format/formatDuration';
@@ -55,11 +56,8 @@ function Score({test: {sample, calls, result}}) {
   );
 }
 
-/** The score of a finished test, followed by the review of its points and values. */
-export function TestResult({test}) {
-  const {t} = useTranslation();
+function TestValues({test: {system, sample, points}}) {
   const {decimalSeparator} = useFormat();
-  const {system, sample, points, result} = test;
   const analyses = useMemo(
     () => ({
       analysis: analyseSample(system, sample, points, {decimalSeparator}),
@@ -67,6 +65,13 @@ export function TestResult({test}) {
     }),
     [system, sample, points, decimalSeparator],
   );
+  return <ValueTable {...analyses} />;
+}
+
+/** The score of a finished test, followed by the review of its points and values. */
+export function TestResult({test}) {
+  const {t} = useTranslation();
+  const {system, sample, result} = test;
   return (
     <ComparisonView
       testID="practiceTestScreen"
@@ -76,7 +81,7 @@ export function TestResult({test}) {
       sample={sample}
       attempts={result.attempts}
       firstTab={{label: t('practice.test.scoreTab'), content: <Score test={test} />}}
-      {...analyses}
+      valueTable={<TestValues test={test} />}
     />
   );
 }
