@@ -3,7 +3,15 @@ import {SYSTEMS} from '../js/catalog/systems';
 import {loadScenario, openApp} from './support/browser';
 import {getControl, pressControl, waitForText} from './support/queries';
 import {createViewerInput, offsetPoint} from './support/viewerInput';
-import {createVtoScenario, locateHandle, openValueEntry, readField, readRow, typeValue} from './support/vto';
+import {
+  createVtoScenario,
+  locateHandle,
+  openValueEntry,
+  readField,
+  readRow,
+  typeValue,
+  waitForTable,
+} from './support/vto';
 
 const OWN_PATIENT = {id: 'own', label: 'Maria Keller', sampleId: 'bianca', isCalibrated: false};
 
@@ -33,6 +41,14 @@ it('acceptance check 8: a rotation of 25° is clamped to 20° with a message', a
   await typeValue(page, 'Rotation', '25');
   await waitForText(page, 'Limited to 20°');
   expect(await readField(page, 'rotDeg')).toBe(20);
+});
+
+it('puts the clamp message into a live region that a screen reader already observes', async () => {
+  const page = await openVto();
+  const region = await page.locator('[data-testid="vtoNotices"][aria-live="polite"]').elementHandle();
+  await typeValue(page, 'Forward', '16');
+  await waitForText(page, /Limited to 15\smm/);
+  expect(await region.innerText()).toMatch(/Limited to 15\smm/);
 });
 
 it('takes a decimal comma, a decimal point and a minus sign', async () => {
@@ -146,6 +162,7 @@ it('changes values from every system', async () => {
     // Tweed measures only angles between planes, which no translation changes.
     await pressControl(page, systemId === 'tweed' ? 'Lower incisor' : 'Mandible', 'tab');
     await pressControl(page, systemId === 'tweed' ? 'Increase: Rotation' : 'Increase: Forward');
+    await waitForTable(page);
     if ((await firstRow.getByTestId('before').innerText()) === (await firstRow.getByTestId('after').innerText())) {
       unchangedSystemIds.push(systemId);
     }

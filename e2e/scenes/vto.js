@@ -1,7 +1,7 @@
 import {getControl, pressControl} from '../support/queries';
 import {showInList} from '../support/results';
 import {createViewerInput, offsetPoint} from '../support/viewerInput';
-import {createVtoScenario, locateHandle, openValueEntry, typeValue} from '../support/vto';
+import {createVtoScenario, locateHandle, openValueEntry, typeValue, waitForTable} from '../support/vto';
 
 const OWN_PATIENT = {id: 'own', label: 'Maria Keller', sex: 'F', sampleId: 'bianca', isCalibrated: true};
 const ADVANCE = [{segment: 'mandible', dxMm: 5, dyMm: -1, rotDeg: 0}];
@@ -51,12 +51,12 @@ const original = createVtoScenario();
 const advance = createPlannedScenario('advance');
 
 export const scenes = [
-  {name: 'vto-original', scenario: original},
-  {name: 'vto-mandible', scenario: advance},
-  {name: 'vto-teeth', scenario: createPlannedScenario('camouflage')},
+  {name: 'vto-original', scenario: original, prepare: waitForTable},
+  {name: 'vto-mandible', scenario: advance, prepare: waitForTable},
+  {name: 'vto-teeth', scenario: createPlannedScenario('camouflage'), prepare: waitForTable},
   {name: 'vto-molar', scenario: advance, prepare: (page) => pressControl(page, 'Lower molar', 'tab')},
   {name: 'vto-dragging', scenario: original, prepare: holdDrag, leavesContactDown: true},
-  {name: 'vto-mirrored', scenario: createPlannedScenario('advance', {patientId: 'leila'})},
+  {name: 'vto-mirrored', scenario: createPlannedScenario('advance', {patientId: 'leila'}), prepare: waitForTable},
   {name: 'vto-entry', scenario: advance, prepare: (page) => openValueEntry(page, 'Forward')},
   {name: 'vto-entry-invalid', scenario: original, prepare: enterInvalidValue},
   {

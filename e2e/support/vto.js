@@ -39,8 +39,14 @@ export async function readField(page, field) {
   return parseDecimal(await page.getByTestId(`vtoValue-${field}`).innerText());
 }
 
+/** Waits until the table, which renders after the controls, shows the current moves. */
+export async function waitForTable(page) {
+  await page.getByTestId('vtoTable').locator('[aria-busy="false"]:has([data-testid^="vtoRow"])').waitFor();
+}
+
 /** Returns the numbers `{before, after}` that the table shows for the row `id`. */
 export async function readRow(page, id) {
+  await waitForTable(page);
   const readCell = async (testId) =>
     parseDecimal(await page.getByTestId(`vtoRow-${id}`).getByTestId(testId).innerText());
   return {before: await readCell('before'), after: await readCell('after')};

@@ -6,8 +6,6 @@ import {createThunk} from './createThunk';
 import {AppError} from './errors';
 import {sortNewestFirst} from './sortNewestFirst';
 
-export const selectScenario = (state, patientId, scenarioId) => selectCasework(state, patientId).scenarios[scenarioId];
-
 /**
  * Returns the patient's VTO scenarios, newest first: those of `systemId`, or all when it is omitted. `isReference`
  * selects those made on a sample's reference points in place of those made on the user's.

@@ -13,7 +13,7 @@ import {SEGMENT_IDS, clampMove, getMove, isLowerTooth} from './moves';
 const ZERO_VECTOR = {x: 0, y: 0};
 
 /** Returns the move of `segment` within its limits, without the parts for which `setup` lacks a pivot or a scale. */
-export function getAppliedMove(setup, moves, segment) {
+function getAppliedMove(setup, moves, segment) {
   const {canTranslate, canRotate} = setup.segments[segment];
   const {dxMm, dyMm, rotDeg} = clampMove(getMove(moves, segment)).move;
   return {segment, dxMm: canTranslate ? dxMm : 0, dyMm: canTranslate ? dyMm : 0, rotDeg: canRotate ? rotDeg : 0};

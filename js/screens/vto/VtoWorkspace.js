@@ -83,7 +83,7 @@ export function VtoWorkspace({data, initialScenarioId}) {
         />
       )}
       {modal && <ScenarioModals onExport={openExport} {...{modal, setModal, data, editor}} />}
-      {leaveGuard.isAsking && <DiscardDialog onConfirm={leaveGuard.confirmLeave} onCancel={leaveGuard.cancelLeave} />}
+      {leaveGuard.isAsking && <DiscardDialog guard={leaveGuard} />}
     </ToneProvider>
   );
 }

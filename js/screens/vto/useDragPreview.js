@@ -1,6 +1,6 @@
 import {startTransition, useCallback, useEffect, useRef, useState} from 'react';
 
-export const PREVIEW_INTERVAL_MS = 100;
+const PREVIEW_INTERVAL_MS = 100;
 
 /**
  * Returns `[preview, reportPreview]`. However often a drag reports, `preview` takes its latest value only once per

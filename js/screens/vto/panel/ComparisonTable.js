@@ -50,13 +50,13 @@ const Rows = memo(function Rows({rows}) {
   const {hasLargeText} = useLayout();
   const isStacked = usePanelLayout().isNarrow || hasLargeText;
   return (
-    <View>
+    <>
       {rows.length > 0 && <ColumnHeadings isStacked={isStacked} />}
       {rows.map((row) => (
         <ComparisonRow key={row.id} row={row} isStacked={isStacked} />
       ))}
       <Footer noteKey={getNoteKey(rows)} />
-    </View>
+    </>
   );
 });
 
@@ -69,7 +69,7 @@ export function ComparisonTable({rows, header, contentContainerStyle, style}) {
   return (
     <ScrollView testID="vtoTable" style={style} contentContainerStyle={[styles.content, contentContainerStyle]}>
       {header}
-      {deferredRows && <Rows rows={deferredRows} />}
+      <View aria-busy={deferredRows !== rows}>{deferredRows && <Rows rows={deferredRows} />}</View>
     </ScrollView>
   );
 }

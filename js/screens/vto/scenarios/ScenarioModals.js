@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {Banner} from '../../../components/Banner';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {LeaveDialog} from '../../../components/LeaveDialog';
 import {normaliseLabel} from '../../../core/patients/validatePatient';
 import {deleteScenario, renameScenario, saveScenario} from '../../../state/scenarios';
 import {NameDialog} from './NameDialog';
@@ -59,19 +60,9 @@ function DeleteDialog({patientId, scenario, onClose}) {
   );
 }
 
-export function DiscardDialog({onConfirm, onCancel}) {
+export function DiscardDialog({guard}) {
   const {t} = useTranslation();
-  return (
-    <ConfirmDialog
-      isVisible
-      isDestructive
-      title={t('vto.discard.title')}
-      message={t('vto.discard.message')}
-      confirmLabel={t('vto.discard.confirm')}
-      cancelLabel={t('vto.discard.cancel')}
-      {...{onConfirm, onCancel}}
-    />
-  );
+  return <LeaveDialog guard={guard} title={t('vto.discard.title')} message={t('vto.discard.message')} />;
 }
 
 /** Shows the one scenario sheet or dialog that `modal`, `{type, scenario?}`, names. A dialog replaces the sheet. */
@@ -107,7 +98,7 @@ export function ScenarioModals({modal, setModal, data, editor, onExport}) {
     case 'delete':
       return <DeleteDialog patientId={patientId} scenario={modal.scenario} onClose={showList} />;
     case 'discardAndOpen':
-      return <DiscardDialog onConfirm={() => open(modal.scenario)} onCancel={close} />;
+      return <DiscardDialog guard={{isAsking: true, confirmLeave: () => open(modal.scenario), cancelLeave: close}} />;
     default:
       return (
         <ScenarioSheet
