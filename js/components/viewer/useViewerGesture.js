@@ -16,82 +16,82 @@ function toMachineEvent(type, touchEvent) {
   return {type, tool: TOOLS[touchEvent.pointerType] ?? 'eraser', touches};
 }
 
-/** Returns the worklet that runs one event through the gesture machine and publishes the result. */
-function createEventHandler({rules, liveView, gesture, cursor, onAction}) {
-  return (event) => {
-    'worklet';
-    const previous = gesture.get();
-    const {state, view, action} = reduceGesture(previous, event, {...rules.get(), view: liveView.get()});
-    gesture.set(state);
-    if (view) {
-      liveView.set(view);
-    }
-    if (action && endsEdit(action)) {
-      // The cursor stands in for the edited point until React has drawn that point.
-      cursor.set({...previous.cursor, edit: action.type, point: action.point, isReleased: true});
-    } else if (state.cursor !== previous.cursor) {
-      cursor.set(state.cursor);
-    }
-    if (action) {
-      scheduleOnRN(onAction, action, liveView.get());
-    }
-    if (previous.phase !== state.phase && (state.phase === 'idle' || previous.phase === 'panning')) {
-      scheduleOnRN(onAction, {type: previous.phase === 'panning' ? 'endPan' : 'endGesture'}, liveView.get());
-    }
-  };
+/** Runs `event` through the gesture machine and publishes the result. */
+function applyEvent({rules, liveView, gesture, cursor, onAction}, event) {
+  'worklet';
+  const previous = gesture.get();
+  const {state, view, action} = reduceGesture(previous, event, {...rules.get(), view: liveView.get()});
+  gesture.set(state);
+  if (view) {
+    liveView.set(view);
+  }
+  if (action && endsEdit(action)) {
+    // The cursor stands in for the edited point until React has drawn that point.
+    cursor.set({...previous.cursor, edit: action.type, point: action.point, isReleased: true});
+  } else if (state.cursor !== previous.cursor) {
+    cursor.set(state.cursor);
+  }
+  if (action) {
+    scheduleOnRN(onAction, action, liveView.get());
+  }
+  if (previous.phase !== state.phase && (state.phase === 'idle' || previous.phase === 'panning')) {
+    scheduleOnRN(onAction, {type: previous.phase === 'panning' ? 'endPan' : 'endGesture'}, liveView.get());
+  }
 }
 
-function createTouchGesture({applyEvent, liveView, gesture, cursor, holdTimer, onAction}) {
-  function startGesture(event, stateManager) {
-    'worklet';
-    cancelAnimation(liveView);
-    gesture.set(IDLE_GESTURE);
-    cursor.set(null);
-    stateManager.activate();
-    holdTimer.set(0);
-    holdTimer.set(
-      withTiming(1, HOLD_TIMING, (isFinished) => {
-        'worklet';
-        if (isFinished) {
-          applyEvent({type: 'hold'});
-        }
-      }),
-    );
-    scheduleOnRN(onAction, {type: 'startGesture', tool: event.tool}, liveView.get());
-  }
+function startGesture(inputs, event, stateManager) {
+  'worklet';
+  const {liveView, gesture, cursor, holdTimer, onAction} = inputs;
+  cancelAnimation(liveView);
+  gesture.set(IDLE_GESTURE);
+  cursor.set(null);
+  stateManager.activate();
+  holdTimer.set(0);
+  holdTimer.set(
+    withTiming(1, HOLD_TIMING, (isFinished) => {
+      'worklet';
+      if (isFinished) {
+        applyEvent(inputs, {type: 'hold'});
+      }
+    }),
+  );
+  scheduleOnRN(onAction, {type: 'startGesture', tool: event.tool}, liveView.get());
+}
 
+function createTouchGesture(inputs) {
+  const {gesture, holdTimer} = inputs;
   return Gesture.Manual()
     .withTestId('viewerTouches')
     .onTouchesDown((touchEvent, stateManager) => {
       'worklet';
       const event = toMachineEvent('down', touchEvent);
       if (touchEvent.numberOfTouches === event.touches.length) {
-        startGesture(event, stateManager);
-        applyEvent(event);
+        startGesture(inputs, event, stateManager);
+        applyEvent(inputs, event);
       } else if (gesture.get().phase !== 'idle') {
-        applyEvent(event);
+        applyEvent(inputs, event);
       }
     })
     .onTouchesMove((touchEvent) => {
       'worklet';
-      applyEvent(toMachineEvent('move', touchEvent));
+      applyEvent(inputs, toMachineEvent('move', touchEvent));
     })
     .onTouchesUp((touchEvent, stateManager) => {
       'worklet';
-      applyEvent(toMachineEvent('up', touchEvent));
+      applyEvent(inputs, toMachineEvent('up', touchEvent));
       if (touchEvent.numberOfTouches === 0) {
         stateManager.end();
       }
     })
     .onTouchesCancelled((touchEvent, stateManager) => {
       'worklet';
-      applyEvent({type: 'cancel'});
+      applyEvent(inputs, {type: 'cancel'});
       stateManager.fail();
     })
     .onFinalize(() => {
       'worklet';
       cancelAnimation(holdTimer);
-      applyEvent({type: 'cancel'});
+      applyEvent(inputs, {type: 'cancel'});
     });
 }
 
@@ -126,15 +126,11 @@ export function useViewerGesture({currentRules, liveView, gesture, cursor, onAct
   const rules = useSharedValue(currentRules);
   useLayoutEffect(() => rules.set(currentRules), [rules, currentRules]);
 
-  const applyEvent = useMemo(
-    () => createEventHandler({rules, liveView, gesture, cursor, onAction}),
-    [rules, liveView, gesture, cursor, onAction],
+  const inputs = useMemo(
+    () => ({rules, liveView, gesture, cursor, holdTimer, onAction}),
+    [rules, liveView, gesture, cursor, holdTimer, onAction],
   );
   // After a resize the contacts' coordinates belong to the previous viewport, so their gesture ends without an edit.
-  useEffect(() => scheduleOnUI(applyEvent, {type: 'cancel'}), [applyEvent, currentRules.bounds]);
-
-  return useMemo(() => {
-    const inputs = {applyEvent, rules, liveView, gesture, cursor, holdTimer, onAction};
-    return Gesture.Simultaneous(createTouchGesture(inputs), createHoverGesture(inputs));
-  }, [applyEvent, rules, liveView, gesture, cursor, holdTimer, onAction]);
+  useEffect(() => scheduleOnUI(applyEvent, inputs, {type: 'cancel'}), [inputs, currentRules.bounds]);
+  return useMemo(() => Gesture.Simultaneous(createTouchGesture(inputs), createHoverGesture(inputs)), [inputs]);
 }
