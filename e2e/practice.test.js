@@ -87,6 +87,18 @@ it('scores a test on its points and calls, and reviews the miss', async () => {
   expect(page.errorMessages).toEqual([]);
 });
 
+it('shows the teaching note of a finished test only on request', async () => {
+  const params = {systemId: 'tweed', sampleId: 'leila'};
+  const page = await openApp({scenario: createPracticeScenario('practiceTest', params)});
+  await placeTestLandmarks(page, params);
+  await submitCalls(page, 'Class I', 'Average');
+  await getControl(page, 'Show teaching note').waitFor();
+  expect(await getVisibleText(page, /^Leila: /).count()).toBe(0);
+
+  await pressControl(page, 'Show teaching note');
+  await waitForText(page, /^Leila: /);
+});
+
 it('compares a tracing with the reference, point by point and value by value', async () => {
   const page = await openApp({scenario: createComparisonScenario({Go: {x: 0, y: -8}})});
   expect(await waitForText(page, /off target$/)).toBe('1 off target');

@@ -6,6 +6,7 @@ import {AppBar} from '../../../components/AppBar';
 import {Banner} from '../../../components/Banner';
 import {BottomBar} from '../../../components/BottomBar';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {Deferred} from '../../../components/Deferred';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
 import {LoadingState} from '../../../components/LoadingState';
@@ -93,7 +94,8 @@ export function PracticeProgressScreen() {
             onAction={() => dispatch(openPractice())}
           />
         )}
-        {status === 'ready' && <ProgressContent progress={progress} onPractise={startDrill} />}
+        {/* Each attempt of a drill changes the progress, and the drill's feedback comes first. */}
+        <Deferred>{status === 'ready' && <ProgressContent progress={progress} onPractise={startDrill} />}</Deferred>
       </ScrollContent>
       {status === 'ready' && (
         <BottomBar>

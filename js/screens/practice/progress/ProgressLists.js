@@ -1,6 +1,6 @@
 import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {getLandmark} from '../../../catalog/landmarks';
 import {getSystem} from '../../../catalog/systems';
 import {AppText} from '../../../components/AppText';
@@ -11,6 +11,7 @@ import {SectionHeading} from '../../../components/SectionHeading';
 import {formatDuration} from '../../../core/format/formatDuration';
 import {useFormat} from '../../../hooks/useFormat';
 import {useLayout} from '../../../hooks/useLayout';
+import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {spacing} from '../../../theme/spacing';
 import {StatusMark} from './StatusMark';
 
@@ -62,8 +63,9 @@ export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPr
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const [isExpanded, setIsExpanded] = useState(false);
-  // The lower sections start below the fold on a phone, so they follow the first frame.
-  const hasLowerSections = useDeferredValue(true, false);
+  const [size, onLayout] = useMeasuredSize();
+  // The lower sections start below the fold on a phone, so they follow the charts, which wait for the first layout.
+  const hasLowerSections = useDeferredValue(Boolean(size));
   const otherLandmarks = landmarks.slice(nextLandmarks.length);
   const shownLandmarks = isExpanded ? otherLandmarks : otherLandmarks.slice(0, COLLAPSED_ROW_COUNT);
   const renderLandmark = (landmark) => <LandmarkRow key={landmark.code} landmark={landmark} onPractise={onPractise} />;
@@ -76,7 +78,7 @@ export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPr
     />
   );
   return (
-    <>
+    <View onLayout={onLayout}>
       <SectionHeading title={t('practice.progress.next')} />
       {nextLandmarks.length > 0 ? (
         <ListGroup>{nextLandmarks.map(renderLandmark)}</ListGroup>
@@ -107,7 +109,7 @@ export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPr
           </ListGroup>
         </>
       )}
-    </>
+    </View>
   );
 }
 

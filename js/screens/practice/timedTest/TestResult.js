@@ -1,10 +1,11 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {analyseSample} from '../../../catalog/practice';
 import {AppText} from '../../../components/AppText';
 import {ComparisonView} from '../../../components/comparison/ComparisonView';
 import {ValueTable} from '../../../components/comparison/ValueTable';
+import {PillButton} from '../../../components/PillButton';
 import {GradeSummary} from '../../../components/practice/GradeSummary';
 import {VerdictRow} from '../../../components/practice/VerdictRow';
 import {formatDuration} from '../../../core/format/formatDuration';
@@ -12,6 +13,31 @@ import {CALL_OPTIONS} from '../../../core/practice/summarizeAttempts';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormat} from '../../../hooks/useFormat';
 import {spacing} from '../../../theme/spacing';
+
+/** The note stays closed until it is asked for, because it answers more than the test's two calls. */
+function TeachingNote({sample: {label, teachingNote}}) {
+  const {t} = useTranslation();
+  const [isShown, setIsShown] = useState(false);
+  if (!isShown) {
+    return (
+      <PillButton
+        variant="tonal"
+        isCompact
+        icon="school-outline"
+        label={t('practice.test.showNote')}
+        onPress={() => setIsShown(true)}
+      />
+    );
+  }
+  return (
+    <View>
+      <AppText variant="label">{`${label}: ${teachingNote.title}`}</AppText>
+      <AppText variant="small" color="textSecondary">
+        {teachingNote.text}
+      </AppText>
+    </View>
+  );
+}
 
 function Score({test: {sample, calls, result}}) {
   const {t} = useTranslation();
@@ -46,12 +72,7 @@ function Score({test: {sample, calls, result}}) {
       </View>
       <GradeSummary attempts={result.attempts} />
       <View>{Object.keys(CALL_OPTIONS).map(renderCall)}</View>
-      <View>
-        <AppText variant="label">{`${sample.label}: ${teachingNote.title}`}</AppText>
-        <AppText variant="small" color="textSecondary">
-          {teachingNote.text}
-        </AppText>
-      </View>
+      <TeachingNote sample={sample} />
     </>
   );
 }
