@@ -1,4 +1,4 @@
-import {memo, useEffect, useMemo, useState} from 'react';
+import {memo, useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useDerivedValue, useSharedValue, withTiming} from 'react-native-reanimated';
 import {LABEL_HEIGHT, layOutMarkerLabels} from '../../core/viewer/labelLayout';
@@ -49,9 +49,12 @@ const Marker = memo(function Marker(props) {
 /** Draws `markers` at a constant size. They follow `liveView`; their labels are laid out for `settledView`. */
 export const MarkerLayer = memo(function MarkerLayer({markers, liveView, settledView, viewport, cursor, canPlace}) {
   const [initialIds] = useState(() => new Set(markers.map(({id}) => id)));
+  // A new ring is drawn first. The labels that it displaces follow in a background render.
+  const labelledMarkers = useDeferredValue(markers);
+  const keepsCenterClear = useDeferredValue(canPlace);
   const labelBoxes = useMemo(
-    () => layOutMarkerLabels(markers, settledView, viewport, canPlace),
-    [markers, settledView, viewport, canPlace],
+    () => layOutMarkerLabels(labelledMarkers, settledView, viewport, keepsCenterClear),
+    [labelledMarkers, settledView, viewport, keepsCenterClear],
   );
   const draggedId = useDerivedValue(() => cursor.get()?.target?.id ?? null);
   return markers.map((marker) => (

@@ -1,10 +1,11 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {analyseCase} from '../../catalog/analysis';
 import {getMeasurement} from '../../catalog/measurements';
 import {AppText} from '../../components/AppText';
 import {FlagLabel, FlagMark} from '../../components/results/FlagLabel';
-import {selectAnalysis} from '../../state/analysisSelectors';
+import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme/spacing';
 
 const TEXT_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: 1.2};
@@ -24,7 +25,13 @@ function listRows(analysis, {landmarks, selectedCode, code}) {
 /** Up to `count` of the measurements that the placed points already give. */
 export function LiveValues({session, count, isRoomy}) {
   const {t} = useTranslation();
-  const analysis = useSelector((state) => selectAnalysis(state, session.patient.id, session.system.id));
+  const {decimalSeparator} = useFormat();
+  const {system, tracedCase} = session;
+  // Not a selector: a store subscription would run the analysis before the placed point is drawn.
+  const analysis = useMemo(
+    () => analyseCase(system, tracedCase, {decimalSeparator}),
+    [system, tracedCase, decimalSeparator],
+  );
   const rows = listRows(analysis, session).slice(0, count);
   const renderRow = ({measurementId, shortName, valueText, flag}) => (
     <View key={measurementId} style={{width: `${100 / count}%`, paddingRight: spacing.tiny}}>

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {findSuspectLandmarks} from '../../catalog/anatomy';
 import {sortLandmarkCodes} from '../../catalog/landmarks';
+import {selectCase} from '../../state/analysisSelectors';
 import {selectLandmarks, selectPoints} from '../../state/landmarkSelectors';
 import {selectCanTrace, selectPatient} from '../../state/patientSelectors';
 import {selectSystem, selectTracing} from '../../state/tracingSelectors';
@@ -29,6 +30,7 @@ export function useTracingData({patientId, systemId, landmarkCode, extraLandmark
   const tracing = useSelector((state) => selectTracing(state, patientId, systemId));
   const landmarks = useSelector((state) => selectLandmarks(state, patientId));
   const points = useSelector((state) => selectPoints(state, patientId));
+  const tracedCase = useSelector((state) => selectCase(state, patientId));
   const canTrace = useSelector((state) => selectCanTrace(state, patientId));
 
   return useMemo(() => {
@@ -48,6 +50,7 @@ export function useTracingData({patientId, systemId, landmarkCode, extraLandmark
       tracing,
       landmarks,
       points,
+      tracedCase,
       canTrace,
       codes,
       requiredCodes,
@@ -55,5 +58,5 @@ export function useTracingData({patientId, systemId, landmarkCode, extraLandmark
       statuses,
       isComplete,
     };
-  }, [patient, system, tracing, landmarks, points, canTrace, landmarkCode, extraLandmarkCodes]);
+  }, [patient, system, tracing, landmarks, points, tracedCase, canTrace, landmarkCode, extraLandmarkCodes]);
 }
