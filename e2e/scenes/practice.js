@@ -28,7 +28,7 @@ const TRACING_ERRORS = {
 const COMPARISON_SCENARIO = createComparisonScenario(TRACING_ERRORS, {notVisibleCodes: ['D']});
 
 const showProgress = (scenario) => createPracticeScenario('practiceProgress', undefined, scenario);
-const press = (name, role) => (page) => pressControl(page, name, role);
+const createPressStep = (name, role) => (page) => pressControl(page, name, role);
 
 async function pressAndSettle(page, name) {
   await pressControl(page, name);
@@ -70,7 +70,7 @@ export const scenes = [
   {name: 'practice-home', scenario: {practice: PRACTICE}},
   {name: 'practice-hub-new', scenario: {routes: HUB_ROUTES}},
   {name: 'practice-hub-started', scenario: {routes: HUB_ROUTES, practice: PRACTICE}},
-  {name: 'practice-hub-systems', scenario: {routes: HUB_ROUTES}, prepare: press(/^Timed test/)},
+  {name: 'practice-hub-systems', scenario: {routes: HUB_ROUTES}, prepare: createPressStep(/^Timed test/)},
 
   {name: 'practice-round-prompt', scenario: createRoundScenario('adam', ROUND_CODES)},
   {
@@ -115,12 +115,16 @@ export const scenes = [
   {name: 'practice-progress-first', scenario: showProgress({practice: {attemptCount: 10}})},
   {name: 'practice-progress-trend', scenario: showProgress({practice: PRACTICE})},
   {name: 'practice-progress-all', scenario: showProgress({practice: {attemptCount: 480, landmarkCount: 95}})},
-  {name: 'practice-progress-reset', scenario: showProgress({practice: PRACTICE}), prepare: press('Reset progress')},
+  {
+    name: 'practice-progress-reset',
+    scenario: showProgress({practice: PRACTICE}),
+    prepare: createPressStep('Reset progress'),
+  },
   {name: 'practice-progress-unreadable', scenario: showProgress({records: {'practiceHistory/learner': '{'}})},
 
   {name: 'comparison-points', scenario: COMPARISON_SCENARIO},
   {name: 'comparison-point', scenario: COMPARISON_SCENARIO, prepare: (page) => pressAndSettle(page, /^Gonion/)},
-  {name: 'comparison-values', scenario: COMPARISON_SCENARIO, prepare: press('Values', 'tab')},
+  {name: 'comparison-values', scenario: COMPARISON_SCENARIO, prepare: createPressStep('Values', 'tab')},
   {
     name: 'comparison-unscored',
     scenario: createComparisonScenario({}, {}, 'ricketts'),

@@ -68,17 +68,17 @@ export function measureEffect(sample, {code, point}) {
   if (!measurementId || !point) {
     return null;
   }
-  const measure = (points) => measureCase({...sample, points}, [measurementId])[measurementId];
-  const value = measure({...sample.referencePoints, [code]: point});
-  const referenceValue = measure(sample.referencePoints);
+  const measurePoints = (points) => measureCase({...sample, points}, [measurementId])[measurementId];
+  const value = measurePoints({...sample.referencePoints, [code]: point});
+  const referenceValue = measurePoints(sample.referencePoints);
   return value === null ? null : {measurement: getMeasurement(measurementId), referenceValue, value};
 }
 
 /** Returns the class, growth pattern or maturation stage that the attempt's point alone changes, or undefined. */
 export function findChangedConclusion(sample, {code, point}, options) {
-  const analyse = (points) => analyseSample(getSystem(OVERVIEW_SYSTEM_ID), sample, points, options);
+  const analysePoints = (points) => analyseSample(getSystem(OVERVIEW_SYSTEM_ID), sample, points, options);
   const points = point ? {...sample.referencePoints, [code]: point} : sample.referencePoints;
-  return compareConclusions(analyse(points), analyse(sample.referencePoints)).find(
+  return compareConclusions(analysePoints(points), analysePoints(sample.referencePoints)).find(
     ({id, isSame}) => !isSame && MAIN_CONCLUSION_IDS.includes(id),
   );
 }

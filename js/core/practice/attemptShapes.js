@@ -20,12 +20,12 @@ function buildCasedPaths(pathData, stroke, strokeWidth = 1.5) {
 
 /** Draws each attempt as the reference's ring, the learner's diamond and the line between them. */
 export function buildPairShapes(attempts, view, palette) {
-  const locate = (point) => toScreenPoint(point, view);
+  const toScreen = (point) => toScreenPoint(point, view);
   const size = MARK_SIZES[attempts.length > 1 ? 'several' : 'single'];
   const placedAttempts = attempts.filter(({point}) => point);
-  const lines = placedAttempts.map(({point, area}) => buildPolylineData([area.center, point].map(locate)));
-  const rings = attempts.map(({area}) => buildCircleData(locate(area.center), size * RING_RADIUS_FRACTION));
-  const diamonds = placedAttempts.map(({point}) => buildDiamondData(locate(point), size));
+  const lines = placedAttempts.map(({point, area}) => buildPolylineData([area.center, point].map(toScreen)));
+  const rings = attempts.map(({area}) => buildCircleData(toScreen(area.center), size * RING_RADIUS_FRACTION));
+  const diamonds = placedAttempts.map(({point}) => buildDiamondData(toScreen(point), size));
   return [
     ...mergePaths(lines, {stroke: palette.textPrimary, strokeWidth: 1.25}),
     ...buildCasedPaths(rings, palette.primary),

@@ -17,28 +17,28 @@ function createRow(identity, before, after, decimalSeparator) {
   }
   const isChanged = before.valueText !== after.valueText;
   // The change is that of the values as shown, so that the three figures of a row add up.
-  const round = ({value}) => roundForUnit(value, identity.unit);
+  const roundValue = ({value}) => roundForUnit(value, identity.unit);
   const changeText = isChanged
-    ? formatValue(round(after) - round(before), identity.unit, {decimalSeparator, hasPlusSign: true})
+    ? formatValue(roundValue(after) - roundValue(before), identity.unit, {decimalSeparator, hasPlusSign: true})
     : '';
   return {...identity, before, after, changeText, status: isChanged ? 'changed' : 'unchanged'};
 }
 
 function createOutcomeRow(id, {before, after}, {decimalSeparator, hasPlusSign}) {
-  const describe = (value) => ({
+  const describeValue = (value) => ({
     value,
     valueText: formatValue(value, 'mm', {decimalSeparator, hasPlusSign}),
     flag: 'none',
   });
   const identity = {id, shortName: null, unit: 'mm', isOutcome: true, isEstimate: false};
-  return createRow(identity, describe(before), describe(after), decimalSeparator);
+  return createRow(identity, describeValue(before), describeValue(after), decimalSeparator);
 }
 
 function createMeasurementRow(beforeRow, afterRow, {isSoftTissueEstimate, decimalSeparator}) {
   const {measurementId: id, shortName, unit} = beforeRow;
-  const describe = ({value, valueText, flag}) => (value === null ? null : {value, valueText, flag});
+  const describeValue = ({value, valueText, flag}) => (value === null ? null : {value, valueText, flag});
   const identity = {id, shortName, unit, isOutcome: false, isEstimate: isSoftTissueEstimate(id)};
-  return createRow(identity, describe(beforeRow), describe(afterRow), decimalSeparator);
+  return createRow(identity, describeValue(beforeRow), describeValue(afterRow), decimalSeparator);
 }
 
 /**

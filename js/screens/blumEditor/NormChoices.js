@@ -5,9 +5,9 @@ import {TextField} from '../../components/TextField';
 import {ToggleRow} from '../../components/ToggleRow';
 import {getUnitSuffix, localizeDecimals} from '../../core/format/formatNumber';
 import {MAX_FIGURE, NO_NORM, TYPED_NORM, validateDraftRow} from '../../core/systems/selectionDraft';
+import {useFormat} from '../../hooks/useFormat';
 import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
-import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme/spacing';
 
 // A mean can be negative, and the decimal keypad of iOS has no minus key.

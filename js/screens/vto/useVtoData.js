@@ -17,8 +17,8 @@ function useRemedies({patientId, systemId, isReference}) {
     // The screen is pushed, so that Back returns to the moves as they were.
     const placeLandmarks = (codes) =>
       navigation.push('tracing', {patientId, systemId, landmarkCode: codes[0], extraLandmarkCodes: codes});
-    const calibrate = () => navigation.push('calibration', {patientId});
-    return {placeLandmarks: canPlace ? placeLandmarks : null, calibrate: canCalibrate ? calibrate : null};
+    const openCalibration = () => navigation.push('calibration', {patientId});
+    return {placeLandmarks: canPlace ? placeLandmarks : null, calibrate: canCalibrate ? openCalibration : null};
   }, [navigation, patientId, systemId, canPlace, canCalibrate]);
 }
 

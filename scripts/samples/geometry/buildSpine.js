@@ -4,7 +4,7 @@ import maturationStages from '../data/spine/maturationStages.json';
 import upperSpine from '../data/spine/upperSpine.json';
 import vertebra from '../data/spine/vertebra.json';
 import {displacePoint, getNoisePhase} from '../raster/noise';
-import {interpolate, smoothStep} from '../raster/profiles';
+import {interpolateNumber, smoothStep} from '../raster/profiles';
 import {createRandom, sampleSymmetric} from '../raster/random';
 import {mapValues, moveLayer, toPoint} from './points';
 import {traceLayer} from './sampleContour';
@@ -56,7 +56,7 @@ function createVertebraParts(level, top, stage, random) {
     const widthShare = x / nominalSize.width;
     const upperBorder = widthShare * (1 - taper) * stage.height;
     const lowerBorder = stage.height - concavity * getConcavityProfile(x);
-    const bodyY = interpolate(upperBorder, lowerBorder, y / nominalSize.height) + ENDPLATE_SLOPE * x;
+    const bodyY = interpolateNumber(upperBorder, lowerBorder, y / nominalSize.height) + ENDPLATE_SLOPE * x;
     return {x: C2_CORNER.x + widthShare * width, y: top + bodyY};
   }
   const mapArchPoint = ({x, y}) => ({x: C2_CORNER.x + x * stage.upperSpineScale, y: top + y * archScale});
@@ -65,17 +65,17 @@ function createVertebraParts(level, top, stage, random) {
     return mapArchPoint({x: x - reach * (spinousLength - 1), y: y + reach * spinousDroop});
   }
 
-  const nameLayers = (layers) => layers.map((layer) => ({...layer, name: `c${level}${layer.name}`}));
+  const prefixLayerNames = (layers) => layers.map((layer) => ({...layer, name: `c${level}${layer.name}`}));
   const corners = Object.entries(vertebra.landmarks).map(([suffix, position]) => [`C${level}${suffix}`, position]);
   const spinousProcess = vertebra.spinousProcesses[Math.floor(random() * vertebra.spinousProcesses.length)];
   return [
     createPart(
-      nameLayers(vertebra.bodyLayers),
+      prefixLayerNames(vertebra.bodyLayers),
       level > LAST_LANDMARK_LEVEL ? {} : Object.fromEntries(corners),
       mapBodyPoint,
     ),
-    createPart(nameLayers(vertebra.archLayers), {}, mapArchPoint),
-    createPart(nameLayers([spinousProcess]), {}, mapSpinousPoint),
+    createPart(prefixLayerNames(vertebra.archLayers), {}, mapArchPoint),
+    createPart(prefixLayerNames([spinousProcess]), {}, mapSpinousPoint),
   ];
 }
 

@@ -2,7 +2,7 @@ import {ATLAS} from '../../../js/catalog/anatomy';
 import {measureHeading} from '../../../js/core/geometry/angles';
 import {addScaledVector, addVectors, subtractVectors} from '../../../js/core/geometry/vectors';
 import permanentTeeth from '../data/teeth/permanentTeeth.json';
-import {interpolate} from '../raster/profiles';
+import {interpolateNumber} from '../raster/profiles';
 import {createRandom, sampleSymmetric} from '../raster/random';
 import {mapValues, toPoint} from './points';
 import {isUpperTooth, locateToothPoint, mapToothPoint} from './toothFrame';
@@ -45,12 +45,12 @@ function placeArchTooth(tooth, incisor, {jaws, bite}) {
   const molarShift = isUpperTooth(tooth)
     ? jaws.maxilla[0] + bite.upperMolarShift
     : incisorOffset.x / 2 + LOWER_MOLAR_CHIN_SHARE * jaws.chin[0];
-  const shift = interpolate(molarShift, incisorOffset.x, tooth.incisorShare);
+  const shift = interpolateNumber(molarShift, incisorOffset.x, tooth.incisorShare);
   const molarDistance = tooth.tip.x + shift - ATLAS.points.U6C.x;
   const planeDrop = bite.molarDrop + bite.occlusalSlope * molarDistance + ATLAS_OCCLUSAL_SLOPE * shift;
   return {
     ...tooth,
-    tip: addVectors(tooth.tip, {x: shift, y: interpolate(planeDrop, incisorOffset.y, tooth.incisorShare ** 3)}),
+    tip: addVectors(tooth.tip, {x: shift, y: interpolateNumber(planeDrop, incisorOffset.y, tooth.incisorShare ** 3)}),
     tilt: tooth.tilt + (incisor.tilt - atlasIncisor.tilt) * tooth.incisorShare ** 2,
   };
 }

@@ -1,6 +1,6 @@
 import {evaluateCurve, getCurves} from '../../../js/core/anatomy/spline';
 import {measureDistance} from '../../../js/core/geometry/vectors';
-import {interpolate, smoothStep} from '../raster/profiles';
+import {interpolateNumber, smoothStep} from '../raster/profiles';
 import {parsePath} from './parsePath';
 
 /** The approximate distance in mm between consecutive points of a contour. */
@@ -16,8 +16,8 @@ function sampleCurve(curve) {
     // A Bézier curve does not advance at constant speed, so points are chosen by distance.
     if (step === 0 || measureDistance({x, y}, points.at(-1)) > 0.85 * CONTOUR_STEP) {
       const blend = smoothStep(0, stepCount, step);
-      const weight = interpolate(start.weight, end.weight, blend);
-      points.push({x, y, weight, edgeWeight: interpolate(start.edgeWeight, end.edgeWeight, blend)});
+      const weight = interpolateNumber(start.weight, end.weight, blend);
+      points.push({x, y, weight, edgeWeight: interpolateNumber(start.edgeWeight, end.edgeWeight, blend)});
     }
   }
   return points;

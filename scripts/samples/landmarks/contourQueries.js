@@ -35,7 +35,7 @@ export function findLineCrossing(contour, line) {
   return findBest(contour, (point) => -Math.abs(measureSignedDistance(point, line)));
 }
 
-export function measureContourDistance(contour, point) {
+function measureContourDistance(contour, point) {
   return measureDistance(point, findNearestPoint(contour, point));
 }
 

@@ -10,18 +10,18 @@ const BOUNDARY_TOLERANCE = 0.3;
  */
 export function createLayerProbe(anatomy, layerName) {
   const contour = anatomy.getContour(layerName);
-  const locate = (name) => anatomy.locatePoint(name, layerName);
-  const selectAround = (name, radius = SEARCH_RADIUS) => selectNear(contour, locate(name), radius);
-  const selectBetween = (startName, endName) => selectSection(contour, locate(startName), locate(endName));
+  const locatePoint = (name) => anatomy.locatePoint(name, layerName);
+  const selectAround = (name, radius = SEARCH_RADIUS) => selectNear(contour, locatePoint(name), radius);
+  const selectBetween = (startName, endName) => selectSection(contour, locatePoint(startName), locatePoint(endName));
 
   /** Throws when the contour has no turning point there, because the landmark could not be found on the image. */
   function findExtremeNear(name, direction, radius = SEARCH_RADIUS) {
     const extreme = findExtreme(selectAround(name, radius), direction);
-    if (measureDistance(extreme, locate(name)) > radius - BOUNDARY_TOLERANCE) {
+    if (measureDistance(extreme, locatePoint(name)) > radius - BOUNDARY_TOLERANCE) {
       throw new Error(`Layer ${layerName} of ${anatomy.id} has no extreme point within ${radius} mm of ${name}.`);
     }
     return extreme;
   }
 
-  return {contour, locate, selectAround, selectBetween, findExtremeNear};
+  return {contour, locate: locatePoint, selectAround, selectBetween, findExtremeNear};
 }

@@ -13,7 +13,7 @@ function findNearestIndices(points, {left, top, spacing, columnCount, rowCount})
   const nearestIndices = new Int32Array(columnCount * rowCount);
   const squaredDistances = new Float32Array(columnCount * rowCount).fill(Infinity);
 
-  function offerPoint(pointIndex, column, row) {
+  function updateNearestPoint(pointIndex, column, row) {
     const cell = row * columnCount + column;
     const offsetX = columns[pointIndex] - column;
     const offsetY = rows[pointIndex] - row;
@@ -27,20 +27,20 @@ function findNearestIndices(points, {left, top, spacing, columnCount, rowCount})
   // A point outside the grid seeds the border cell nearest to it.
   const clampIndex = (position, count) => clampNumber(Math.round(position), 0, count - 1);
   points.forEach((_, index) =>
-    offerPoint(index, clampIndex(columns[index], columnCount), clampIndex(rows[index], rowCount)),
+    updateNearestPoint(index, clampIndex(columns[index], columnCount), clampIndex(rows[index], rowCount)),
   );
 
   for (const direction of [1, -1]) {
     for (let row = direction > 0 ? 0 : rowCount - 1; row >= 0 && row < rowCount; row += direction) {
       const start = row * columnCount;
       const previousStart = clampIndex(row - direction, rowCount) * columnCount;
-      offerPoint(nearestIndices[previousStart], 0, row);
+      updateNearestPoint(nearestIndices[previousStart], 0, row);
       for (let column = 1; column < columnCount; column++) {
-        offerPoint(nearestIndices[previousStart + column], column, row);
-        offerPoint(nearestIndices[start + column - 1], column, row);
+        updateNearestPoint(nearestIndices[previousStart + column], column, row);
+        updateNearestPoint(nearestIndices[start + column - 1], column, row);
       }
       for (let column = columnCount - 2; column >= 0; column--) {
-        offerPoint(nearestIndices[start + column + 1], column, row);
+        updateNearestPoint(nearestIndices[start + column + 1], column, row);
       }
     }
   }

@@ -87,11 +87,13 @@ export function addToBand(grid, getValue, field, [minimum, maximum]) {
 export function addResampled(target, source) {
   const {columnCount, values} = target;
   const ratio = target.spacing / source.spacing;
-  const locate = (index, count) => clampNumber((index + 0.5) * ratio - 0.5, 0, count - 1.001);
-  const sourceColumns = Float64Array.from({length: columnCount}, (_, column) => locate(column, source.columnCount));
+  const toSourcePosition = (index, count) => clampNumber((index + 0.5) * ratio - 0.5, 0, count - 1.001);
+  const sourceColumns = Float64Array.from({length: columnCount}, (_, column) =>
+    toSourcePosition(column, source.columnCount),
+  );
   const line = new Float32Array(source.columnCount);
   for (let row = 0; row < target.rowCount; row++) {
-    const sourceRow = locate(row, source.rowCount);
+    const sourceRow = toSourcePosition(row, source.rowCount);
     const start = Math.floor(sourceRow) * source.columnCount;
     const rowFraction = sourceRow % 1;
     for (let column = 0; column < line.length; column++) {

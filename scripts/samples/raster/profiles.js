@@ -6,7 +6,7 @@ export function smoothStep(start, end, value) {
   return fraction * fraction * (3 - 2 * fraction);
 }
 
-export function interpolate(start, end, fraction) {
+export function interpolateNumber(start, end, fraction) {
   return start + (end - start) * fraction;
 }
 

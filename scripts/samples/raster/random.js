@@ -6,7 +6,7 @@ const UNIFORM_TERM_COUNT = 4;
 const UNIFORM_VARIANCE = 1 / 12;
 
 /** Returns a 32-bit hash of `text`. */
-export function hashText(text) {
+function hashText(text) {
   let hash = POLYNOMIAL_HASH.seed;
   for (const byte of Buffer.from(text)) {
     hash = (hash * POLYNOMIAL_HASH.base + byte) % UINT32_RANGE;

@@ -1,6 +1,6 @@
 import {blurGrid} from '../raster/blurGrid';
 import {addResampled, addToGrid, createGrid, resampleGrid, sampleGrid} from '../raster/grid';
-import {interpolate} from '../raster/profiles';
+import {interpolateNumber} from '../raster/profiles';
 
 const BAND_SIGMAS = [0.3, 0.7, 1.5, 3.2, 7, 14];
 const CELLS_PER_SIGMA = 2;
@@ -16,7 +16,7 @@ function createCurve(knots) {
   addToGrid(table, (input) => {
     const index = knots.findIndex(([knotInput]) => knotInput >= input);
     const [start, end] = [knots[index - 1], knots[index]];
-    return interpolate(start[1], end[1], (input - start[0]) / (end[0] - start[0]));
+    return interpolateNumber(start[1], end[1], (input - start[0]) / (end[0] - start[0]));
   });
   const smoothTable = blurGrid(table, CURVE_SMOOTHING);
   return (input) => sampleGrid(smoothTable, input, 0);

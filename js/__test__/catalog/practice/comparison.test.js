@@ -6,11 +6,11 @@ import {compareConclusions, compareValues} from '../../../core/practice/compareA
 
 const sample = getSample('adam');
 const {A, N} = sample.referencePoints;
-const analyse = (changes) =>
+const analyseChanges = (changes) =>
   analyseSample(getSystem('steiner'), sample, {...sample.referencePoints, ...changes}, {decimalSeparator: '.'});
-const reference = analyse();
+const reference = analyseChanges();
 // Turning A about N changes SNA by exactly that angle.
-const protruded = analyse({A: addVectors(N, rotateVector(subtractVectors(A, N), -8))});
+const protruded = analyseChanges({A: addVectors(N, rotateVector(subtractVectors(A, N), -8))});
 
 const findValue = (analysis, id) => compareValues(analysis, reference).find(({row}) => row.measurementId === id);
 
@@ -23,7 +23,7 @@ it('leaves a value that does not use the point unchanged', () => {
 });
 
 it('gives no difference for a value that the tracing lacks', () => {
-  expect(findValue(analyse({A: undefined}), 'sna')).toMatchObject({difference: null, isFlagChanged: false});
+  expect(findValue(analyseChanges({A: undefined}), 'sna')).toMatchObject({difference: null, isFlagChanged: false});
 });
 
 it('leaves a landmark that the sample hides out of the attempts', () => {

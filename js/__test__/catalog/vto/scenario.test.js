@@ -9,7 +9,7 @@ import {CLASS_II_CASE, keepLandmarks, omitLandmarks} from '../../fixtures/synthe
 
 const ADVANCE = [{segment: 'mandible', dxMm: 3, dyMm: 0, rotDeg: 0}];
 
-function compare(moves, systemId = 'steiner', tracedCase = CLASS_II_CASE) {
+function buildComparison(moves, systemId = 'steiner', tracedCase = CLASS_II_CASE) {
   return compareScenario(getSystem(systemId), tracedCase, {moves, frame: null}, {decimalSeparator: '.'});
 }
 
@@ -41,32 +41,32 @@ describe('a saved frame', () => {
 
 describe('the comparison rows', () => {
   it('lists the changed rows first and those that are not simulated last', () => {
-    const statuses = compare(ADVANCE, 'posture-growth-class').rows.map(({status}) => status);
+    const statuses = buildComparison(ADVANCE, 'posture-growth-class').rows.map(({status}) => status);
     const runs = statuses.filter((status, index) => status !== statuses[index - 1]);
     expect(runs).toEqual(['changed', 'unchanged', 'notSimulated']);
   });
 
   it('changes no row without a move', () => {
-    expect(new Set(compare([]).rows.map(({status}) => status))).toEqual(new Set(['unchanged']));
+    expect(new Set(buildComparison([]).rows.map(({status}) => status))).toEqual(new Set(['unchanged']));
   });
 
   it('reduces the overjet by the advance of the mandible', () => {
-    expect(findRow(compare(ADVANCE), 'overjet').changeText).toBe('−3.0\u00a0mm');
+    expect(findRow(buildComparison(ADVANCE), 'overjet').changeText).toBe('−3.0\u00a0mm');
   });
 
   it('shows the space that retracting the upper incisor uses', () => {
-    const comparison = compare([{segment: 'upperIncisor', dxMm: -2, dyMm: 0, rotDeg: 0}]);
+    const comparison = buildComparison([{segment: 'upperIncisor', dxMm: -2, dyMm: 0, rotDeg: 0}]);
     expect(findRow(comparison, 'upperArchSpace').after.valueText).toBe('−4.0\u00a0mm');
   });
 
   it('has no row for a measurement without its landmarks', () => {
-    expect(findRow(compare(ADVANCE, 'steiner', omitLandmarks(CLASS_II_CASE, ['A'])), 'sna')).toBeUndefined();
+    expect(findRow(buildComparison(ADVANCE, 'steiner', omitLandmarks(CLASS_II_CASE, ['A'])), 'sna')).toBeUndefined();
   });
 });
 
 describe('with only the required landmarks', () => {
   const listChangedIds = (moves, system) =>
-    compare(moves, system.id, keepLandmarks(CLASS_II_CASE, system.requiredLandmarkCodes))
+    buildComparison(moves, system.id, keepLandmarks(CLASS_II_CASE, system.requiredLandmarkCodes))
       .rows.filter(({status, isOutcome}) => status === 'changed' && !isOutcome)
       .map(({id}) => id);
 
@@ -83,7 +83,7 @@ describe('with only the required landmarks', () => {
 describe('the figure', () => {
   const options = {viewport: {width: 300, height: 300}, palette: lightPalette};
   const countDashedShapes = (moves) =>
-    buildVtoFigure(compare(moves), options).shapes.filter((shape) => shape.strokeDasharray).length;
+    buildVtoFigure(buildComparison(moves), options).shapes.filter((shape) => shape.strokeDasharray).length;
 
   it('estimates the profile after a move of the mandible', () => {
     expect(countDashedShapes(ADVANCE)).toBe(1);

@@ -8,11 +8,14 @@ import {CLASS_II_CASE, MIRRORED_CASE} from '../../fixtures/syntheticCases';
 
 describe.each([CLASS_II_CASE, MIRRORED_CASE])('$id', (tracedCase) => {
   const setup = createVtoSetup(tracedCase);
-  const simulate = (...moves) => simulateMoves(setup, moves);
+  const runSimulation = (...moves) => simulateMoves(setup, moves);
   const measureChange = (id, ...moves) =>
-    measureCase(simulate(...moves).simulatedCase)[id] - measureCase(tracedCase)[id];
+    measureCase(runSimulation(...moves).simulatedCase)[id] - measureCase(tracedCase)[id];
   const measureShift = (code, ...moves) =>
-    toAxisComponents(subtractVectors(simulate(...moves).simulatedCase.points[code], tracedCase.points[code]), setup);
+    toAxisComponents(
+      subtractVectors(runSimulation(...moves).simulatedCase.points[code], tracedCase.points[code]),
+      setup,
+    );
 
   it.each([
     ['upperIncisor', 'u1ToSn', 5],
@@ -40,17 +43,17 @@ describe.each([CLASS_II_CASE, MIRRORED_CASE])('$id', (tracedCase) => {
       {segment: 'lowerMolar', dxMm: 2, rotDeg: 8},
       {segment: 'mandible', dxMm: 4, rotDeg: -6},
     ];
-    expect(simulate(...moves)).toEqual(simulate(moves[1], moves[0]));
+    expect(runSimulation(...moves)).toEqual(runSimulation(moves[1], moves[0]));
   });
 
   it('leaves the original case untouched', () => {
     const serializedCase = JSON.stringify(tracedCase);
-    simulate({segment: 'mandible', dxMm: 4, rotDeg: 3}, {segment: 'upperIncisor', dxMm: -3});
+    runSimulation({segment: 'mandible', dxMm: 4, rotDeg: 3}, {segment: 'upperIncisor', dxMm: -3});
     expect(JSON.stringify(tracedCase)).toBe(serializedCase);
   });
 
   it('returns the original case when nothing moves', () => {
-    expect(simulate({segment: 'mandible', dxMm: 0}).simulatedCase).toBe(tracedCase);
+    expect(runSimulation({segment: 'mandible', dxMm: 0}).simulatedCase).toBe(tracedCase);
   });
 
   it.each([
@@ -75,7 +78,7 @@ describe.each([CLASS_II_CASE, MIRRORED_CASE])('$id', (tracedCase) => {
   });
 
   it('reports the overjet and overbite of the measurement table', () => {
-    const {outcome, simulatedCase} = simulate({segment: 'upperIncisor', dxMm: -3, dyMm: 1, rotDeg: -5});
+    const {outcome, simulatedCase} = runSimulation({segment: 'upperIncisor', dxMm: -3, dyMm: 1, rotDeg: -5});
     const [before, after] = [measureCase(tracedCase), measureCase(simulatedCase)];
     expectCloseValues(outcome.overjet, {before: before.overjet, after: after.overjet});
     expectCloseValues(outcome.overbite, {before: before.overbite, after: after.overbite});
@@ -88,7 +91,7 @@ describe.each([CLASS_II_CASE, MIRRORED_CASE])('$id', (tracedCase) => {
     [{segment: 'lowerMolar', dxMm: 2}, 0, -4],
     [{segment: 'mandible', dxMm: 5, rotDeg: -3}, 0, 0],
   ])('gives arch spaces for %j of %d and %d mm', (move, upperArchSpace, lowerArchSpace) => {
-    expectCloseValues(simulate(move).outcome, {upperArchSpace, lowerArchSpace});
+    expectCloseValues(runSimulation(move).outcome, {upperArchSpace, lowerArchSpace});
   });
 
   it.each([
@@ -103,12 +106,12 @@ describe.each([CLASS_II_CASE, MIRRORED_CASE])('$id', (tracedCase) => {
     [{segment: 'upperMolar', dyMm: -2}, ['teethOverlap']],
     [{segment: 'upperMolar', dyMm: 2}, ['autorotation']],
   ])('notes for %j: %j', (move, expectedIds) => {
-    expect(simulate(move).notes.map(({id}) => id)).toEqual(expectedIds);
+    expect(runSimulation(move).notes.map(({id}) => id)).toEqual(expectedIds);
   });
 
   it('suggests the autorotation that closes the molar gap', () => {
     const intrusion = {segment: 'upperMolar', dyMm: 2};
-    const [{rotDeg}] = simulate(intrusion).notes;
+    const [{rotDeg}] = runSimulation(intrusion).notes;
     expect(measureShift('L6C', intrusion, {segment: 'mandible', rotDeg}).dyMm).toBeCloseTo(2, 1);
   });
 });

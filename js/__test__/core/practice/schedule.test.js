@@ -12,7 +12,7 @@ function runSteps(...steps) {
 }
 
 const MISS = ['offTarget', '2026-01-30'];
-const TIMELY_HITS = ['2026-01-30', '2026-01-31', '2026-02-03', '2026-02-10', '2026-03-03'].map((date) => [
+const DUE_DATE_SUCCESSES = ['2026-01-30', '2026-01-31', '2026-02-03', '2026-02-10', '2026-03-03'].map((date) => [
   'onTarget',
   date,
 ]);
@@ -26,21 +26,33 @@ it.each(['nearMiss', 'offTarget', 'skipped'])('makes a landmark due at once afte
 });
 
 it('lengthens the interval to 1, 3, 7 and 21 days, and then ends the review', () => {
-  const dates = TIMELY_HITS.map((_, index) => findNextReviewDate(runSteps(MISS, ...TIMELY_HITS.slice(0, index + 1))));
+  const dates = DUE_DATE_SUCCESSES.map((_, index) =>
+    findNextReviewDate(runSteps(MISS, ...DUE_DATE_SUCCESSES.slice(0, index + 1))),
+  );
   expect(dates).toEqual(['2026-01-31', '2026-02-03', '2026-02-10', '2026-03-03', null]);
 });
 
 it('does not lengthen the interval for a success before the due date', () => {
-  expect(findNextReviewDate(runSteps(MISS, TIMELY_HITS[0], TIMELY_HITS[0]))).toBe('2026-01-31');
+  expect(findNextReviewDate(runSteps(MISS, DUE_DATE_SUCCESSES[0], DUE_DATE_SUCCESSES[0]))).toBe('2026-01-31');
 });
 
 it('starts the intervals again after a miss', () => {
-  const schedule = runSteps(MISS, ...TIMELY_HITS.slice(0, 3), ['nearMiss', '2026-02-10'], ['onTarget', '2026-02-10']);
+  const schedule = runSteps(
+    MISS,
+    ...DUE_DATE_SUCCESSES.slice(0, 3),
+    ['nearMiss', '2026-02-10'],
+    ['onTarget', '2026-02-10'],
+  );
   expect(findNextReviewDate(schedule)).toBe('2026-02-11');
 });
 
 it('lists only the due landmarks, the longest overdue first', () => {
-  const schedule = runSteps(['offTarget', '2026-01-30', 'A'], ['offTarget', '2026-01-20', 'B'], MISS, TIMELY_HITS[0]);
+  const schedule = runSteps(
+    ['offTarget', '2026-01-30', 'A'],
+    ['offTarget', '2026-01-20', 'B'],
+    MISS,
+    DUE_DATE_SUCCESSES[0],
+  );
   expect(listDueCodes(schedule, '2026-01-30')).toEqual(['B', 'A']);
 });
 

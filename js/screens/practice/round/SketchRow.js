@@ -14,8 +14,8 @@ export function SketchRow({sample, code, size, children}) {
   const {isTablet, isLandscape} = useLayout();
   const isColumn = isTablet && isLandscape;
   const isCompact = useIsCompactPanel();
-  const roomySize = isTablet ? size * TABLET_SKETCH_FACTOR : size;
-  const sketchSize = isColumn ? COLUMN_SKETCH_SIZE : {width: isCompact ? COMPACT_SKETCH_SIZE : roomySize};
+  const regularSize = isTablet ? size * TABLET_SKETCH_FACTOR : size;
+  const sketchSize = isColumn ? COLUMN_SKETCH_SIZE : {width: isCompact ? COMPACT_SKETCH_SIZE : regularSize};
   return (
     <View style={[styles.frame, !isColumn && styles.row]}>
       <GuideSketch code={code} isMirrored={isFacingLeft(sample.referencePoints)} {...sketchSize} />

@@ -31,7 +31,7 @@ export function ValueEntry({segment, field, value, onSubmit, onClose}) {
     setText(nextText);
     setIsInvalid(false);
   };
-  const submit = () => {
+  const submitValue = () => {
     const typedValue = parseDecimal(text);
     if (typedValue === null) {
       setIsInvalid(true);
@@ -52,7 +52,7 @@ export function ValueEntry({segment, field, value, onSubmit, onClose}) {
       inputMode="decimal"
       value={text}
       onChangeText={changeText}
-      onSubmit={submit}
+      onSubmit={submitValue}
       onClose={onClose}
     />
   );

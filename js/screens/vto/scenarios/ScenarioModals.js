@@ -23,7 +23,7 @@ function SaveDialog({data, editor, onExport, onClose}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {openScenario, moves, frame} = editor;
-  const save = async (name) => {
+  const saveMoves = async (name) => {
     const replacedId = normaliseLabel(name) === openScenario?.name ? openScenario.id : undefined;
     const id = await dispatch(saveScenario({...data.target, scenarioId: replacedId, name, moves, frame})).unwrap();
     editor.markSaved(id);
@@ -34,7 +34,7 @@ function SaveDialog({data, editor, onExport, onClose}) {
       title={t(onExport ? 'vto.scenarios.saveAndExport' : 'vto.scenarios.saveTitle')}
       hint={openScenario && t('vto.scenarios.replaceHint')}
       initialName={openScenario?.name ?? suggestName(data.scenarios, t)}
-      onSubmit={save}
+      onSubmit={saveMoves}
       onClose={onClose}
     />
   );
@@ -43,8 +43,8 @@ function SaveDialog({data, editor, onExport, onClose}) {
 function DeleteDialog({patientId, scenario, onClose}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const remove = () => dispatch(deleteScenario({patientId, scenarioId: scenario.id})).unwrap();
-  const {submit, isBusy, errorText} = useSubmission(remove, onClose);
+  const removeScenario = () => dispatch(deleteScenario({patientId, scenarioId: scenario.id})).unwrap();
+  const {submit, isBusy, errorText} = useSubmission(removeScenario, onClose);
   return (
     <ConfirmDialog
       isVisible
@@ -70,21 +70,26 @@ export function ScenarioModals({modal, setModal, data, editor, onExport}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {patientId} = data.target;
-  const close = () => setModal(null);
+  const closeModal = () => setModal(null);
   const showList = () => setModal({type: 'list'});
-  const open = (scenario) => {
+  const showScenario = (scenario) => {
     editor.loadScenario(scenario);
-    close();
+    closeModal();
   };
   const exportFromList = (scenario) => {
-    close();
+    closeModal();
     onExport(scenario);
   };
   switch (modal.type) {
     case 'save':
     case 'saveAndExport':
       return (
-        <SaveDialog data={data} editor={editor} onExport={modal.type === 'save' ? null : onExport} onClose={close} />
+        <SaveDialog
+          data={data}
+          editor={editor}
+          onExport={modal.type === 'save' ? null : onExport}
+          onClose={closeModal}
+        />
       );
     case 'rename':
       return (
@@ -98,7 +103,11 @@ export function ScenarioModals({modal, setModal, data, editor, onExport}) {
     case 'delete':
       return <DeleteDialog patientId={patientId} scenario={modal.scenario} onClose={showList} />;
     case 'discardAndOpen':
-      return <DiscardDialog guard={{isAsking: true, confirmLeave: () => open(modal.scenario), cancelLeave: close}} />;
+      return (
+        <DiscardDialog
+          guard={{isAsking: true, confirmLeave: () => showScenario(modal.scenario), cancelLeave: closeModal}}
+        />
+      );
     default:
       return (
         <ScenarioSheet
@@ -107,12 +116,12 @@ export function ScenarioModals({modal, setModal, data, editor, onExport}) {
           subtitle={data.subtitle}
           isViewOnly={data.isViewOnly}
           onOpen={(scenario) =>
-            editor.hasUnsavedMoves ? setModal({type: 'discardAndOpen', scenario}) : open(scenario)
+            editor.hasUnsavedMoves ? setModal({type: 'discardAndOpen', scenario}) : showScenario(scenario)
           }
           onExport={exportFromList}
           onRename={(scenario) => setModal({type: 'rename', scenario})}
           onDelete={(scenario) => setModal({type: 'delete', scenario})}
-          onClose={close}
+          onClose={closeModal}
         />
       );
   }
