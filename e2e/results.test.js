@@ -135,7 +135,7 @@ describe('selection', () => {
 it('opens the definition of a landmark from a row’s details, and returns to them', async () => {
   const page = await openApp({scenario: createResultsScenario({systemId: 'steiner'})});
   await pressControl(page, /^SNB,/);
-  await pressControl(page, /Nasion/, 'link');
+  await pressControl(page, /^N\s+Nasion/);
   await page.getByTestId('landmarkScreen').waitFor();
   await pressControl(page, 'Back');
   expect(await page.getByTestId('measurementSheet').innerText()).toContain('Steiner 1953');

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {sortLandmarkCodes} from '../../../catalog/landmarks';
 import {getMeasurement} from '../../../catalog/measurements';
 import {AppText} from '../../../components/AppText';
 import {BottomSheet} from '../../../components/BottomSheet';
 import {IconDisc} from '../../../components/IconDisc';
+import {LandmarkLinks} from '../../../components/LandmarkLinks';
 import {PillButton} from '../../../components/PillButton';
 import {TracingFigure} from '../../../components/results/TracingFigure';
 import {Touchable} from '../../../components/Touchable';
@@ -14,7 +16,6 @@ import {ToneProvider} from '../../../theme/ToneProvider';
 import {useTracingModel} from '../../hooks/useTracingModel';
 import {useSheetInset} from '../useSheetInset';
 import {DetailSection, MeaningSection, SourceSection} from './DetailSections';
-import {LandmarkLinks} from './LandmarkLinks';
 import {ValueSummary} from './ValueSummary';
 
 const SHEET_MAX_WIDTH = 560;
@@ -78,7 +79,7 @@ export function MeasurementSheet({results, actions, view, isDrawingInView}) {
       <MeaningSection row={row} />
       {landmarkCodes.length > 0 && (
         <DetailSection title={t('results.details.landmarks')}>
-          <LandmarkLinks codes={landmarkCodes} onOpen={actions.openGlossaryEntry} />
+          <LandmarkLinks codes={sortLandmarkCodes(landmarkCodes)} onOpen={actions.openGlossaryEntry} />
         </DetailSection>
       )}
       <SourceSection row={row} />
