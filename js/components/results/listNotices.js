@@ -8,7 +8,7 @@ const MAX_NAMED_SUSPECTS = 3;
 /** Returns whether a note of the analysis is shown above the results, because the user can resolve it. */
 export const isNoticeNote = ({id}) => ['provisional', 'uncalibrated', ...FALLBACK_NOTE_IDS].includes(id);
 
-const offerAction = (actionLabel, onAction) => (onAction ? {actionLabel, onAction} : {});
+const getActionProps = (actionLabel, onAction) => (onAction ? {actionLabel, onAction} : {});
 
 function describeReference({results, t}) {
   const notice = {variant: 'hint', icon: 'school-outline', title: t('results.referenceTracing')};
@@ -17,7 +17,7 @@ function describeReference({results, t}) {
 
 function describeProvisionalSystem({results, actions, t}) {
   const note = results.analysis.notes.find(({id}) => id === 'provisional');
-  return note && {message: note.text, ...offerAction(t('systems.blum.edit'), actions.openSystemEditor)};
+  return note && {message: note.text, ...getActionProps(t('systems.blum.edit'), actions.openSystemEditor)};
 }
 
 function describeSuspects({results: {system, measurementCase}, actions, t}) {
@@ -32,19 +32,21 @@ function describeSuspects({results: {system, measurementCase}, actions, t}) {
       icon: 'alert-outline',
       title: t('results.notices.suspectTitle', {count}),
       message: t('results.notices.suspect', {count, names}),
-      ...offerAction(t('results.notices.check'), actions.openLandmarks && (() => actions.openLandmarks(codes))),
+      ...getActionProps(t('results.notices.check'), actions.openLandmarks && (() => actions.openLandmarks(codes))),
     }
   );
 }
 
 function describeCalibration({results: {measurementCase}, actions, t, formatQuantity}) {
-  const doubt = checkCalibration(measurementCase.points, measurementCase.mmPerPx);
+  const calibrationWarning = checkCalibration(measurementCase.points, measurementCase.mmPerPx);
   return (
-    doubt && {
+    calibrationWarning && {
       icon: 'ruler',
       title: t('results.notices.calibrationTitle'),
-      message: t(`results.notices.${doubt.reason}`, {length: formatQuantity(doubt.sellaNasionMm, 'mm')}),
-      ...offerAction(t('results.notices.recalibrate'), actions.openCalibration),
+      message: t(`results.notices.${calibrationWarning.reason}`, {
+        length: formatQuantity(calibrationWarning.sellaNasionMm, 'mm'),
+      }),
+      ...getActionProps(t('results.notices.recalibrate'), actions.openCalibration),
     }
   );
 }
@@ -57,20 +59,20 @@ function describeProgress({results: {tracing, isReference}, actions, t}) {
       variant: 'hint',
       icon: 'progress-pencil',
       message: t('results.notices.incomplete', {placedCount, requiredCount}),
-      ...offerAction(t('results.notices.continueTracing'), actions.openTracing),
+      ...getActionProps(t('results.notices.continueTracing'), actions.openTracing),
     }
   );
 }
 
 function describeMissingScale({results, actions, t}) {
   const note = results.analysis.notes.find(({id}) => id === 'uncalibrated');
-  const action = offerAction(t('results.remedies.calibrate'), actions.openCalibration);
+  const action = getActionProps(t('results.remedies.calibrate'), actions.openCalibration);
   return note && {icon: 'ruler', message: note.text, ...action};
 }
 
 function describeFallbackNorms({results, actions, t}) {
   const texts = results.analysis.notes.filter(({id}) => FALLBACK_NOTE_IDS.includes(id)).map((note) => note.text);
-  const action = offerAction(t('results.notices.addDetails'), actions.openPatientEditor);
+  const action = getActionProps(t('results.notices.addDetails'), actions.openPatientEditor);
   return texts.length > 0 && {message: texts.join(' '), ...action};
 }
 

@@ -87,7 +87,7 @@ function buildFigure(signature, options) {
   const axisOrbitalPlane = [interpolatePoints(CoC, Or, -0.15), interpolatePoints(CoC, Or, 1.45)];
   const occlusalPlane = [projectOntoLine(CoC, {start: L6DC, end: L1T}), interpolatePoints(L6DC, L1T, 1.3)];
   const slopes = constructSlopes(signature, points);
-  const labelRow = (measurementId, prefix = '') =>
+  const createRowLabel = (measurementId, prefix = '') =>
     hasValue(rows[measurementId]) ? [{measurementId, label: prefix + rows[measurementId].valueText}] : [];
   const drawPlanes = ({toView, palette}) =>
     buildImageLines([axisOrbitalPlane, occlusalPlane], toView, {
@@ -99,7 +99,7 @@ function buildFigure(signature, options) {
     anatomy,
     levelLine: {start: CoC, end: Or},
     framePoints: [...axisOrbitalPlane, ...occlusalPlane, ...findOutlinePoints(anatomy, FRAME_CODES)],
-    measurements: [...labelRow('axisToLowerOcclusalPlane', 'DPO '), ...labelRow('lowerFacialHeightAngle')],
+    measurements: [...createRowLabel('axisToLowerOcclusalPlane', 'DPO '), ...createRowLabel('lowerFacialHeightAngle')],
     markers: ['CoC', 'Or', 'Xi'].filter((code) => points[code]).map((code) => ({text: code, point: points[code]})),
     tags: [
       ...slopes.map(({row, end}) => ({text: row.valueText, point: end})),

@@ -14,6 +14,7 @@ import {
 import {
   buildAngleSectors,
   buildBoneBackdrop,
+  createBackdropFrame,
   buildCornerRings,
   buildPolygonShape,
   buildPolygonTint,
@@ -71,8 +72,8 @@ function buildPolygon(corners, rows, palette) {
 
 /** Returns the path of the chin from `start`: down and back when `side` is −1, and down and forward when it is 1. */
 function buildGrowthArrow(start, side, palette) {
-  const locate = (dx, dy) => formatPoint({x: start.x + side * dx, y: start.y + dy});
-  const d = `M${locate(-4, 0)}Q${locate(-4, 9)} ${locate(9, 9)}M${locate(5, 5.5)}L${locate(9, 9)}L${locate(5, 12.5)}`;
+  const formatOffset = (dx, dy) => formatPoint({x: start.x + side * dx, y: start.y + dy});
+  const d = `M${formatOffset(-4, 0)}Q${formatOffset(-4, 9)} ${formatOffset(9, 9)}M${formatOffset(5, 5.5)}L${formatOffset(9, 9)}L${formatOffset(5, 12.5)}`;
   return [{type: 'path', d, stroke: palette.textSecondary, strokeWidth: 1.3, strokeLinecap: 'round'}];
 }
 
@@ -113,12 +114,7 @@ function buildRatioScale(row, {left, width, top, palette}) {
 /** Draws the patient's polygon facing right, with its angles and sides, above the scale of the height ratio. */
 function buildFigure({anatomy, rows}, {width, palette}) {
   const column = centerColumn(width, MAX_WIDTH);
-  const frame = {
-    x: column.left + MARGINS.left,
-    y: MARGINS.top,
-    width: column.width - MARGINS.left - MARGINS.right,
-    maxHeight: column.width * HEIGHT_PER_WIDTH,
-  };
+  const frame = createBackdropFrame(column, MARGINS, HEIGHT_PER_WIDTH);
   const backdrop = buildBoneBackdrop(anatomy, {codes: CORNER_CODES, levelLine: getLevelLine(anatomy), frame, palette});
   const scaleTop = backdrop.bottom + MARGINS.bottom;
   return {

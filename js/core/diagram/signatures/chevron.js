@@ -47,15 +47,15 @@ function buildChevron(chevron, {left, width, palette}) {
 }
 
 function describeChevron({label, anb, u1Distance, u1Angle, l1Distance, l1Angle, pogToNb}) {
-  const describe = (name, quantities) => {
+  const describeQuantities = (name, quantities) => {
     const texts = quantities.filter(Boolean).map((quantity) => quantity.text);
     return texts.length > 0 ? [`${name} ${texts.join(' and ')}`] : [];
   };
   const parts = [
-    ...describe('ANB', [anb]),
-    ...describe('upper incisor', [u1Distance, u1Angle]),
-    ...describe('lower incisor', [l1Distance, l1Angle]),
-    ...describe('pogonion to NB', [pogToNb]),
+    ...describeQuantities('ANB', [anb]),
+    ...describeQuantities('upper incisor', [u1Distance, u1Angle]),
+    ...describeQuantities('lower incisor', [l1Distance, l1Angle]),
+    ...describeQuantities('pogonion to NB', [pogToNb]),
   ];
   return `${label}: ${parts.join(', ')}.`;
 }

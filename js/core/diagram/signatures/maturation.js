@@ -28,14 +28,14 @@ function measureBody({shapeRatio, taperRatio}) {
 
 /** Draws one vertebra, facing right, with the lower posterior corner of its body at `origin`. */
 function buildVertebra(vertebra, origin, palette) {
-  const at = (x, height) => formatPoint({x: origin.x + x, y: origin.y - height});
+  const formatOffset = (x, height) => formatPoint({x: origin.x + x, y: origin.y - height});
   const {posteriorHeight: back, anteriorHeight: front} = measureBody(vertebra);
   const [width, radius] = [BODY_WIDTH, CORNER_RADIUS];
   // A quadratic curve rises half as far as its control point.
   const controlHeight = (2 * width * clampNumber(vertebra.concavity, 0, 25)) / 100;
-  const lowerBorder = `M${at(0, 0)}Q${at(width / 2, controlHeight)} ${at(width, 0)}`;
-  const bodyWalls = `Q${at(width - 4, front / 2)} ${at(width - 1, front - radius)}Q${at(width, front)} ${at(width - radius - 1, front)}L${at(radius, back)}Q${at(0, back)} ${at(0.5, back - radius)}Q${at(3, back / 2)} ${at(0, 0)}Z`;
-  const axisWalls = `C${at(width - 3, 18)} ${at(width - 12, 30)} ${at(width - 13, 46)}C${at(width - 10, 66)} ${at(width - 16, back)} ${at(width - 26, back)}C${at(16, back)} ${at(12, 66)} ${at(13, 50)}C${at(10, 36)} ${at(1, 30)} ${at(0, 0)}Z`;
+  const lowerBorder = `M${formatOffset(0, 0)}Q${formatOffset(width / 2, controlHeight)} ${formatOffset(width, 0)}`;
+  const bodyWalls = `Q${formatOffset(width - 4, front / 2)} ${formatOffset(width - 1, front - radius)}Q${formatOffset(width, front)} ${formatOffset(width - radius - 1, front)}L${formatOffset(radius, back)}Q${formatOffset(0, back)} ${formatOffset(0.5, back - radius)}Q${formatOffset(3, back / 2)} ${formatOffset(0, 0)}Z`;
+  const axisWalls = `C${formatOffset(width - 3, 18)} ${formatOffset(width - 12, 30)} ${formatOffset(width - 13, 46)}C${formatOffset(width - 10, 66)} ${formatOffset(width - 16, back)} ${formatOffset(width - 26, back)}C${formatOffset(16, back)} ${formatOffset(12, 66)} ${formatOffset(13, 50)}C${formatOffset(10, 36)} ${formatOffset(1, 30)} ${formatOffset(0, 0)}Z`;
   const outlineStyle = {strokeLinejoin: 'round', strokeLinecap: 'round'};
   return [
     {
@@ -46,7 +46,12 @@ function buildVertebra(vertebra, origin, palette) {
       strokeWidth: 1.3,
       ...outlineStyle,
     },
-    {type: 'path', d: `M${at(0, 0)}L${at(width, 0)}`, stroke: palette.textSecondary, strokeDasharray: '2 3'},
+    {
+      type: 'path',
+      d: `M${formatOffset(0, 0)}L${formatOffset(width, 0)}`,
+      stroke: palette.textSecondary,
+      strokeDasharray: '2 3',
+    },
     {type: 'path', d: lowerBorder, stroke: palette.primary, strokeWidth: vertebra.isConcave ? 3 : 1.3, ...outlineStyle},
   ];
 }

@@ -1,7 +1,13 @@
 import {findMidpoint} from '../../geometry/vectors';
 import {createText} from '../shapes';
 import {buildLines, buildRowLabel, buildValueTiles, centerColumn, DASHES, describeRows} from './figureParts';
-import {buildBoneBackdrop, buildCornerRings, buildPolygonShape, buildPolygonTint} from './polygonParts';
+import {
+  buildBoneBackdrop,
+  buildCornerRings,
+  buildPolygonShape,
+  buildPolygonTint,
+  createBackdropFrame,
+} from './polygonParts';
 
 const MAX_WIDTH = 440;
 const SIDE_LABELS_MIN_WIDTH = 300;
@@ -58,12 +64,7 @@ function buildSideLabels({Po, N, Co, A, Gn}, rows, palette) {
 /** Draws the patient's jaw lengths and nasion perpendicular with Frankfort level, above the ranges of the lengths. */
 function buildFigure({anatomy, rows}, {width, palette}) {
   const column = centerColumn(width, MAX_WIDTH);
-  const frame = {
-    x: column.left + MARGINS.left,
-    y: MARGINS.top,
-    width: column.width - MARGINS.left - MARGINS.right,
-    maxHeight: column.width * HEIGHT_PER_WIDTH,
-  };
+  const frame = createBackdropFrame(column, MARGINS, HEIGHT_PER_WIDTH);
   const {Po, Or} = anatomy.getPoints();
   const backdrop = buildBoneBackdrop(anatomy, {codes: POINT_CODES, levelLine: {start: Po, end: Or}, frame, palette});
   const {points} = backdrop;

@@ -7,6 +7,16 @@ import {getTracingStyles} from '../tracingStyles';
 
 const BONE_OPACITY = 0.18;
 
+/** Returns the `frame` of buildBoneBackdrop that lies inside the `margins` of `column`. */
+export function createBackdropFrame(column, margins, heightPerWidth) {
+  return {
+    x: column.left + margins.left,
+    y: margins.top,
+    width: column.width - margins.left - margins.right,
+    maxHeight: column.width * heightPerWidth,
+  };
+}
+
 /**
  * Draws the patient's bones faintly, facing right with `levelLine` horizontal and the points `codes` filling a `frame`
  * of `{x, y, width, maxHeight}`. Returns the `shapes`, those `points` in figure units by code, and the frame's `bottom`.

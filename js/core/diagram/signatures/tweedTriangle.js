@@ -41,12 +41,12 @@ function layOutTriangle(fma, fmia, {left, width}) {
 /** Returns the outline of an incisor of `length` whose axis leaves `apex` at `angle` degrees above the horizontal. */
 function buildIncisorData(apex, angle, length) {
   const axis = findPointOnCircle({x: 0, y: 0}, length, -angle);
-  const locate = (along, across) =>
+  const formatOffset = (along, across) =>
     formatPoint(addScaledVector(addScaledVector(apex, axis, along), rotateQuarterTurn(axis), across));
-  const labialSide = `C${locate(0.05, 0.09)} ${locate(0.4, 0.13)} ${locate(0.62, 0.135)}Q${locate(0.85, 0.13)} ${locate(1, 0)}`;
-  const lingualSide = `Q${locate(0.8, -0.05)} ${locate(0.64, -0.135)}C${locate(0.4, -0.14)} ${locate(0.05, -0.09)} ${locate(0, 0)}`;
-  const neck = `M${locate(0.6, 0.135)}Q${locate(0.7, 0)} ${locate(0.62, -0.135)}`;
-  return `M${locate(0, 0)}${labialSide}${lingualSide}Z${neck}`;
+  const labialSide = `C${formatOffset(0.05, 0.09)} ${formatOffset(0.4, 0.13)} ${formatOffset(0.62, 0.135)}Q${formatOffset(0.85, 0.13)} ${formatOffset(1, 0)}`;
+  const lingualSide = `Q${formatOffset(0.8, -0.05)} ${formatOffset(0.64, -0.135)}C${formatOffset(0.4, -0.14)} ${formatOffset(0.05, -0.09)} ${formatOffset(0, 0)}`;
+  const neck = `M${formatOffset(0.6, 0.135)}Q${formatOffset(0.7, 0)} ${formatOffset(0.62, -0.135)}`;
+  return `M${formatOffset(0, 0)}${labialSide}${lingualSide}Z${neck}`;
 }
 
 function buildIncisor({lower, depth}, fmia, uprighting, palette) {

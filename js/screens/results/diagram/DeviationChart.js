@@ -14,7 +14,7 @@ import {usePalette} from '../../../theme/ToneProvider';
 
 const MAX_TEXT_SCALE = 1.3;
 const COMPACT_SIZES = {rowHeight: 24, fontSize: 12};
-const ROOMY_SIZES = {rowHeight: 34, fontSize: 13};
+const LARGE_SIZES = {rowHeight: 34, fontSize: 13};
 
 /** Scrolls the least distance that brings the row at `rowTop` into view, with one row of context. */
 function useRowInView(rowTop, rowHeight, visibleHeight) {
@@ -40,7 +40,7 @@ function ChartRows({rows, view, width, isRoomy, bottomPadding}) {
   const [visibleSize, onLayout] = useMeasuredSize();
   const chartWidth = width - 2 * margin;
   const chart = useMemo(() => {
-    const {rowHeight, fontSize} = isRoomy ? ROOMY_SIZES : COMPACT_SIZES;
+    const {rowHeight, fontSize} = isRoomy ? LARGE_SIZES : COMPACT_SIZES;
     const textScale = Math.min(fontScale, MAX_TEXT_SCALE);
     return buildDeviationChart(rows, {
       width: chartWidth,

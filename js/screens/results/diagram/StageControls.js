@@ -8,14 +8,14 @@ import {MIN_TARGET_SIZE, radii, spacing} from '../../../theme/spacing';
 import {usePalette} from '../../../theme/ToneProvider';
 
 const INSET = spacing.small;
-const BUTTON_PITCH = MIN_TARGET_SIZE + INSET;
+const BUTTON_SPACING = MIN_TARGET_SIZE + INSET;
 const SHOW_ALL_WIDTH = 96;
 const LEGEND_SIZE = {width: 172, height: 22};
 
 /** Returns the areas of `viewport` that the controls cover, which labels must avoid. */
 export function getControlRectangles(viewport, {buttonCount, hasSelection, hasEstimate}) {
   return [
-    {x: viewport.width - BUTTON_PITCH, y: 0, width: BUTTON_PITCH, height: buttonCount * BUTTON_PITCH},
+    {x: viewport.width - BUTTON_SPACING, y: 0, width: BUTTON_SPACING, height: buttonCount * BUTTON_SPACING},
     hasSelection && {x: 0, y: 0, width: INSET + SHOW_ALL_WIDTH, height: MIN_TARGET_SIZE},
     hasEstimate && {x: INSET, y: viewport.height - INSET - LEGEND_SIZE.height, ...LEGEND_SIZE},
   ].filter(Boolean);
