@@ -12,7 +12,6 @@ import {WIDE_TABLE_MIN_WIDTH} from './tableColumns';
 const ESTIMATED_ROW_HEIGHT = 50;
 // The least height that the bars, tabs and summary take from the window.
 const CHROME_HEIGHTS = {uprightPhone: 350, other: 100};
-const RENDERED_SCREEN_COUNT = 3;
 const BATCH_ROW_COUNT = 6;
 
 // Rows read the selection themselves, so that a new one does not re-render the list.
@@ -72,7 +71,6 @@ const TableList = memo(function TableList(props) {
       strictMode
       initialNumToRender={initialRowCount}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
-      windowSize={RENDERED_SCREEN_COUNT}
       onScrollToIndexFailed={scrollToEstimatedOffset}
       ListHeaderComponent={header}
       ListFooterComponent={<NormNotes notes={notes} />}
