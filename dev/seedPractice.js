@@ -17,14 +17,14 @@ function createAttempt(code, index, progress) {
 }
 
 /** Stores `attemptCount` attempts, in rounds, at the first `landmarkCount` landmarks of the curriculum, and `tests`. */
-export async function seedPractice(run, {attemptCount, landmarkCount = 22, tests = []}) {
+export async function seedPractice(runThunk, {attemptCount, landmarkCount = 22, tests = []}) {
   const attempts = Array.from({length: attemptCount}, (_, index) =>
     createAttempt(CURRICULUM_CODES[index % landmarkCount], index, index / attemptCount),
   );
   for (let start = 0; start < attemptCount; start += ROUND_LENGTH) {
-    await run(saveAttempts({roundId: `round${start}`, attempts: attempts.slice(start, start + ROUND_LENGTH)}));
+    await runThunk(saveAttempts({roundId: `round${start}`, attempts: attempts.slice(start, start + ROUND_LENGTH)}));
   }
   for (const test of tests) {
-    await run(saveAttempts({attempts: [], test}));
+    await runThunk(saveAttempts({attempts: [], test}));
   }
 }

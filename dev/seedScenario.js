@@ -26,35 +26,35 @@ export async function prepareSampleImage(fileSystem, sampleId, readSampleImages 
   return {uri, thumbnailUri, widthPx, heightPx, format: 'jpeg', fileName: `${sampleId}.jpg`, isDownsized: false};
 }
 
-async function seedPatient({run, services, readSampleImages}, patient) {
+async function seedPatient({runThunk, services, readSampleImages}, patient) {
   const {id, sampleId = DEFAULT_SAMPLE_ID, isCalibrated = true, ...fields} = patient;
   const image = await prepareSampleImage(services.fileSystem, sampleId, readSampleImages);
-  const patientId = await run(createPatient({label: 'Patient', ...fields, image}));
+  const patientId = await runThunk(createPatient({label: 'Patient', ...fields, image}));
   if (isCalibrated) {
     const {calibPoints, calibLengthMm} = getSample(sampleId);
-    await run(calibratePatient({patientId, calibPoints, distanceMm: calibLengthMm}));
+    await runThunk(calibratePatient({patientId, calibPoints, distanceMm: calibLengthMm}));
   }
   return patientId;
 }
 
-async function seedTracing({run, store}, tracing, referencePoints) {
+async function seedTracing({runThunk, store}, tracing, referencePoints) {
   const {patientId, systemId, optionalGroupIds = [], pointCount, omittedCodes = [], notVisibleCodes = []} = tracing;
-  await run(setOptionalGroups({patientId, systemId, optionalGroupIds}));
+  await runThunk(setOptionalGroups({patientId, systemId, optionalGroupIds}));
   const promptedCodes = selectTracing(store.getState(), patientId, systemId).landmarkCodes.slice(0, pointCount);
   const points = {...referencePoints, ...tracing.points};
   const codes = new Set([...promptedCodes, ...notVisibleCodes, ...Object.keys(tracing.points ?? {})]);
   for (const code of codes) {
     if (notVisibleCodes.includes(code)) {
-      await run(markLandmarkNotVisible({patientId, systemId, code}));
+      await runThunk(markLandmarkNotVisible({patientId, systemId, code}));
     } else if (points[code] && !omittedCodes.includes(code)) {
-      await run(placeLandmark({patientId, systemId, code, point: points[code]}));
+      await runThunk(placeLandmark({patientId, systemId, code, point: points[code]}));
     }
   }
 }
 
-async function seedReport({run, services}, {html = '<h1>Report</h1>', fileName = 'Report.pdf', ...report}) {
+async function seedReport({runThunk, services}, {html = '<h1>Report</h1>', fileName = 'Report.pdf', ...report}) {
   const {uri, pageCount} = await services.pdfGenerator.generatePdf({html});
-  return run(saveReport({...report, fileName, pageCount, temporaryUri: uri}));
+  return runThunk(saveReport({...report, fileName, pageCount, temporaryUri: uri}));
 }
 
 /**
@@ -65,7 +65,7 @@ export async function seedScenario(services, scenario, readSampleImages) {
   const {isUnlocked, isRevoked, settings, patients = [], tracings = [], scenarios = [], reports = []} = scenario;
   const store = createAppStore(services);
   const runThunk = (thunk) => store.dispatch(thunk).unwrap();
-  const context = {store, run: runThunk, services, readSampleImages};
+  const context = {store, runThunk, services, readSampleImages};
   const ids = {};
   const resolveIds = (item) => ({
     ...item,

@@ -1,12 +1,12 @@
 import sharp from 'sharp';
-import {createDicomFile, createGreyImage} from '../js/__test__/support/testImages';
+import {createDicomFile, createGrayImage} from '../js/__test__/support/testImages';
 import errorMessages from '../json/locales/en/errors.json';
 import {loadScenario, openApp} from './support/browser';
-import {createMarkedImage, findMarkerCentre, MARKER_CENTRE, UPRIGHT_SIZE} from './support/importFiles';
+import {createMarkedImage, findMarkerCenter, MARKER_CENTER, UPRIGHT_SIZE} from './support/importFiles';
 import {getControl, getVisibleText, pressControl, waitForText} from './support/queries';
 
 const EDITOR_SCENARIO = {isUnlocked: true, routes: [{name: 'home'}, {name: 'patientEditor'}]};
-const UPRIGHT_RESULT = {...UPRIGHT_SIZE, marker: MARKER_CENTRE};
+const UPRIGHT_RESULT = {...UPRIGHT_SIZE, marker: MARKER_CENTER};
 
 const getLabelField = (page) => getControl(page, /^Label/, 'textbox');
 
@@ -35,7 +35,7 @@ async function importMarkedImages(imagesByName) {
   const results = {};
   for (const [name, image] of Object.entries(imagesByName)) {
     const {cephalogram, bytes} = await importFile(page, name, await image.toBuffer());
-    results[name] = {width: cephalogram.widthPx, height: cephalogram.heightPx, marker: await findMarkerCentre(bytes)};
+    results[name] = {width: cephalogram.widthPx, height: cephalogram.heightPx, marker: await findMarkerCenter(bytes)};
   }
   return results;
 }
@@ -55,18 +55,18 @@ it('stores a marked pixel at the same coordinates for EXIF orientations 1 to 8',
 
 it('stores the same image from each PNG and JPEG variant, whatever its name', async () => {
   const images = {
-    'GREYSCALE.PNG': createMarkedImage().toColourspace('b-w').png(),
-    '16-bit without extension': createMarkedImage().toColourspace('grey16').png(),
+    'GREYSCALE.PNG': createMarkedImage().toColorspace('b-w').png(),
+    '16-bit without extension': createMarkedImage().toColorspace('grey16').png(),
     'palette named as.jpg': createMarkedImage().png({palette: true}),
     'transparent 50% #1?.png': createMarkedImage().ensureAlpha(0.8).png(),
     'progressive снимок صورة.JPEG': createMarkedImage().jpeg({progressive: true}),
-    'CMYK 頭部.jpg': createMarkedImage().toColourspace('cmyk').jpeg(),
+    'CMYK 頭部.jpg': createMarkedImage().toColorspace('cmyk').jpeg(),
   };
   expect(await importMarkedImages(images)).toEqual(createUprightResults(images));
 });
 
 it("downsizes a camera's photo and stores it without its metadata", async () => {
-  const photo = createGreyImage(5712, 4284).withMetadata({orientation: 6});
+  const photo = createGrayImage(5712, 4284).withMetadata({orientation: 6});
   const buffer = await photo
     .withExifMerge({IFD0: {Artist: 'Patient Name'}})
     .jpeg()
@@ -86,7 +86,7 @@ it('names the cause of each rejected file, and keeps the typed label and no copy
     dicomFormat: createDicomFile(),
     unsupportedFormat: await createMarkedImage().tiff().toBuffer(),
     imageUnreadable: Buffer.from(png).fill(0, 33, png.length - 12),
-    tooManyPixels: await createGreyImage(9500, 10000).jpeg({optimiseCoding: false}).toBuffer(),
+    tooManyPixels: await createGrayImage(9500, 10000).jpeg({optimiseCoding: false}).toBuffer(),
     fileTooLarge: Buffer.concat([jpeg], 21 * 1024 * 1024),
   };
   const page = await openApp({scenario: EDITOR_SCENARIO});

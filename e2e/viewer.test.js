@@ -14,9 +14,9 @@ const UNGUIDED = {settings: {isGuidedViewEnabled: false, dismissedHintIds: ['tra
 const getBoxCenter = ({x, y, width, height}) => ({x: x + width / 2, y: y + height / 2});
 
 /** Returns the grey levels of a short row of screen pixels that starts at `point`. */
-async function readGreyLevels(page, {x, y}) {
+async function readGrayLevels(page, {x, y}) {
   const screenshot = await page.screenshot({clip: {x, y, width: 24, height: 1}});
-  return [...(await sharp(screenshot).greyscale().raw().toBuffer())];
+  return [...(await sharp(screenshot).grayscale().raw().toBuffer())];
 }
 
 test('a new tracing opens with the whole image in view', async () => {
@@ -104,7 +104,7 @@ test('one-pixel stripes of a 2,400-pixel image stay resolved when zoomed and in 
   const loupeCenter = getBoxCenter(await readLoupeBox(page));
 
   for (const point of [offsetPoint(center, 40, 60), offsetPoint(loupeCenter, 10, 20)]) {
-    const levels = await readGreyLevels(page, point);
+    const levels = await readGrayLevels(page, point);
     expect(Math.max(...levels) - Math.min(...levels)).toBeGreaterThan(180);
   }
 });
@@ -115,8 +115,8 @@ test('invert applies to the image and to the loupe', async () => {
   const readLevels = async () => {
     await finger.down(center);
     const loupeCenter = getBoxCenter(await readLoupeBox(page));
-    const [imageLevel] = await readGreyLevels(page, offsetPoint(center, -60, 90));
-    const [loupeLevel] = await readGreyLevels(page, offsetPoint(loupeCenter, 10, 20));
+    const [imageLevel] = await readGrayLevels(page, offsetPoint(center, -60, 90));
+    const [loupeLevel] = await readGrayLevels(page, offsetPoint(loupeCenter, 10, 20));
     await finger.cancel();
     return [imageLevel, loupeLevel];
   };
@@ -136,12 +136,12 @@ test('the brightness slider brightens the image', async () => {
   const page = await openApp();
   const {center} = await openTracing(page, {pointCount: 2});
   const point = offsetPoint(center, -100, -100);
-  const [level] = await readGreyLevels(page, point);
+  const [level] = await readGrayLevels(page, point);
   await pressControl(page, 'Adjust image');
   const slider = getControl(page, 'Brightness', 'slider');
   await slider.hover();
   const {width, height} = await slider.boundingBox();
   await slider.click({position: {x: 0.75 * width, y: height / 2}});
   await waitForText(page, '+50');
-  expect((await readGreyLevels(page, point))[0]).toBeCloseTo(Math.min(level * Math.sqrt(3), 255), -1);
+  expect((await readGrayLevels(page, point))[0]).toBeCloseTo(Math.min(level * Math.sqrt(3), 255), -1);
 });

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 export const UPRIGHT_SIZE = {width: 120, height: 160};
-export const MARKER_CENTRE = {x: 28, y: 44};
+export const MARKER_CENTER = {x: 28, y: 44};
 
 const MARKER_HALF_SIDE = 4;
 
@@ -17,25 +17,25 @@ const ORIENTATIONS = {
   8: {transposes: true, reversesY: true},
 };
 
-/** Returns a sharp pipeline for a black image that, shown with `orientation`, has a white square at MARKER_CENTRE. */
+/** Returns a sharp pipeline for a black image that, shown with `orientation`, has a white square at MARKER_CENTER. */
 export function createMarkedImage(orientation = 1) {
   const {transposes, reversesX, reversesY} = ORIENTATIONS[orientation];
-  const x = reversesX ? UPRIGHT_SIZE.width - MARKER_CENTRE.x : MARKER_CENTRE.x;
-  const y = reversesY ? UPRIGHT_SIZE.height - MARKER_CENTRE.y : MARKER_CENTRE.y;
+  const x = reversesX ? UPRIGHT_SIZE.width - MARKER_CENTER.x : MARKER_CENTER.x;
+  const y = reversesY ? UPRIGHT_SIZE.height - MARKER_CENTER.y : MARKER_CENTER.y;
   const [width, height] = transposes ? [UPRIGHT_SIZE.height, UPRIGHT_SIZE.width] : Object.values(UPRIGHT_SIZE);
-  const [centreColumn, centreRow] = transposes ? [y, x] : [x, y];
+  const [centerColumn, centerRow] = transposes ? [y, x] : [x, y];
 
   const pixels = Buffer.alloc(width * height);
-  for (let row = centreRow - MARKER_HALF_SIDE; row < centreRow + MARKER_HALF_SIDE; row += 1) {
-    const centreOffset = row * width + centreColumn;
-    pixels.fill(255, centreOffset - MARKER_HALF_SIDE, centreOffset + MARKER_HALF_SIDE);
+  for (let row = centerRow - MARKER_HALF_SIDE; row < centerRow + MARKER_HALF_SIDE; row += 1) {
+    const centerOffset = row * width + centerColumn;
+    pixels.fill(255, centerOffset - MARKER_HALF_SIDE, centerOffset + MARKER_HALF_SIDE);
   }
   return sharp(pixels, {raw: {width, height, channels: 1}});
 }
 
 /** Returns the centre of the bright pixels in the encoded image `bytes`, as stored, on a black background. */
-export async function findMarkerCentre(bytes) {
-  const {data, info} = await sharp(bytes).flatten().greyscale().raw().toBuffer({resolveWithObject: true});
+export async function findMarkerCenter(bytes) {
+  const {data, info} = await sharp(bytes).flatten().grayscale().raw().toBuffer({resolveWithObject: true});
   const offsets = [...data.keys()].filter((offset) => data[offset] > 140);
   const getMean = (getCoordinate) => offsets.reduce((sum, offset) => sum + getCoordinate(offset), 0) / offsets.length;
   return {

@@ -35,16 +35,16 @@ function listSteps(start, end) {
 
 // Events of one gesture are sent together, so that a slow machine cannot turn a tap or a drag into a hold.
 function createFinger(session) {
-  const send = (type, points) =>
+  const sendEvent = (type, points) =>
     session.send('Input.dispatchTouchEvent', {type, touchPoints: points.map(({x, y}, id) => ({id, x, y}))});
-  const down = (...points) => send('touchStart', points);
-  const move = (...points) => send('touchMove', points);
-  const up = () => send('touchEnd', []);
+  const down = (...points) => sendEvent('touchStart', points);
+  const move = (...points) => sendEvent('touchMove', points);
+  const up = () => sendEvent('touchEnd', []);
   const slide = (start, end) => Promise.all([down(start), ...listSteps(start, end).map((point) => move(point))]);
   const pinch = (center, startSpan, endSpan) => {
-    const spread = (span) => [offsetPoint(center, -span / 2, 0), offsetPoint(center, span / 2, 0)];
-    const moves = listSteps({x: startSpan, y: 0}, {x: endSpan, y: 0}).map(({x}) => spread(x));
-    return Promise.all([down(...spread(startSpan)), ...moves.map((points) => move(...points)), up()]);
+    const getContactPair = (span) => [offsetPoint(center, -span / 2, 0), offsetPoint(center, span / 2, 0)];
+    const moves = listSteps({x: startSpan, y: 0}, {x: endSpan, y: 0}).map(({x}) => getContactPair(x));
+    return Promise.all([down(...getContactPair(startSpan)), ...moves.map((points) => move(...points)), up()]);
   };
   return {
     down,
@@ -52,24 +52,24 @@ function createFinger(session) {
     up,
     slide,
     pinch,
-    cancel: () => send('touchCancel', []),
+    cancel: () => sendEvent('touchCancel', []),
     tap: (point) => Promise.all([down(point), up()]),
     drag: (start, end) => Promise.all([slide(start, end), up()]),
   };
 }
 
 function createStylus(session) {
-  const send = (type, {x, y}, options) =>
+  const sendEvent = (type, {x, y}, options) =>
     session.send('Input.dispatchMouseEvent', {type, x, y, pointerType: 'pen', ...options});
   const contact = {button: 'left', buttons: 1, clickCount: 1, force: 0.5};
-  const down = (point) => send('mousePressed', point, contact);
-  const move = (point) => send('mouseMoved', point, contact);
-  const up = (point) => send('mouseReleased', point, {...contact, buttons: 0, force: 0});
+  const down = (point) => sendEvent('mousePressed', point, contact);
+  const move = (point) => sendEvent('mouseMoved', point, contact);
+  const up = (point) => sendEvent('mouseReleased', point, {...contact, buttons: 0, force: 0});
   return {
     down,
     move,
     up,
-    hover: (point) => send('mouseMoved', point),
+    hover: (point) => sendEvent('mouseMoved', point),
     tap: (point) => Promise.all([down(point), up(point)]),
     drag: (start, end) => Promise.all([down(start), ...listSteps(start, end).map(move), up(end)]),
   };

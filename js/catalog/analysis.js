@@ -16,6 +16,6 @@ export function createCaseFacts(system, tracedCase, options) {
 }
 
 /** Returns the rows, notes, conclusions and signature data of `tracedCase`. `options` is `{decimalSeparator}`. */
-export function analyseCase(system, tracedCase, options) {
+export function analyzeCase(system, tracedCase, options) {
   return buildAnalysis(system, createCaseFacts(system, tracedCase, options));
 }

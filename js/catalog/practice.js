@@ -3,7 +3,7 @@ import toleranceByCode from '../../json/practice/tolerances.json';
 import {compareConclusions} from '../core/practice/compareAnalyses';
 import {scoreAttempt} from '../core/practice/scoreAttempt';
 import {listAcceptedCalls} from '../core/practice/summarizeAttempts';
-import {analyseCase} from './analysis';
+import {analyzeCase} from './analysis';
 import {LANDMARK_GROUPS, LANDMARKS, sortLandmarkCodes} from './landmarks';
 import {getMeasurement, measureCase} from './measurements';
 import {getSystem, SYSTEMS} from './systems';
@@ -54,9 +54,9 @@ export function scoreTracing(system, sample, landmarks) {
   };
 }
 
-/** Analyses `points` as a tracing of `sample`. `options` are those of analyseCase. */
-export function analyseSample(system, sample, points, options) {
-  return analyseCase(system, {...sample, points}, options);
+/** Analyses `points` as a tracing of `sample`. `options` are those of analyzeCase. */
+export function analyzeSample(system, sample, points, options) {
+  return analyzeCase(system, {...sample, points}, options);
 }
 
 /**
@@ -76,9 +76,9 @@ export function measureEffect(sample, {code, point}) {
 
 /** Returns the class, growth pattern or maturation stage that the attempt's point alone changes, or undefined. */
 export function findChangedConclusion(sample, {code, point}, options) {
-  const analysePoints = (points) => analyseSample(getSystem(OVERVIEW_SYSTEM_ID), sample, points, options);
+  const analyzePoints = (points) => analyzeSample(getSystem(OVERVIEW_SYSTEM_ID), sample, points, options);
   const points = point ? {...sample.referencePoints, [code]: point} : sample.referencePoints;
-  return compareConclusions(analysePoints(points), analysePoints(sample.referencePoints)).find(
+  return compareConclusions(analyzePoints(points), analyzePoints(sample.referencePoints)).find(
     ({id, isSame}) => !isSame && MAIN_CONCLUSION_IDS.includes(id),
   );
 }
@@ -86,5 +86,5 @@ export function findChangedConclusion(sample, {code, point}, options) {
 /** Returns the correct calls, by topic, of a test of the required landmarks of `system` on `sample`. */
 export function findAcceptedCalls(system, sample, options) {
   const points = Object.fromEntries(system.requiredLandmarkCodes.map((code) => [code, sample.referencePoints[code]]));
-  return listAcceptedCalls(sample.teachingNote, analyseSample(system, sample, points, options));
+  return listAcceptedCalls(sample.teachingNote, analyzeSample(system, sample, points, options));
 }

@@ -2,7 +2,7 @@ import {buildComparisonRows} from '../core/vto/buildComparisonRows';
 import {createSetup} from '../core/vto/createSetup';
 import {listVtoStructures} from '../core/vto/moveOutline';
 import {simulateMoves} from '../core/vto/simulateMoves';
-import {analyseCase} from './analysis';
+import {analyzeCase} from './analysis';
 import {fitOutline} from './anatomy';
 import {LANDMARKS, getLandmark} from './landmarks';
 import {getConstructedPoints, getMeasurement, isFacingLeft} from './measurements';
@@ -35,7 +35,7 @@ export function compareMoves({system, analysis, setup}, moves, {decimalSeparator
   const simulation = simulateMoves(setup, moves);
   const {simulatedCase, outcome} = simulation;
   const after =
-    simulatedCase === setup.originalCase ? analysis : analyseCase(system, simulatedCase, {decimalSeparator});
+    simulatedCase === setup.originalCase ? analysis : analyzeCase(system, simulatedCase, {decimalSeparator});
   const rows = buildComparisonRows({before: analysis, after, outcome}, {isSoftTissueEstimate, decimalSeparator});
   return {...simulation, rows};
 }
@@ -43,7 +43,7 @@ export function compareMoves({system, analysis, setup}, moves, {decimalSeparator
 /** Returns compareMoves of a saved `scenario`, with the `setup` and the `outline` that buildVtoFigure needs. */
 export function compareScenario(system, originalCase, scenario, options) {
   const setup = createVtoSetup(originalCase, scenario.frame);
-  const analysis = analyseCase(system, originalCase, options);
+  const analysis = analyzeCase(system, originalCase, options);
   const comparison = compareMoves({system, analysis, setup}, scenario.moves, options);
   return {...comparison, setup, outline: fitVtoOutline(originalCase.points)};
 }

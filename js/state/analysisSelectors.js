@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {analyseCase} from '../catalog/analysis';
+import {analyzeCase} from '../catalog/analysis';
 import {selectDecimalSeparator} from './appSlice';
 import {selectNotVisibleCodes, selectPoints, selectTypedValues} from './landmarkSelectors';
 import {selectPatient} from './patientSelectors';
@@ -33,5 +33,5 @@ export const selectAnalysis = createSelector(
     (state, patientId, systemId, isReference) => selectCase(state, patientId, isReference),
     selectDecimalSeparator,
   ],
-  (system, patientCase, decimalSeparator) => patientCase && analyseCase(system, patientCase, {decimalSeparator}),
+  (system, patientCase, decimalSeparator) => patientCase && analyzeCase(system, patientCase, {decimalSeparator}),
 );

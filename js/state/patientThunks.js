@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import {computeMmPerPx} from '../core/patients/computeMmPerPx';
-import {normaliseLabel, validatePatient} from '../core/patients/validatePatient';
+import {normalizeLabel, validatePatient} from '../core/patients/validatePatient';
 import {EMPTY_CASEWORK, openPatient} from './casework';
 import {createChildId, getChildIdPrefix} from './childIds';
 import {createThunk} from './createThunk';
@@ -29,7 +29,7 @@ function applyFields(record, fields) {
     throw new AppError(errorCode);
   }
   const cephalogram = {...record.cephalogram, takenAt: takenAt || null, isNaturalHeadPosition};
-  return {...record, label: normaliseLabel(label), sex, birthDate: birthDate || null, cephalogram};
+  return {...record, label: normalizeLabel(label), sex, birthDate: birthDate || null, cephalogram};
 }
 
 function applyCephalogram(record, changes) {

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import uuid from 'react-native-uuid';
-import {getLabelLength, MAX_LABEL_LENGTH, normaliseLabel} from '../core/patients/validatePatient';
+import {getLabelLength, MAX_LABEL_LENGTH, normalizeLabel} from '../core/patients/validatePatient';
 import {editCasework, selectCasework} from './casework';
 import {createThunk} from './createThunk';
 import {AppError} from './errors';
@@ -28,7 +28,7 @@ function parseName(name) {
     const message = `name must have 1 to ${MAX_LABEL_LENGTH} characters, not ${nameLength}.`;
     throw new AppError(nameLength === 0 ? 'nameRequired' : 'nameTooLong', message);
   }
-  return normaliseLabel(name);
+  return normalizeLabel(name);
 }
 
 /** Saves a new scenario, or replaces the one with `scenarioId`. Resolves to its id. */

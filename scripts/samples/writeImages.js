@@ -20,7 +20,7 @@ export async function writeImages(scene, {isFacingLeft = false}) {
   const {imagePath, thumbnailPath} = getImagePaths(scene.id);
   const image = sharp(renderRadiograph(scene), {raw: {width, height, channels: 1}})
     .flop(isFacingLeft)
-    .toColourspace('b-w');
+    .toColorspace('b-w');
   await image.clone().jpeg({quality: IMAGE_QUALITY}).toFile(imagePath);
   await image.clone().resize(THUMBNAIL_WIDTH).jpeg({quality: THUMBNAIL_QUALITY}).toFile(thumbnailPath);
 }

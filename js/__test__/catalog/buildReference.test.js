@@ -1,6 +1,6 @@
 import {buildReference} from '../../catalog/analysis';
 import {getSystem} from '../../catalog/systems';
-import {buildTestSystem} from '../support/analyseValues';
+import {buildTestSystem} from '../support/analyzeValues';
 
 const describeNorms = (row) => buildReference(buildTestSystem([row])).groups[0].measurements[0].norms;
 

@@ -1,4 +1,4 @@
-import {analyseCase} from '../../catalog/analysis';
+import {analyzeCase} from '../../catalog/analysis';
 import {checkCalibration, findSuspectLandmarks} from '../../catalog/anatomy';
 import {LANDMARKS} from '../../catalog/landmarks';
 import {MEASUREMENTS, isFacingLeft, measureCase} from '../../catalog/measurements';
@@ -41,7 +41,7 @@ describe.each(SAMPLES)('sample $id', (sample) => {
   });
 
   it('gives the class, growth pattern, posture and stage of its teaching note', () => {
-    const {conclusionsById} = analyseCase(getSystem('posture-growth-class'), toCase(sample), {decimalSeparator: '.'});
+    const {conclusionsById} = analyzeCase(getSystem('posture-growth-class'), toCase(sample), {decimalSeparator: '.'});
     expect(sample.teachingNote).toMatchObject({
       skeletalClass: conclusionsById.skeletalClass.category,
       growthPattern: conclusionsById.growthPattern.category,

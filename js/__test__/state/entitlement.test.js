@@ -7,7 +7,7 @@ const selectSummary = (state) => [selectIsUnlocked(state), selectPurchaseStatus(
 async function buyWithSwitches(switches) {
   const app = await createTestApp();
   app.services.setSwitches(switches);
-  await app.run(buyUnlock());
+  await app.runThunk(buyUnlock());
   return app;
 }
 
@@ -52,7 +52,7 @@ it('unlocks at launch when a pending purchase completed unnoticed', async () => 
 it('restores a purchase made on another device', async () => {
   const app = await createTestApp();
   await app.services.billing.buy('turcica.unlock');
-  await app.run(restoreUnlock());
+  await app.runThunk(restoreUnlock());
   expect(app.select(selectSummary)).toEqual([true, 'restored']);
 });
 
@@ -62,7 +62,7 @@ it.each([
 ])('a restore without a purchase, with isOffline %s, gives %s', async (isOffline, expectedStatus) => {
   const app = await createTestApp();
   await setOffline(app, isOffline);
-  await app.run(restoreUnlock());
+  await app.runThunk(restoreUnlock());
   expect(app.select(selectSummary)).toEqual([false, expectedStatus]);
 });
 
@@ -111,7 +111,7 @@ it('ignores a verification that started before the purchase', async () => {
 it('loads the price again when the network returns', async () => {
   const app = await createTestApp();
   await setOffline(app, true);
-  await app.run(loadPrice());
+  await app.runThunk(loadPrice());
   expect(app.select(selectPrice).status).toBe('failed');
   await setOffline(app, false);
   expect(app.select(selectPrice)).toEqual({status: 'ready', text: '£19.99'});

@@ -22,9 +22,9 @@ beforeAll(async () => {
   const records = createTable(Object.entries(fixture.records).map(([key, record]) => [key, JSON.stringify(record)]));
   const documents = createTable(Object.entries(fixture.files).map(([path, text]) => [path, Buffer.from(text)]));
   app = await createTestApp({device: createFakeDevice({records, documents, switches: {isOffline: true}})});
-  await app.run(openPatient(PATIENT_ID));
-  await app.run(openPatient('adam'));
-  await app.run(openPractice());
+  await app.runThunk(openPatient(PATIENT_ID));
+  await app.runThunk(openPatient('adam'));
+  await app.runThunk(openPractice());
 });
 
 it('reads every record', () => {

@@ -11,7 +11,7 @@ let app;
 
 beforeEach(async () => {
   app = await createTestApp();
-  await app.run(openPatient(patientId));
+  await app.runThunk(openPatient(patientId));
 });
 
 it('shows a point before it is stored', () => {
@@ -20,46 +20,46 @@ it('shows a point before it is stored', () => {
 });
 
 it('keeps stored points when several are placed before the patient has been opened', async () => {
-  await app.run(createPlacement('S', 1));
-  const {run, select} = await app.restart();
-  await Promise.all([run(createPlacement('N', 2)), run(createPlacement('A', 3))]);
+  await app.runThunk(createPlacement('S', 1));
+  const {runThunk, select} = await app.restart();
+  await Promise.all([runThunk(createPlacement('N', 2)), runThunk(createPlacement('A', 3))]);
   expect(Object.keys(select(selectPoints, patientId))).toEqual(['S', 'N', 'A']);
 });
 
 it('remembers the system that first placed a point', async () => {
-  await app.run(createPlacement('S', 1, 'steiner'));
-  await app.run(createPlacement('S', 2, 'downs'));
+  await app.runThunk(createPlacement('S', 1, 'steiner'));
+  await app.runThunk(createPlacement('S', 2, 'downs'));
   expect(app.select(selectLandmarks, patientId).S).toMatchObject({point: {x: 2}, systemId: 'steiner'});
 });
 
 it('undoes a move, then the placement', async () => {
-  await app.run(createPlacement('S', 1));
-  await app.run(createPlacement('S', 2));
-  await app.run(undoLandmark(patientId));
+  await app.runThunk(createPlacement('S', 1));
+  await app.runThunk(createPlacement('S', 2));
+  await app.runThunk(undoLandmark(patientId));
   expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1, y: 0}});
-  await app.run(undoLandmark(patientId));
+  await app.runThunk(undoLandmark(patientId));
   expect([app.select(selectPoints, patientId), app.select(selectUndoCode, patientId)]).toEqual([{}, null]);
 });
 
 it('redoes an undone step and names its landmark', async () => {
-  await app.run(createPlacement('S', 1));
-  await app.run(undoLandmark(patientId));
-  expect(await app.run(redoLandmark(patientId))).toBe('S');
+  await app.runThunk(createPlacement('S', 1));
+  await app.runThunk(undoLandmark(patientId));
+  expect(await app.runThunk(redoLandmark(patientId))).toBe('S');
   expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1, y: 0}});
 });
 
 it('cannot redo after a new edit', async () => {
-  await app.run(createPlacement('S', 1));
-  await app.run(undoLandmark(patientId));
-  await app.run(createPlacement('N', 2));
+  await app.runThunk(createPlacement('S', 1));
+  await app.runThunk(undoLandmark(patientId));
+  await app.runThunk(createPlacement('N', 2));
   expect(app.select(selectRedoCode, patientId)).toBeNull();
 });
 
 it('restores a point when "not visible" is undone', async () => {
-  await app.run(createPlacement('S', 1));
-  await app.run(markLandmarkNotVisible({patientId, systemId: 'steiner', code: 'S'}));
+  await app.runThunk(createPlacement('S', 1));
+  await app.runThunk(markLandmarkNotVisible({patientId, systemId: 'steiner', code: 'S'}));
   expect(app.select(selectPoints, patientId)).toEqual({});
-  await app.run(undoLandmark(patientId));
+  await app.runThunk(undoLandmark(patientId));
   expect(app.select(selectPoints, patientId)).toEqual({S: {x: 1, y: 0}});
 });
 
@@ -72,5 +72,5 @@ it('rolls back every unsaved point and its undo step when storage is full', asyn
 });
 
 it('refuses a coordinate that JSON cannot hold', async () => {
-  await expect(app.run(createPlacement('S', NaN))).rejects.toMatchObject({code: 'valueInvalid'});
+  await expect(app.runThunk(createPlacement('S', NaN))).rejects.toMatchObject({code: 'valueInvalid'});
 });

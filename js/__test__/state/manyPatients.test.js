@@ -39,7 +39,7 @@ it('writes one record, and leaves the patient list unchanged, to save a point', 
   const [patientId] = patientIds;
   const patients = app.select(selectUserPatients);
   const setMany = jest.spyOn(app.services.keyValueStorage, 'setMany');
-  await app.run(placeLandmark({patientId, systemId: 'steiner', code: 'S', point: {x: 1, y: 2}}));
+  await app.runThunk(placeLandmark({patientId, systemId: 'steiner', code: 'S', point: {x: 1, y: 2}}));
   expect(setMany.mock.calls).toEqual([[{[`casework/${patientId}`]: expect.any(String)}]]);
   expect(app.select(selectUserPatients)).toBe(patients);
 });

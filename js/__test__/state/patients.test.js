@@ -18,7 +18,7 @@ let patientId;
 beforeEach(async () => {
   app = await createSeededApp();
   patientId = app.patientId;
-  await app.run(openPatient(patientId));
+  await app.runThunk(openPatient(patientId));
 });
 
 it('gives a patient with only a label no age and an unspecified sex', async () => {
@@ -27,25 +27,25 @@ it('gives a patient with only a label no age and an unspecified sex', async () =
 
 it('refuses an image date before the stored birth date', async () => {
   const thunk = updatePatient({patientId, takenAt: '2009-01-01'});
-  await expect(app.run(thunk)).rejects.toMatchObject({code: 'imageDateBeforeBirth'});
+  await expect(app.runThunk(thunk)).rejects.toMatchObject({code: 'imageDateBeforeBirth'});
 });
 
 it('clears a date and keeps the fields that an edit omits', async () => {
-  await app.run(updatePatient({patientId, birthDate: null}));
+  await app.runThunk(updatePatient({patientId, birthDate: null}));
   expect(app.select(selectPatient, patientId)).toMatchObject({label: 'Zoë', sex: 'F', birthDate: null, ageYears: null});
 });
 
 it('saves the same image on a retry after full storage', async () => {
   const thunk = createPatient({label: 'Retry', image: await app.prepareImage()});
   app.services.setSwitches({isStorageFull: true});
-  await expect(app.run(thunk)).rejects.toMatchObject({code: 'storageFull'});
+  await expect(app.runThunk(thunk)).rejects.toMatchObject({code: 'storageFull'});
   app.services.setSwitches({isStorageFull: false});
-  await app.run(thunk);
+  await app.runThunk(thunk);
   expect(app.select(selectUserPatients)).toHaveLength(2);
 });
 
 it('stores 0.1 mm per pixel for 10 mm over 100 pixels', async () => {
-  await app.run(calibratePatient({patientId, calibPoints: RULER_POINTS, distanceMm: 10}));
+  await app.runThunk(calibratePatient({patientId, calibPoints: RULER_POINTS, distanceMm: 10}));
   expect(app.select(selectPatient, patientId).mmPerPx).toBe(0.1);
 });
 
@@ -56,12 +56,12 @@ it.each([
   [[RULER_POINTS[0], RULER_POINTS[0]], 10],
 ])('refuses to calibrate %j as %d mm', async (calibPoints, distanceMm) => {
   const thunk = calibratePatient({patientId, calibPoints, distanceMm});
-  await expect(app.run(thunk)).rejects.toMatchObject({code: 'calibrationInvalid'});
+  await expect(app.runThunk(thunk)).rejects.toMatchObject({code: 'calibrationInvalid'});
 });
 
 it('updates lengths when the image is recalibrated', async () => {
   async function measureLength(distanceMm) {
-    await app.run(calibratePatient({patientId, calibPoints: RULER_POINTS, distanceMm}));
+    await app.runThunk(calibratePatient({patientId, calibPoints: RULER_POINTS, distanceMm}));
     const rows = Object.values(app.select(selectAnalysis, patientId, 'steiner').rowsById);
     return rows.find(({unit, value}) => unit === 'mm' && Math.abs(value) > 0).value;
   }
@@ -69,7 +69,7 @@ it('updates lengths when the image is recalibrated', async () => {
 });
 
 it('clears the calibration and casework with a replaced image, and keeps the reports', async () => {
-  await app.run(updatePatient({patientId, image: await app.prepareImage('cyrus')}));
+  await app.runThunk(updatePatient({patientId, image: await app.prepareImage('cyrus')}));
   expect(app.select(selectPatient, patientId)).toMatchObject({mmPerPx: null, calibPoints: null});
   expect(app.select(selectCasework, patientId)).toEqual(EMPTY_CASEWORK);
   expect(app.select(selectPatientReports, patientId)).toHaveLength(1);
@@ -77,19 +77,19 @@ it('clears the calibration and casework with a replaced image, and keeps the rep
 });
 
 it('deletes every record, file and shared copy of a patient', async () => {
-  await app.run(shareReport(app.reportId));
-  await app.run(deletePatient(patientId));
+  await app.runThunk(shareReport(app.reportId));
+  await app.runThunk(deletePatient(patientId));
   expect(app.device.records.getKeys()).toEqual(['entitlement/turcica.unlock']);
   expect([app.device.documents.getKeys().length, app.device.temporaryFiles.size]).toEqual([0, 0]);
 });
 
 it('leaves samples and other patients as they were after a delete', async () => {
-  await app.run(await prepareReport(app, await app.addPatient()));
-  await app.run(await prepareReport(app, 'adam'));
-  await app.run(WRITE_OPERATIONS['place a point']({patientId: 'adam'}));
+  await app.runThunk(await prepareReport(app, await app.addPatient()));
+  await app.runThunk(await prepareReport(app, 'adam'));
+  await app.runThunk(WRITE_OPERATIONS['place a point']({patientId: 'adam'}));
   const expectedData = await describeAppData(app);
   delete expectedData.patients[patientId];
-  await app.run(deletePatient(patientId));
+  await app.runThunk(deletePatient(patientId));
   expect(await describeAppData(await app.restart())).toEqual(expectedData);
 });
 

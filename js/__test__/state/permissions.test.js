@@ -18,17 +18,17 @@ describe('after revocation', () => {
 
   it.each(Object.entries(WRITE_OPERATIONS))('refuses to %s', async (operationName, createThunk) => {
     const expectedData = await describeAppData(app);
-    await expect(app.run(await createThunk(app))).rejects.toMatchObject({code: 'locked'});
+    await expect(app.runThunk(await createThunk(app))).rejects.toMatchObject({code: 'locked'});
     expect(await describeAppData(await app.restart())).toEqual(expectedData);
   });
 
   it("still shows a user patient's results", async () => {
-    await app.run(openPatient(app.patientId));
+    await app.runThunk(openPatient(app.patientId));
     expect(app.select(selectAnalysis, app.patientId, 'steiner').rowsById.sna.value).toEqual(expect.any(Number));
   });
 
   it('still shares a saved report', async () => {
-    await app.run(shareReport(app.reportId));
+    await app.runThunk(shareReport(app.reportId));
     expect(app.services.calls.share).toHaveLength(1);
   });
 });
@@ -38,17 +38,17 @@ it.each(['edit a patient', 'replace the image', 'delete a patient', 'set the cal
   async (operationName) => {
     const app = await createTestApp({isUnlocked: true});
     const thunk = await WRITE_OPERATIONS[operationName]({...app, patientId: 'adam'});
-    await expect(app.run(thunk)).rejects.toMatchObject({code: 'sampleReadOnly'});
+    await expect(app.runThunk(thunk)).rejects.toMatchObject({code: 'sampleReadOnly'});
   },
 );
 
 it('traces a sample without the unlock', async () => {
   const app = await createTestApp();
-  await app.run(WRITE_OPERATIONS['place a point']({patientId: 'adam'}));
+  await app.runThunk(WRITE_OPERATIONS['place a point']({patientId: 'adam'}));
   expect(app.select(selectPoints, 'adam')).toEqual({S: {x: 1.25, y: 2.5}});
 });
 
 it('refuses to import without the unlock', async () => {
   const app = await createTestApp();
-  await expect(app.run(pickImage({source: 'files'}))).rejects.toMatchObject({code: 'locked'});
+  await expect(app.runThunk(pickImage({source: 'files'}))).rejects.toMatchObject({code: 'locked'});
 });

@@ -1,13 +1,13 @@
 import {MAX_FILE_BYTES} from '../../core/import/imageLimits';
 import {discardImage, pickImage} from '../../state/imageThunks';
 import {createTestApp} from '../support/createTestApp';
-import {createGreyImage, createJpegWithDeclaredSize} from '../support/testImages';
+import {createGrayImage, createJpegWithDeclaredSize} from '../support/testImages';
 
 const createAppWithFile = (bytes, options) =>
   createTestApp({isUnlocked: true, chooseFile: async () => bytes && {name: 'scan', bytes}, ...options});
 
-const createPng = () => createGreyImage(30, 20).png().toBuffer();
-const pickFromFiles = (app) => app.run(pickImage({source: 'files'}));
+const createPng = () => createGrayImage(30, 20).png().toBuffer();
+const pickFromFiles = (app) => app.runThunk(pickImage({source: 'files'}));
 
 it('resolves to null when the user cancels', async () => {
   expect(await pickFromFiles(await createAppWithFile(null))).toBeNull();
@@ -19,7 +19,7 @@ it('downsizes a large image to 4096 pixels on its longer side', async () => {
 });
 
 it('keeps a 16-bit PNG within the 100 MiB bitmap that Android can draw', async () => {
-  const app = await createAppWithFile(await createGreyImage(4000, 4000).toColourspace('grey16').png().toBuffer());
+  const app = await createAppWithFile(await createGrayImage(4000, 4000).toColorspace('grey16').png().toBuffer());
   const {widthPx, heightPx} = await pickFromFiles(app);
   expect(widthPx * heightPx * 8).toBeLessThan(100 * 1024 * 1024);
 });
@@ -73,14 +73,14 @@ it('leaves no file when the thumbnail cannot be rendered', async () => {
 
 it('leaves no file when a picked image is discarded', async () => {
   const app = await createAppWithFile(await createPng());
-  await app.run(discardImage(await pickFromFiles(app)));
+  await app.runThunk(discardImage(await pickFromFiles(app)));
   expect(app.device.temporaryFiles.size).toBe(0);
 });
 
 it('still imports from files when photo permission is denied', async () => {
   const app = await createAppWithFile(await createPng());
   app.services.setSwitches({isPermissionDenied: true});
-  await expect(app.run(pickImage({source: 'library'}))).rejects.toMatchObject({code: 'permissionDenied'});
+  await expect(app.runThunk(pickImage({source: 'library'}))).rejects.toMatchObject({code: 'permissionDenied'});
   expect(await pickFromFiles(app)).toMatchObject({widthPx: 30});
 });
 

@@ -15,10 +15,10 @@ beforeEach(async () => {
 });
 
 const saveFile = (temporaryUri) =>
-  app.run(saveReport({patientId: 'adam', systemId: 'steiner', temporaryUri, fileName: 'Report.pdf'}));
+  app.runThunk(saveReport({patientId: 'adam', systemId: 'steiner', temporaryUri, fileName: 'Report.pdf'}));
 
 it('records the size of the stored file and removes the temporary one', async () => {
-  const {uri, sizeBytes} = app.select(selectReport, await app.run(await prepareReport(app, 'adam')));
+  const {uri, sizeBytes} = app.select(selectReport, await app.runThunk(await prepareReport(app, 'adam')));
   expect(await app.services.fileSystem.getFileSize(uri)).toBe(sizeBytes);
   expect(app.device.temporaryFiles.size).toBe(0);
 });
@@ -35,33 +35,33 @@ it('names full storage when the PDF library wrote no file', async () => {
 });
 
 it("shares a cached copy under the report's name", async () => {
-  await app.run(shareReport(app.reportId));
+  await app.runThunk(shareReport(app.reportId));
   expect(app.services.calls.share).toEqual([
     {uri: expect.stringMatching(/\/cache\/.*\/Report\.pdf$/), mimeType: 'application/pdf'},
   ]);
 });
 
 it('keeps a shared copy when another report is deleted', async () => {
-  const otherReportId = await app.run(await prepareReport(app, 'adam'));
-  await app.run(shareReport(app.reportId));
-  await app.run(deleteReport(otherReportId));
+  const otherReportId = await app.runThunk(await prepareReport(app, 'adam'));
+  await app.runThunk(shareReport(app.reportId));
+  await app.runThunk(deleteReport(otherReportId));
   expect([...app.device.temporaryFiles.keys()]).toEqual([app.services.calls.share[0].uri]);
 });
 
 it('deletes a shared copy with its report', async () => {
-  await app.run(shareReport(app.reportId));
-  await app.run(deleteReport(app.reportId));
+  await app.runThunk(shareReport(app.reportId));
+  await app.runThunk(deleteReport(app.reportId));
   expect(app.device.temporaryFiles.size).toBe(0);
 });
 
 it('deletes a shared copy at the next launch', async () => {
-  await app.run(shareReport(app.reportId));
+  await app.runThunk(shareReport(app.reportId));
   await app.restart();
   expect(app.device.temporaryFiles.size).toBe(0);
 });
 
 it('attaches the report to a mail', async () => {
-  await app.run(mailReport({reportId: app.reportId, subject: 'Referral'}));
+  await app.runThunk(mailReport({reportId: app.reportId, subject: 'Referral'}));
   expect(app.services.calls.mail).toEqual([
     {subject: 'Referral', attachmentUri: expect.stringMatching(/Report\.pdf$/)},
   ]);
@@ -69,10 +69,10 @@ it('attaches the report to a mail', async () => {
 
 it('says when there is no mail account', async () => {
   app.services.setSwitches({hasMailAccount: false});
-  await expect(app.run(mailReport({reportId: app.reportId}))).rejects.toMatchObject({code: 'mailUnavailable'});
+  await expect(app.runThunk(mailReport({reportId: app.reportId}))).rejects.toMatchObject({code: 'mailUnavailable'});
 });
 
 it("says when a report's file has gone", async () => {
   await app.device.documents.deleteMany(app.device.documents.getKeys());
-  await expect(app.run(shareReport(app.reportId))).rejects.toMatchObject({code: 'fileMissing'});
+  await expect(app.runThunk(shareReport(app.reportId))).rejects.toMatchObject({code: 'fileMissing'});
 });

@@ -30,7 +30,7 @@ beforeEach(async () => {
 
 async function placePoints(target, codes) {
   for (const code of codes) {
-    await app.run(placeLandmark({...target, code, point: {x: 1, y: 2}}));
+    await app.runThunk(placeLandmark({...target, code, point: {x: 1, y: 2}}));
   }
 }
 
@@ -49,27 +49,27 @@ it('counts points that another system placed', async () => {
 it('is complete when each required landmark is placed or not visible', async () => {
   await placePoints(first, ['S', 'N']);
   expect(app.select(selectTracing, patientId, 'first').status).toBe('in_progress');
-  await app.run(markLandmarkNotVisible({...first, code: 'A'}));
+  await app.runThunk(markLandmarkNotVisible({...first, code: 'A'}));
   expect(app.select(selectTracing, patientId, 'first').status).toBe('complete');
 });
 
 it('prompts for a chosen optional group without requiring it', async () => {
   await placePoints(first, getSystem('first').requiredLandmarkCodes);
-  await app.run(setOptionalGroups({...first, optionalGroupIds: ['chin']}));
+  await app.runThunk(setOptionalGroups({...first, optionalGroupIds: ['chin']}));
   expect(app.select(selectTracing, patientId, 'first')).toMatchObject({status: 'complete', missingCodes: ['Me']});
 });
 
 it('resumes at the same prompt after a restart', async () => {
-  await app.run(setResumeCode({...first, code: 'A'}));
-  const {run, select} = await app.restart();
-  await run(openPatient(patientId));
+  await app.runThunk(setResumeCode({...first, code: 'A'}));
+  const {runThunk, select} = await app.restart();
+  await runThunk(openPatient(patientId));
   expect(select(selectTracing, patientId, 'first').resumeCode).toBe('A');
 });
 
 describe('resetting a tracing that shares a point', () => {
   beforeEach(async () => {
     await placePoints(first, ['S', 'N', 'A', 'Go']);
-    await app.run(startTracing(second));
+    await app.runThunk(startTracing(second));
     await placePoints(second, ['B']);
   });
 
@@ -78,19 +78,19 @@ describe('resetting a tracing that shares a point', () => {
   });
 
   it('can keep the shared point', async () => {
-    await app.run(resetTracing({...first, keepSharedPoints: true}));
+    await app.runThunk(resetTracing({...first, keepSharedPoints: true}));
     expect(getPlacedCodes()).toEqual(['N', 'B']);
   });
 
   it('can remove the shared point', async () => {
-    await app.run(resetTracing({...first, keepSharedPoints: false}));
+    await app.runThunk(resetTracing({...first, keepSharedPoints: false}));
     expect(getPlacedCodes()).toEqual(['B']);
   });
 
   it("leaves the other system's tracing and scenario only", async () => {
-    await app.run(saveScenario({...first, name: 'Removed', moves: []}));
-    await app.run(saveScenario({...second, name: 'Kept', moves: []}));
-    await app.run(resetTracing(first));
+    await app.runThunk(saveScenario({...first, name: 'Removed', moves: []}));
+    await app.runThunk(saveScenario({...second, name: 'Kept', moves: []}));
+    await app.runThunk(resetTracing(first));
     expect(app.select(selectTracings, patientId)).toMatchObject([{systemId: 'second'}]);
     expect(app.select(selectScenarios, patientId)).toMatchObject([{name: 'Kept'}]);
   });
@@ -104,7 +104,7 @@ it("analyses a sample's reference points apart from the user's", () => {
 it('does not recompute an analysis after unrelated changes', async () => {
   await placePoints(first, ['S']);
   const analysis = app.select(selectAnalysis, patientId, 'steiner');
-  await app.run(updateSettings({isLeftHanded: true}));
-  await app.run(setResumeCode({...first, code: 'A'}));
+  await app.runThunk(updateSettings({isLeftHanded: true}));
+  await app.runThunk(setResumeCode({...first, code: 'A'}));
   expect(app.select(selectAnalysis, patientId, 'steiner')).toBe(analysis);
 });

@@ -48,20 +48,20 @@ describe.each(UNREADABLE_VALUES)('the stored value %j', (text, expectedReason) =
     const key = `casework/${app.patientId}`;
     const restartedApp = await restartWithRecord(key, text);
     const thunk = await WRITE_OPERATIONS[operationName]({...restartedApp, patientId: app.patientId});
-    await expect(restartedApp.run(thunk)).rejects.toMatchObject({code: 'recordUnreadable'});
+    await expect(restartedApp.runThunk(thunk)).rejects.toMatchObject({code: 'recordUnreadable'});
     expect(app.device.records.get(key)).toBe(text);
   });
 });
 
 it.each([{}, {'casework/adam': null}])('takes the storage reply %j for an absent record', async (reply) => {
   jest.spyOn(app.services.keyValueStorage, 'getMany').mockResolvedValueOnce(reply);
-  await app.run(openPatient('adam'));
+  await app.runThunk(openPatient('adam'));
   expect(app.select(selectCaseworkStatus, 'adam')).toBe('ready');
 });
 
 it('does not overwrite unreadable settings', async () => {
-  const {run} = await restartWithRecord('settings/app', '{');
-  await expect(run(updateSettings({isLeftHanded: true}))).rejects.toMatchObject({code: 'recordUnreadable'});
+  const {runThunk} = await restartWithRecord('settings/app', '{');
+  await expect(runThunk(updateSettings({isLeftHanded: true}))).rejects.toMatchObject({code: 'recordUnreadable'});
 });
 
 it('keeps the records and files of a type that it does not know', async () => {
@@ -80,24 +80,24 @@ it('loads the other records of a batch whose read fails', async () => {
 
 it('opens a patient on the second attempt after a failed read', async () => {
   jest.spyOn(app.services.keyValueStorage, 'getMany').mockRejectedValueOnce(new Error('Database is locked'));
-  await app.run(openPatient(app.patientId));
+  await app.runThunk(openPatient(app.patientId));
   expect(app.select(selectCaseworkStatus, app.patientId)).toBe('unreadable');
-  await app.run(openPatient(app.patientId));
+  await app.runThunk(openPatient(app.patientId));
   expect(app.select(selectCaseworkStatus, app.patientId)).toBe('ready');
 });
 
 it('deletes no file when the launch fails, and starts on a retry', async () => {
   const configureServices = ({keyValueStorage}) =>
     jest.spyOn(keyValueStorage, 'getAllKeys').mockRejectedValueOnce(new Error('Database is locked'));
-  const {select, run} = await app.restart({configureServices});
+  const {select, runThunk} = await app.restart({configureServices});
   expect([select(selectAppStatus), app.device.documents.getKeys().length]).toEqual(['failed', 3]);
-  await run(startApp());
+  await runThunk(startApp());
   expect([select(selectAppStatus), select(selectUserPatients).length]).toEqual(['ready', 1]);
 });
 
 it('deletes an unreadable report with its patient', async () => {
-  const {run} = await restartWithRecord(`report/${app.reportId}`, '{');
-  await run(deletePatient(app.patientId));
+  const {runThunk} = await restartWithRecord(`report/${app.reportId}`, '{');
+  await runThunk(deletePatient(app.patientId));
   expect(app.device.records.getKeys().filter((key) => key.includes(app.patientId))).toEqual([]);
   expect(app.device.documents.getKeys()).toEqual([]);
 });

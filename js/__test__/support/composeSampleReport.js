@@ -1,4 +1,4 @@
-import {analyseCase} from '../../catalog/analysis';
+import {analyzeCase} from '../../catalog/analysis';
 import {getSample} from '../../catalog/samples';
 import {formatDate} from '../../core/format/formatDate';
 import {formatQuantity} from '../../core/format/formatNumber';
@@ -37,7 +37,7 @@ export function composeSampleReport(system, {sections = ALL_SECTIONS, regionCode
       system,
       tracing,
       measurementCase,
-      analysis: analyseCase(system, measurementCase),
+      analysis: analyzeCase(system, measurementCase),
       isReference: false,
     },
     sections,

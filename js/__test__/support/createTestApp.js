@@ -32,7 +32,7 @@ export async function createTestApp({isUnlocked, device = createFakeDevice(), co
     device,
     services,
     store,
-    run: runThunk,
+    runThunk,
     prepareImage,
     select: (selector, ...selectorArguments) => selector(store.getState(), ...selectorArguments),
     addPatient: async (fields) =>

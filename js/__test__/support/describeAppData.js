@@ -5,9 +5,9 @@ import {openPractice, selectPracticeProgress, selectPracticeSchedule} from '../.
 import {selectPatientReports} from '../../state/reports';
 import {selectSettings} from '../../state/settings';
 
-async function describePatient({run, select, services}, {imageUri, thumbnailUri, referencePoints, ...patient}) {
+async function describePatient({runThunk, select, services}, {imageUri, thumbnailUri, referencePoints, ...patient}) {
   const readFile = async (uri) => uri && [...(await services.fileSystem.readBytes(uri))].join();
-  await run(openPatient(patient.id));
+  await runThunk(openPatient(patient.id));
   const {undoSteps, redoSteps, ...casework} = select(selectCasework, patient.id);
   const reports = {};
   for (const {uri, ...report} of select(selectPatientReports, patient.id)) {
@@ -22,7 +22,7 @@ export async function describeAppData(app) {
   for (const patient of [...app.select(selectSamplePatients), ...app.select(selectUserPatients)]) {
     patients[patient.id] = await describePatient(app, patient);
   }
-  await app.run(openPractice());
+  await app.runThunk(openPractice());
   const practice = {schedule: app.select(selectPracticeSchedule), progress: app.select(selectPracticeProgress)};
   return {patients, practice, settings: app.select(selectSettings), isUnlocked: app.select(selectIsUnlocked)};
 }

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 /** Returns a sharp pipeline for a plain grey image. */
-export function createGreyImage(width, height) {
+export function createGrayImage(width, height) {
   return sharp({create: {width, height, channels: 3, background: '#808080'}});
 }
 
@@ -12,7 +12,7 @@ export function createDicomFile() {
 
 /** Returns a small JPEG whose frame header declares `width` × `height`, which is all that the size limit reads. */
 export async function createJpegWithDeclaredSize(width, height) {
-  const bytes = await createGreyImage(16, 16).jpeg().toBuffer();
+  const bytes = await createGrayImage(16, 16).jpeg().toBuffer();
   const frameOffset = bytes.indexOf(Buffer.of(0xff, 0xc0));
   bytes.writeUInt16BE(height, frameOffset + 5);
   bytes.writeUInt16BE(width, frameOffset + 7);

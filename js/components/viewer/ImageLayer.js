@@ -8,8 +8,8 @@ import {getLayerTransform} from '../../core/viewer/viewTransform';
 // iOS has no contrast or invert filter, and Android has no blend modes before API 29.
 const USES_FILTER_STYLE = Platform.OS === 'android';
 
-function renderBlendLayer({blendMode, grey, opacity}, index) {
-  const level = Math.round(grey * 255);
+function renderBlendLayer({blendMode, gray, opacity}, index) {
+  const level = Math.round(gray * 255);
   const style = {mixBlendMode: blendMode, backgroundColor: `rgba(${level}, ${level}, ${level}, ${opacity})`};
   return <View key={`${index}-${blendMode}`} style={[StyleSheet.absoluteFill, style]} />;
 }

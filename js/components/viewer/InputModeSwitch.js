@@ -11,7 +11,7 @@ export function InputModeSwitch({inputMode, onChange}) {
   const {t} = useTranslation();
   const [hasSwitched, setHasSwitched] = useState(false);
   const {width, fontScale} = useLayout();
-  const hasRoom = width / fontScale >= MIN_WIDTH_FOR_MESSAGE;
+  const showsMessage = width / fontScale >= MIN_WIDTH_FOR_MESSAGE;
   if (inputMode !== 'stylus' && !(hasSwitched && inputMode === 'finger')) {
     return null;
   }
@@ -24,7 +24,7 @@ export function InputModeSwitch({inputMode, onChange}) {
     <ViewerNotice
       icon={icon}
       title={t(`tracing.input.${inputMode}.title`)}
-      message={hasRoom && t(`tracing.input.${inputMode}.message`)}
+      message={showsMessage && t(`tracing.input.${inputMode}.message`)}
       actionLabel={t(`tracing.input.${inputMode}.action`)}
       onAction={switchMode}
     />

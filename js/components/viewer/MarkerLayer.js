@@ -50,11 +50,11 @@ const Marker = memo(function Marker(props) {
 export const MarkerLayer = memo(function MarkerLayer({markers, liveView, settledView, viewport, cursor, canPlace}) {
   const [initialIds] = useState(() => new Set(markers.map(({id}) => id)));
   // A new ring is drawn first. The labels that it displaces follow in a background render.
-  const labelledMarkers = useDeferredValue(markers);
+  const labeledMarkers = useDeferredValue(markers);
   const keepsCenterClear = useDeferredValue(canPlace);
   const labelBoxes = useMemo(
-    () => layOutMarkerLabels(labelledMarkers, settledView, viewport, keepsCenterClear),
-    [labelledMarkers, settledView, viewport, keepsCenterClear],
+    () => layOutMarkerLabels(labeledMarkers, settledView, viewport, keepsCenterClear),
+    [labeledMarkers, settledView, viewport, keepsCenterClear],
   );
   const draggedId = useDerivedValue(() => cursor.get()?.target?.id ?? null);
   return markers.map((marker) => (

@@ -63,7 +63,7 @@ function indexFacts(definitionsByKind) {
 }
 
 /**
- * Compiles a system's `definition`, `reference` and named `functions` into the form that analyseCase and
+ * Compiles a system's `definition`, `reference` and named `functions` into the form that analyzeCase and
  * buildReference take. `catalog` is `{getMeasurement, sortLandmarkCodes, outlineLandmarkCodes}`.
  */
 export function compileSystem({definition, reference, functions = {}}, catalog) {

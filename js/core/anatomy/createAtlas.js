@@ -8,7 +8,7 @@ function resolveStructure(structure, anchors) {
     isTooth: false,
     isMinor: false,
     isOptional: false,
-    neighbourCodes: [],
+    neighborCodes: [],
     ...structure,
     nodes,
   };

@@ -1,38 +1,38 @@
 import {isMobile} from './createAtlas';
 import {applySimilarity, fitSimilarity} from './similarity';
 
-const NEIGHBOUR_COUNT = 12;
+const NEIGHBOR_COUNT = 12;
 const SOFTENING_MM = 3;
 const STIFFNESS_RADIUS_MM = 20;
 const OTHER_GROUP_WEIGHT = 0.4;
 const UNRELATED_WEIGHT = 0.02;
 const IDENTITY = {cosine: 1, sine: 0, x: 0, y: 0};
 
-const neighboursByAnchor = new WeakMap();
+const neighborsByAnchor = new WeakMap();
 
-function getGroupWeight(anchor, neighbour) {
-  if (anchor.group === neighbour.group) {
+function getGroupWeight(anchor, neighbor) {
+  if (anchor.group === neighbor.group) {
     return 1;
   }
   // The spine hangs from the cranial base and does not follow the jaws.
-  const isUnrelated = isMobile(neighbour) || (anchor.group === 'spine' && neighbour.group !== 'cranialBase');
+  const isUnrelated = isMobile(neighbor) || (anchor.group === 'spine' && neighbor.group !== 'cranialBase');
   return isUnrelated ? UNRELATED_WEIGHT : OTHER_GROUP_WEIGHT;
 }
 
 /** Returns the other landmarks as `{code, source, weight}`, those that say most about `anchor` first. */
-function getNeighbours(atlas, anchor) {
-  if (!neighboursByAnchor.has(anchor)) {
-    const neighbours = atlas.codes
+function getNeighbors(atlas, anchor) {
+  if (!neighborsByAnchor.has(anchor)) {
+    const neighbors = atlas.codes
       .filter((code) => atlas.anchors[code] !== anchor)
       .map((code) => {
         const source = atlas.anchors[code];
         const squaredDistance = (source.x - anchor.x) ** 2 + (source.y - anchor.y) ** 2;
         return {code, source, weight: getGroupWeight(anchor, source) / (squaredDistance + SOFTENING_MM ** 2)};
       });
-    neighbours.sort((first, second) => second.weight - first.weight);
-    neighboursByAnchor.set(anchor, neighbours);
+    neighbors.sort((first, second) => second.weight - first.weight);
+    neighborsByAnchor.set(anchor, neighbors);
   }
-  return neighboursByAnchor.get(anchor);
+  return neighborsByAnchor.get(anchor);
 }
 
 /**
@@ -41,11 +41,11 @@ function getNeighbours(atlas, anchor) {
  */
 function fitLocalSimilarity(atlas, anchor, positions) {
   const pairs = [];
-  for (const {code, source, weight} of getNeighbours(atlas, anchor)) {
+  for (const {code, source, weight} of getNeighbors(atlas, anchor)) {
     if (positions[code]) {
       pairs.push({source, target: positions[code], weight});
     }
-    if (pairs.length === NEIGHBOUR_COUNT) {
+    if (pairs.length === NEIGHBOR_COUNT) {
       break;
     }
   }

@@ -32,7 +32,7 @@ function listControls(atlas, targets) {
 function getTargets(atlas, structure, placed, getPosition) {
   const placedCodes = structure.landmarkCodes.filter((code) => placed[code]);
   const nodeCodes = structure.nodes.map(({code}) => code).filter((code) => code && !atlas.slidingCodes.has(code));
-  const codes = structure.isTooth ? placedCodes : [...placedCodes, ...nodeCodes, ...structure.neighbourCodes];
+  const codes = structure.isTooth ? placedCodes : [...placedCodes, ...nodeCodes, ...structure.neighborCodes];
   return Object.fromEntries(codes.map((code) => [code, getPosition(code)]));
 }
 

@@ -4,8 +4,8 @@ import {isMobile} from './createAtlas';
 import {estimatePosition} from './estimatePosition';
 
 // Limits in atlas millimetres: from the landmark's position in the atlas, and from where its neighbours put it.
-const SKULL_LIMITS = {atlasMm: 20, neighbourMm: 19};
-const MOBILE_LIMITS = {atlasMm: 40, neighbourMm: 26};
+const SKULL_LIMITS = {atlasMm: 20, neighborMm: 19};
+const MOBILE_LIMITS = {atlasMm: 40, neighborMm: 26};
 const REVERSAL_LIMIT_MM = 1.5;
 const SWAP_LIMIT_MM = 7;
 
@@ -21,8 +21,8 @@ function findDistantCodes(atlas, positions) {
   const codes = Object.keys(positions);
   const isFarFromAtlas = (code) =>
     measureDistance(positions[code], atlas.points[code]) > getLimits(atlas, code).atlasMm;
-  const isFarFrom = (neighbours) => (code) =>
-    measureDistance(positions[code], estimatePosition(atlas, code, neighbours)) > getLimits(atlas, code).neighbourMm;
+  const isFarFrom = (neighbors) => (code) =>
+    measureDistance(positions[code], estimatePosition(atlas, code, neighbors)) > getLimits(atlas, code).neighborMm;
   const candidateCodes = codes.filter(isFarFrom(omitCodes(positions, codes.filter(isFarFromAtlas))));
   // A misplaced point also spoils the estimates of its neighbours, so judge the candidates again without each other.
   return candidateCodes.filter(isFarFrom(omitCodes(positions, candidateCodes)));

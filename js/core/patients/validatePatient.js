@@ -4,13 +4,13 @@ export const MAX_LABEL_LENGTH = 60;
 export const SEXES = ['F', 'M', 'U'];
 
 /** Returns `label` as it is stored: composed characters, single spaces and no surrounding white space. */
-export function normaliseLabel(label = '') {
+export function normalizeLabel(label = '') {
   return label.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns the length of the stored label in code points, so that a character outside the BMP counts once. */
 export function getLabelLength(label) {
-  return [...normaliseLabel(label)].length;
+  return [...normalizeLabel(label)].length;
 }
 
 function validateLabel(label) {

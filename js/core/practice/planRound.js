@@ -19,11 +19,11 @@ function pickSampleId(codes, usedIds, {samples, random}) {
 /** Chooses a round's landmarks from `codes`: a few weak ones, then new ones in order, then the least recently seen. */
 export function chooseRoundCodes(codes, schedule) {
   const newCodes = codes.filter((code) => !schedule[code]);
-  const practisedCodes = codes
+  const practicedCodes = codes
     .filter((code) => schedule[code])
-    .sort((first, second) => schedule[first].practisedOn.localeCompare(schedule[second].practisedOn));
-  const weakCodes = practisedCodes.filter((code) => !schedule[code].isOnTarget);
-  const rankedCodes = [...weakCodes.slice(0, MAX_LEADING_WEAK_COUNT), ...newCodes, ...weakCodes, ...practisedCodes];
+    .sort((first, second) => schedule[first].practicedOn.localeCompare(schedule[second].practicedOn));
+  const weakCodes = practicedCodes.filter((code) => !schedule[code].isOnTarget);
+  const rankedCodes = [...weakCodes.slice(0, MAX_LEADING_WEAK_COUNT), ...newCodes, ...weakCodes, ...practicedCodes];
   return [...new Set(rankedCodes)].slice(0, ROUND_LENGTH);
 }
 

@@ -1,4 +1,4 @@
-// A schedule holds `{isOnTarget, sampleId, practisedOn, review}` for each practised landmark code. `review` is
+// A schedule holds `{isOnTarget, sampleId, practicedOn, review}` for each practised landmark code. `review` is
 // `{step, dueOn}`, or null when none is needed. Dates are `YYYY-MM-DD`.
 import dayjs from 'dayjs';
 
@@ -27,7 +27,7 @@ export function updateScheduleEntry(entry, {recentAttempts, sampleId, today}) {
   return {
     isOnTarget: onTargetCount > judgedAttempts.length / 2,
     sampleId,
-    practisedOn: today,
+    practicedOn: today,
     review: advanceReview(entry?.review ?? null, recentAttempts.at(-1).grade, today),
   };
 }

@@ -25,9 +25,9 @@ export function CalibrationNotice({patient, calibration: {points, mmPerPx}}) {
       message={message}
     />
   );
-  const doubt = checkCalibration(landmarkPoints, mmPerPx);
-  if (doubt) {
-    return renderWarning(t(`tracing.notices.${doubt.reason}`, {length: formatQuantity(doubt.sellaNasionMm, 'mm')}));
+  const warning = checkCalibration(landmarkPoints, mmPerPx);
+  if (warning) {
+    return renderWarning(t(`tracing.notices.${warning.reason}`, {length: formatQuantity(warning.sellaNasionMm, 'mm')}));
   }
   const review = reviewCalibration(points, mmPerPx, patient);
   if (review?.reason === 'imageSize') {

@@ -36,7 +36,7 @@ export function TabContent({results, actions, view, width, bottomPadding, onPres
         analysis={results.analysis}
         view={view}
         width={width}
-        isRoomy={isTablet}
+        isLarge={isTablet}
         bottomPadding={bottomPadding}
       />
     );

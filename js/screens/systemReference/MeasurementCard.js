@@ -12,7 +12,7 @@ import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 import {NormFigures, NormNotes, NormTables} from './Norms';
 
-function LabelledText({label, text}) {
+function LabeledText({label, text}) {
   return (
     <AppText variant="small" color="textSecondary">
       <AppText variant="small" weight={600}>{`${label} `}</AppText>
@@ -29,7 +29,7 @@ function MeasurementDetails({measurement: {high, low, note, norms, landmarkCodes
     <View style={styles.details}>
       {Object.entries(textsByLabel).map(
         ([label, text]) =>
-          Boolean(text) && <LabelledText key={label} label={t(`library.reference.${label}`)} text={text} />,
+          Boolean(text) && <LabeledText key={label} label={t(`library.reference.${label}`)} text={text} />,
       )}
       <LandmarkLinks codes={landmarkCodes} />
     </View>

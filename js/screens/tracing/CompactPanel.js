@@ -17,7 +17,7 @@ const SIZES = {
   largeText: {sketchSize: 84, cardHeight: 232, valueCount: 0, maxLargeTitleLength: 0, isStacked: true},
   narrow: {sketchSize: 72, cardHeight: 132, valueCount: 1, maxLargeTitleLength: 12, isStacked: true},
   phone: {sketchSize: 116, cardHeight: 138, valueCount: 2, maxLargeTitleLength: 14},
-  tablet: {sketchSize: 148, cardHeight: 148, valueCount: 4, maxLargeTitleLength: Infinity, isRoomy: true},
+  tablet: {sketchSize: 148, cardHeight: 148, valueCount: 4, maxLargeTitleLength: Infinity, isLarge: true},
 };
 
 function chooseSize({width, height, isTablet, isLandscape, hasLargeText}) {
@@ -64,7 +64,7 @@ export function CompactPanel({session, onOpenList}) {
         <View style={[styles.valueRow, isTablet && styles.tabletValueRow]}>
           {listButton}
           <View style={styles.fill}>
-            <LiveValues session={session} count={size.valueCount + (code === null ? 1 : 0)} isRoomy={isTablet} />
+            <LiveValues session={session} count={size.valueCount + (code === null ? 1 : 0)} isLarge={isTablet} />
           </View>
           {isTablet && code !== null && canTrace && <NotVisibleButton session={session} />}
           {!isTablet && code !== null && <ResultsLink session={session} />}

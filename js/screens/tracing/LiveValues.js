@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {analyseCase} from '../../catalog/analysis';
+import {analyzeCase} from '../../catalog/analysis';
 import {getMeasurement} from '../../catalog/measurements';
 import {AppText} from '../../components/AppText';
 import {FlagLabel, FlagMark} from '../../components/results/FlagLabel';
@@ -23,13 +23,13 @@ function listRows(analysis, {landmarks, selectedCode, code}) {
 }
 
 /** Up to `count` of the measurements that the placed points already give. */
-export function LiveValues({session, count, isRoomy}) {
+export function LiveValues({session, count, isLarge}) {
   const {t} = useTranslation();
   const {decimalSeparator} = useFormat();
   const {system, tracedCase} = session;
   // Not a selector: a store subscription would run the analysis before the placed point is drawn.
   const analysis = useMemo(
-    () => analyseCase(system, tracedCase, {decimalSeparator}),
+    () => analyzeCase(system, tracedCase, {decimalSeparator}),
     [system, tracedCase, decimalSeparator],
   );
   const rows = listRows(analysis, session).slice(0, count);
@@ -39,16 +39,16 @@ export function LiveValues({session, count, isRoomy}) {
         {shortName}
       </AppText>
       <View style={styles.value}>
-        <AppText variant={isRoomy ? 'heading' : 'label'} isTabular {...TEXT_PROPS}>
+        <AppText variant={isLarge ? 'heading' : 'label'} isTabular {...TEXT_PROPS}>
           {valueText}
         </AppText>
-        {!isRoomy && <FlagMark kind={flag} />}
+        {!isLarge && <FlagMark kind={flag} />}
       </View>
-      {isRoomy && <FlagLabel flag={flag} {...TEXT_PROPS} />}
+      {isLarge && <FlagLabel flag={flag} {...TEXT_PROPS} />}
     </View>
   );
   return (
-    <View testID="liveValues" style={[styles.values, isRoomy && styles.roomyValues]}>
+    <View testID="liveValues" style={[styles.values, isLarge && styles.largeValues]}>
       {rows.map(renderRow)}
       {rows.length === 0 && (
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.empty}>
@@ -61,7 +61,7 @@ export function LiveValues({session, count, isRoomy}) {
 
 const styles = StyleSheet.create({
   values: {flexDirection: 'row'},
-  roomyValues: {minHeight: 54},
+  largeValues: {minHeight: 54},
   value: {flexDirection: 'row', alignItems: 'center', gap: 5},
   empty: {flex: 1, alignSelf: 'center'},
 });

@@ -7,8 +7,8 @@ import {PromptDescription, PromptTitle} from './PromptText';
 /** The sketch beside the prompt's texts. With `size.isStacked` the description runs below both. */
 export function PromptCard({session, size, style}) {
   const {code} = session;
-  const {sketchSize, maxLargeTitleLength, isStacked, isRoomy} = size;
-  const description = <PromptDescription code={code} isRoomy={isRoomy} />;
+  const {sketchSize, maxLargeTitleLength, isStacked, isLarge} = size;
+  const description = <PromptDescription code={code} isLarge={isLarge} />;
   return (
     <ScrollView key={code} persistentScrollbar style={style}>
       {code === null ? (

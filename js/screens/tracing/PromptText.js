@@ -40,9 +40,9 @@ export function PromptTitle({session, maxLargeTitleLength}) {
   );
 }
 
-export function PromptDescription({code, isRoomy}) {
+export function PromptDescription({code, isLarge}) {
   return (
-    <AppText variant={isRoomy ? 'body' : 'small'} style={styles.description}>
+    <AppText variant={isLarge ? 'body' : 'small'} style={styles.description}>
       {getLandmark(code).description}
     </AppText>
   );

@@ -35,7 +35,7 @@ export function TabletPanel({session}) {
             <PromptSketch session={session} width={SKETCH_WIDTH} height={sketchHeight} />
             <View>
               <PromptTitle session={session} maxLargeTitleLength={19} />
-              <PromptDescription code={code} isRoomy />
+              <PromptDescription code={code} isLarge />
             </View>
           </>
         )}
@@ -46,7 +46,7 @@ export function TabletPanel({session}) {
         <AppText variant="overline" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {t('tracing.values.title')}
         </AppText>
-        <LiveValues session={session} count={3} isRoomy />
+        <LiveValues session={session} count={3} isLarge />
       </View>
     </View>
   );

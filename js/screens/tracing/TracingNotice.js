@@ -46,12 +46,14 @@ export function TracingNotice({session, closeUpNotice}) {
       />
     );
   }
-  const doubt = checkCalibration(points, patient.mmPerPx);
-  const calibrationNotice = doubt && {
+  const calibrationWarning = checkCalibration(points, patient.mmPerPx);
+  const calibrationNotice = calibrationWarning && {
     id: 'calibration',
     icon: 'ruler',
     title: t(canCalibrate ? 'tracing.notices.calibration' : 'tracing.notices.cranialBase'),
-    message: t(`tracing.notices.${doubt.reason}`, {length: formatQuantity(doubt.sellaNasionMm, 'mm')}),
+    message: t(`tracing.notices.${calibrationWarning.reason}`, {
+      length: formatQuantity(calibrationWarning.sellaNasionMm, 'mm'),
+    }),
     onPress: () =>
       canCalibrate ? navigation.navigate('calibration', {patientId: patient.id}) : session.showPrompt('S'),
   };

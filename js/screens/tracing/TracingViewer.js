@@ -78,14 +78,14 @@ export function TracingViewer({session, viewerRef, adjustments}) {
   );
   const hint = usePlacementHint(markers.length, inputProps.inputMode);
   const footer = nudgePad || (canPlace && hint && <ViewerNotice {...hint} />);
-  const hasRoomForScaleBar = isTablet || !footer || (Boolean(nudgePad) && width >= MIN_WIDTH_FOR_PAD_AND_SCALE_BAR);
+  const showsScaleBar = isTablet || !footer || (Boolean(nudgePad) && width >= MIN_WIDTH_FOR_PAD_AND_SCALE_BAR);
   return (
     <RadiographViewer
       ref={viewerRef}
       source={source}
       imageSize={patient}
       label={t('tracing.viewer.label', {name: patient.label})}
-      mmPerPx={hasRoomForScaleBar ? patient.mmPerPx : null}
+      mmPerPx={showsScaleBar ? patient.mmPerPx : null}
       adjustments={adjustments}
       focusRectangle={useGuidedView(viewerRef, session, session.prompt)}
       buildOverlay={useMeasurementLines(system, useDeferredValue(points))}

@@ -36,10 +36,14 @@ export function TracingWorkspace({params}) {
       <CompactPanel session={session} onOpenList={() => setOpenSheet('landmarks')} />
     );
   // A placed point is drawn before the rest of the screen follows. A new layout is drawn at once.
-  const defer = (element) => <Deferred key={`${isTablet}/${isLandscape}`}>{element}</Deferred>;
+  const deferElement = (element) => <Deferred key={`${isTablet}/${isLandscape}`}>{element}</Deferred>;
   return (
     <ToneProvider tone="dark">
-      <ViewerLayout testID="tracingScreen" appBar={defer(appBar)} rail={rail && defer(rail)} panel={defer(panel)}>
+      <ViewerLayout
+        testID="tracingScreen"
+        appBar={deferElement(appBar)}
+        rail={rail && deferElement(rail)}
+        panel={deferElement(panel)}>
         <TracingViewer session={session} viewerRef={viewerRef} adjustments={adjustments} />
       </ViewerLayout>
       <ImageAdjustmentSheet

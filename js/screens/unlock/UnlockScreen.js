@@ -16,7 +16,7 @@ import {UnlockHero} from './UnlockHero';
 
 const BENEFIT_ICONS = {
   import: 'image-plus-outline',
-  analyse: 'angle-acute',
+  analyze: 'angle-acute',
   report: 'file-document-outline',
   privacy: 'shield-check-outline',
 };

@@ -50,7 +50,7 @@ export const RECORD_TYPES = {
       (blumSelection === null || (Array.isArray(blumSelection) && blumSelection.every(isSelectionEntry))),
   },
   practiceSchedule: {
-    isValid: (schedule) => isMapOf(schedule, ({practisedOn, review}) => isString(practisedOn) && isReview(review)),
+    isValid: (schedule) => isMapOf(schedule, ({practicedOn, review}) => isString(practicedOn) && isReview(review)),
   },
   practiceHistory: {
     isLoadedOnDemand: true,

@@ -23,16 +23,16 @@ describe.each(SAMPLES)('image of $id', (sample) => {
   const getPixel = (x, y) => pixels[Math.floor(y) * sample.widthPx + Math.floor(x)];
 
   /** Returns the y of the brightness centroid within half a millimetre above and below `point`. */
-  function findTickCentre({x, y}) {
+  function findTickCenter({x, y}) {
     const radius = Math.round(0.5 / sample.mmPerPx);
-    const rowCentres = Array.from({length: 2 * radius + 1}, (_, index) => Math.floor(y) - radius + index + 0.5);
-    const values = rowCentres.map((rowCentre) => getPixel(x, rowCentre));
+    const rowCenters = Array.from({length: 2 * radius + 1}, (_, index) => Math.floor(y) - radius + index + 0.5);
+    const values = rowCenters.map((rowCenter) => getPixel(x, rowCenter));
     const weights = values.map((value) => (value - Math.min(...values)) ** 2);
-    return sumNumbers(weights.map((weight, index) => weight * rowCentres[index])) / sumNumbers(weights);
+    return sumNumbers(weights.map((weight, index) => weight * rowCenters[index])) / sumNumbers(weights);
   }
 
   beforeAll(async () => {
-    pixels = await sharp(imagePath).greyscale().raw().toBuffer();
+    pixels = await sharp(imagePath).grayscale().raw().toBuffer();
   });
 
   it('is smaller than 600 KB', () => {
@@ -48,7 +48,7 @@ describe.each(SAMPLES)('image of $id', (sample) => {
   });
 
   it.each([0, 1])('shows a ruler tick within half a pixel of calibration point %d', (index) => {
-    expect(findTickCentre(sample.calibPoints[index])).toBeCloseTo(sample.calibPoints[index].y, 0);
+    expect(findTickCenter(sample.calibPoints[index])).toBeCloseTo(sample.calibPoints[index].y, 0);
   });
 
   it('shows the edge of the nose within 0.4 mm of Prn', () => {

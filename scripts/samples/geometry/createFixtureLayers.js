@@ -5,23 +5,23 @@ import {traceLayer} from './sampleContour';
 
 const RIGID_APPEARANCE = {roughness: 0, variation: 0};
 
-function getTickLength({major, middle, minor}, millimetre) {
-  if (millimetre % 10 === 0) {
+function getTickLength({major, middle, minor}, millimeter) {
+  if (millimeter % 10 === 0) {
     return major;
   }
-  return millimetre % 5 === 0 ? middle : minor;
+  return millimeter % 5 === 0 ? middle : minor;
 }
 
-function createTick({offset: [left, bottom], tickWidth, tickLengths, density}, millimetre) {
-  const right = left + getTickLength(tickLengths, millimetre);
-  const [top, base] = [-tickWidth / 2, tickWidth / 2].map((edge) => bottom - millimetre + edge);
+function createTick({offset: [left, bottom], tickWidth, tickLengths, density}, millimeter) {
+  const right = left + getTickLength(tickLengths, millimeter);
+  const [top, base] = [-tickWidth / 2, tickWidth / 2].map((edge) => bottom - millimeter + edge);
   const path = `${left},${top}! ${right},${top}! ${right},${base}! ${left},${base}!`;
-  return {name: `rulerTick${millimetre}`, type: 'solid', anchor: 'SoftN', density, edgeRadius: 0.15, path};
+  return {name: `rulerTick${millimeter}`, type: 'solid', anchor: 'SoftN', density, edgeRadius: 0.15, path};
 }
 
 /** Returns the machine's ear rods, forehead rest and ruler. They keep their true size and stay upright. */
 export function createFixtureLayers({fixtures: fixtureNames, ruler}, landmarks) {
-  const ticks = Array.from({length: ruler.lengthMm + 1}, (_, millimetre) => createTick(ruler, millimetre));
+  const ticks = Array.from({length: ruler.lengthMm + 1}, (_, millimeter) => createTick(ruler, millimeter));
   return [...fixtureNames.map((name) => fixtures[name]), ...ticks].map((layer) =>
     moveLayer(traceLayer({...layer, ...RIGID_APPEARANCE}), (point) => addVectors(point, landmarks[layer.anchor])),
   );

@@ -9,9 +9,9 @@ const IDENTITY = {cosine: 1, sine: 0, x: 0, y: 0};
 const WARP_RADII = [70, 50, 50, 35, 35, 25, 25, 16, 16, 10, 10, 6, 6];
 const SKULL_VARIATION = {amplitude: 0.7, size: 30};
 
-/** Applies a trait's local change: a shift by `offset` and a `stretch` about `centre`, fading over `radius`. */
-function applyBump(point, {centre, radius, offset, stretch = [0, 0]}) {
-  const origin = toPoint(centre);
+/** Applies a trait's local change: a shift by `offset` and a `stretch` about `center`, fading over `radius`. */
+function applyBump(point, {center, radius, offset, stretch = [0, 0]}) {
+  const origin = toPoint(center);
   const shift = toPoint(offset);
   const change = {x: shift.x + stretch[0] * (point.x - origin.x), y: shift.y + stretch[1] * (point.y - origin.y)};
   return addScaledVector(point, change, getPeak(measureDistance(point, origin), radius));

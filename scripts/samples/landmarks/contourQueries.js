@@ -10,9 +10,9 @@ export const INFERIOR = {x: 0, y: 1};
 const CIRCLE_SEARCH_STEPS = [1, 0.3, 0.1];
 const CIRCLE_SEARCH_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 
-/** Returns the points of `contour` within `radius` of `centre`. */
-export function selectNear(contour, centre, radius) {
-  return contour.filter((point) => measureDistance(point, centre) < radius);
+/** Returns the points of `contour` within `radius` of `center`. */
+export function selectNear(contour, center, radius) {
+  return contour.filter((point) => measureDistance(point, center) < radius);
 }
 
 /** Returns the points of `contour` between those nearest to `start` and `end`, in the contour's order. */
@@ -52,10 +52,10 @@ export function findTangentPoint(contour, origin, direction) {
 }
 
 /** Returns the centre of the largest circle near `estimate` that does not cross `contour`. */
-export function findInscribedCentre(contour, estimate) {
-  return CIRCLE_SEARCH_STEPS.reduce((centre, step) => {
+export function findInscribedCenter(contour, estimate) {
+  return CIRCLE_SEARCH_STEPS.reduce((center, step) => {
     const candidates = CIRCLE_SEARCH_OFFSETS.flatMap((column) =>
-      CIRCLE_SEARCH_OFFSETS.map((row) => ({x: centre.x + column * step, y: centre.y + row * step})),
+      CIRCLE_SEARCH_OFFSETS.map((row) => ({x: center.x + column * step, y: center.y + row * step})),
     );
     return findBest(candidates, (candidate) => measureContourDistance(contour, candidate));
   }, estimate);

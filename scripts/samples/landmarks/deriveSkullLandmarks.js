@@ -7,7 +7,7 @@ import {
   findClosestApproach,
   findDeepest,
   findExtreme,
-  findInscribedCentre,
+  findInscribedCenter,
 } from './contourQueries';
 import {createLayerProbe} from './createLayerProbe';
 
@@ -16,13 +16,13 @@ function deriveSellaLandmarks(anatomy) {
   const Si = findExtreme(sella.contour, INFERIOR);
   const Sp = findExtreme(sella.contour, POSTERIOR);
   const entrance = findMidpoint(sella.locate('tuberculumSellae'), sella.locate('posteriorClinoid'));
-  const centreY = findMidpoint(entrance, Si).y;
+  const centerY = findMidpoint(entrance, Si).y;
   const anteriorWall = findExtreme(
-    sella.contour.filter(({y}) => y >= centreY),
+    sella.contour.filter(({y}) => y >= centerY),
     ANTERIOR,
   );
   const Cl = createLayerProbe(anatomy, 'anteriorClinoid').findExtremeNear('Cl', SUPERIOR);
-  return {S: {x: findMidpoint(Sp, anteriorWall).x, y: centreY}, Si, Sp, Cl};
+  return {S: {x: findMidpoint(Sp, anteriorWall).x, y: centerY}, Si, Sp, Cl};
 }
 
 function deriveMaxillaLandmarks(anatomy) {
@@ -32,7 +32,7 @@ function deriveMaxillaLandmarks(anatomy) {
     ANS,
     PNS: maxilla.locate('PNS'),
     A: findDeepest(maxilla.selectBetween('ANS', 'upperLabialCrest'), ANS, maxilla.locate('upperLabialCrest')),
-    MxC: findInscribedCentre(maxilla.selectAround('MxC', 15), maxilla.locate('MxC')),
+    MxC: findInscribedCenter(maxilla.selectAround('MxC', 15), maxilla.locate('MxC')),
     Tub: createLayerProbe(anatomy, 'tuberosity').findExtremeNear('Tub', POSTERIOR, 3.5),
   };
 }

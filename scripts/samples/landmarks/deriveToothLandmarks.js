@@ -13,7 +13,7 @@ function findLabialPoint(tooth) {
   );
 }
 
-function findApexCentre(molar) {
+function findApexCenter(molar) {
   return findMidpoint(locateToothPoint(molar, 'mesialApex'), locateToothPoint(molar, 'distalApex'));
 }
 
@@ -30,7 +30,7 @@ export function deriveToothLandmarks({teeth: {U1, U3, U4, U5, U6, U7, L1, L3, L4
     U6C: U6.tip,
     U6M: locateToothPoint(U6, 'mesial'),
     U6D: locateToothPoint(U6, 'distal'),
-    U6A: findApexCentre(U6),
+    U6A: findApexCenter(U6),
     U7C: locateToothPoint(U7, 'fossa'),
     L1T: L1.tip,
     L1A: locateToothPoint(L1, 'apex'),
@@ -41,6 +41,6 @@ export function deriveToothLandmarks({teeth: {U1, U3, U4, U5, U6, U7, L1, L3, L4
     L6DC: locateToothPoint(L6, 'distalCusp'),
     L6M: locateToothPoint(L6, 'mesial'),
     L6D: locateToothPoint(L6, 'distal'),
-    L6A: findApexCentre(L6),
+    L6A: findApexCenter(L6),
   };
 }

@@ -23,7 +23,7 @@ function createCurve(knots) {
 }
 
 /** In place, amplifies each frequency band of `signal` from `bandIndex` on; the remainder goes through `baseCurve`. */
-function equaliseBands(signal, processing, bandIndex) {
+function equalizeBands(signal, processing, bandIndex) {
   const {bandGains, bandLimit, baseCurve} = processing;
   if (bandIndex === BAND_SIGMAS.length) {
     signal.values.set(signal.values.map(createCurve(baseCurve)));
@@ -36,14 +36,14 @@ function equaliseBands(signal, processing, bandIndex) {
     const band = values[cell] - lowPass.values[cell];
     values[cell] = (bandGains[bandIndex] * band) / Math.sqrt(1 + Math.abs(band) / bandLimit);
   }
-  const remainder = equaliseBands(resampleGrid(lowPass, sigma / CELLS_PER_SIGMA), processing, bandIndex + 1);
+  const remainder = equalizeBands(resampleGrid(lowPass, sigma / CELLS_PER_SIGMA), processing, bandIndex + 1);
   return addResampled(signal, remainder);
 }
 
 /** Returns the 8-bit pixels of `signal` after a unit's multi-band contrast equalisation and tone curve. */
 export function processImage(signal, processing) {
   const applyToneCurve = createCurve(processing.toneCurve);
-  const {values} = equaliseBands(signal, processing, 0);
+  const {values} = equalizeBands(signal, processing, 0);
   const pixels = new Uint8ClampedArray(values.length);
   for (let cell = 0; cell < values.length; cell++) {
     pixels[cell] = 255 * applyToneCurve(values[cell]);

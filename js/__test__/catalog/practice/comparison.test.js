@@ -1,4 +1,4 @@
-import {analyseSample, scoreTracing} from '../../../catalog/practice';
+import {analyzeSample, scoreTracing} from '../../../catalog/practice';
 import {getSample} from '../../../catalog/samples';
 import {getSystem} from '../../../catalog/systems';
 import {addVectors, rotateVector, subtractVectors} from '../../../core/geometry/vectors';
@@ -6,11 +6,11 @@ import {compareConclusions, compareValues} from '../../../core/practice/compareA
 
 const sample = getSample('adam');
 const {A, N} = sample.referencePoints;
-const analyseChanges = (changes) =>
-  analyseSample(getSystem('steiner'), sample, {...sample.referencePoints, ...changes}, {decimalSeparator: '.'});
-const reference = analyseChanges();
+const analyzeChanges = (changes) =>
+  analyzeSample(getSystem('steiner'), sample, {...sample.referencePoints, ...changes}, {decimalSeparator: '.'});
+const reference = analyzeChanges();
 // Turning A about N changes SNA by exactly that angle.
-const protruded = analyseChanges({A: addVectors(N, rotateVector(subtractVectors(A, N), -8))});
+const protruded = analyzeChanges({A: addVectors(N, rotateVector(subtractVectors(A, N), -8))});
 
 const findValue = (analysis, id) => compareValues(analysis, reference).find(({row}) => row.measurementId === id);
 
@@ -23,7 +23,7 @@ it('leaves a value that does not use the point unchanged', () => {
 });
 
 it('gives no difference for a value that the tracing lacks', () => {
-  expect(findValue(analyseChanges({A: undefined}), 'sna')).toMatchObject({difference: null, isFlagChanged: false});
+  expect(findValue(analyzeChanges({A: undefined}), 'sna')).toMatchObject({difference: null, isFlagChanged: false});
 });
 
 it('leaves a landmark that the sample hides out of the attempts', () => {

@@ -1,4 +1,4 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {SYSTEMS} from '../../../catalog/systems';
 import {findFaultyTexts} from '../../support/findFaultyTexts';
 import {findRuleWitnesses} from '../../support/findRuleWitnesses';
@@ -17,6 +17,6 @@ describe.each(SYSTEMS)('$id', (system) => {
 
   it('fills every placeholder of each rule', () => {
     const tracedCases = [...new Set(witnesses.map(({tracedCase}) => tracedCase))].filter(Boolean);
-    expect(tracedCases.flatMap((tracedCase) => findFaultyTexts(analyseCase(system, tracedCase)))).toEqual([]);
+    expect(tracedCases.flatMap((tracedCase) => findFaultyTexts(analyzeCase(system, tracedCase)))).toEqual([]);
   });
 });

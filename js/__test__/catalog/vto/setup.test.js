@@ -1,4 +1,4 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {SYSTEMS, getSystem} from '../../../catalog/systems';
 import {measureCase} from '../../../catalog/measurements';
 import {createVtoSetup} from '../../../catalog/vto';
@@ -75,7 +75,7 @@ it('rotates but does not translate without a calibration', () => {
 
 it('raises SNB in the analysis of a Steiner tracing when the mandible advances', () => {
   const {simulatedCase} = simulateMoves(createVtoSetup(STEINER_CASE), ADVANCE);
-  const {rowsById} = analyseCase(getSystem('steiner'), simulatedCase, {decimalSeparator: '.'});
+  const {rowsById} = analyzeCase(getSystem('steiner'), simulatedCase, {decimalSeparator: '.'});
   expect(rowsById.snb.value - measureCase(STEINER_CASE).snb).toBeCloseTo(1.7, 1);
 });
 

@@ -1,4 +1,4 @@
-import {analyseValues, buildTestSystem} from '../../support/analyseValues';
+import {analyzeValues, buildTestSystem} from '../../support/analyzeValues';
 
 const ROWS = [
   {id: 'anb', norm: {mean: 2, sd: 2}},
@@ -7,7 +7,7 @@ const ROWS = [
 
 function getConclusion(criterion, values) {
   const system = buildTestSystem(ROWS, {criteria: [{id: 'criterion', topic: 'Topic', ...criterion}]});
-  return analyseValues(system, values).conclusions[0];
+  return analyzeValues(system, values).conclusions[0];
 }
 
 const RULES = [

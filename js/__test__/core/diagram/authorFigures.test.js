@@ -1,10 +1,10 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {buildSignatureFigure, buildSignatureOverlay} from '../../../core/diagram/signatures/signatureFigures';
 import {rotateVector} from '../../../core/geometry/vectors';
 import {lightPalette as palette} from '../../../theme/colors';
 import {CLASS_II_CASE, mapPoints, mirrorCase} from '../../fixtures/syntheticCases';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const buildFigure = ({signatures}) => buildSignatureFigure(signatures[0], {width: 327, palette, decimalSeparator: '.'});
 const listTextShapes = (analysis) => buildFigure(analysis).shapes.filter((shape) => shape.type === 'text');
@@ -18,7 +18,7 @@ describe.each([
   ['tweed', 'fmia'],
 ])('%s', (systemId, measurementId) => {
   const system = getSystem(systemId);
-  const analysis = analyseCase(system, CLASS_II_CASE);
+  const analysis = analyzeCase(system, CLASS_II_CASE);
   const {valueText} = analysis.rowsById[measurementId];
 
   it('draws the value that the table shows', () => {
@@ -36,12 +36,12 @@ describe.each([
       x: expect.closeTo(x),
       y: expect.closeTo(y),
     }));
-    expect(listTextShapes(analyseCase(system, tiltedCase))).toMatchObject(expectedShapes);
+    expect(listTextShapes(analyzeCase(system, tiltedCase))).toMatchObject(expectedShapes);
   });
 });
 
 describe.each([-3, 0, 4])('Tweed’s triangle at an FMA of %d', (fma) => {
-  const analysis = analyseValues(getSystem('tweed'), {fma, fmia: 80, impa: 100 - fma}, {points: CLASS_II_CASE.points});
+  const analysis = analyzeValues(getSystem('tweed'), {fma, fmia: 80, impa: 100 - fma}, {points: CLASS_II_CASE.points});
 
   it('stays within the width of the figure', () => {
     expect(listTextShapes(analysis).filter(({x}) => !(x >= 0 && x <= 327))).toEqual([]);

@@ -1,4 +1,4 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {createLevelView} from '../../../core/diagram/levelView';
 import {buildSignatureFigure, buildSignatureOverlay} from '../../../core/diagram/signatures/signatureFigures';
@@ -18,10 +18,10 @@ describe.each([
   ['slavicek', 'condylarInclination'],
 ])('%s', (systemId, shownMeasurementId) => {
   const system = getSystem(systemId);
-  const listSignatures = (tracedCase) => analyseCase(system, tracedCase).signatures;
+  const listSignatures = (tracedCase) => analyzeCase(system, tracedCase).signatures;
 
   it('shows the patient’s result in its figure and its description', () => {
-    const {rowsById, summary, signatures} = analyseCase(system, RECORDED_CASE);
+    const {rowsById, summary, signatures} = analyzeCase(system, RECORDED_CASE);
     const expectedText = shownMeasurementId ? rowsById[shownMeasurementId].valueText : summary.title;
     const {shapes, description} = buildFigure(signatures[0]);
     expect(shapes.map((shape) => shape.text)).toContain(expectedText);

@@ -76,9 +76,9 @@ describe('findMeasurementAt', () => {
     const {points} = figure.drawings.find(({measurementId}) => measurementId === 'sna');
     const [sella, nasion] = ['S', 'N'].map((code) => points.find((point) => point.code === code));
     const pointOnLine = interpolatePoints(sella, nasion, 0.3);
-    const unlabelledFigure = {...figure, labels: []};
-    expect(findMeasurementAt(pointOnLine, unlabelledFigure)).toBe('sna');
-    expect(findMeasurementAt(pointOnLine, unlabelledFigure, 'sna')).toBe('snb');
+    const unlabeledFigure = {...figure, labels: []};
+    expect(findMeasurementAt(pointOnLine, unlabeledFigure)).toBe('sna');
+    expect(findMeasurementAt(pointOnLine, unlabeledFigure, 'sna')).toBe('snb');
   });
 
   it('returns null away from every line', () => {

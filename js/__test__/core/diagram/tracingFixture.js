@@ -1,4 +1,4 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {buildMeasurementDrawing, buildTracingModel} from '../../../catalog/diagram';
 import {getSystem} from '../../../catalog/systems';
 import {getFocusRectangle} from '../../../core/diagram/focusRectangle';
@@ -13,7 +13,7 @@ const IMAGE_SIZE = {width: 2000, height: 2400};
 /** Returns the `analysis`, the `model` and `buildFigure({selectedId, viewport, ...options})` of one case. */
 export function createTracing(systemId, patientCase) {
   const system = getSystem(systemId);
-  const analysis = analyseCase(system, patientCase, {decimalSeparator: '.'});
+  const analysis = analyzeCase(system, patientCase, {decimalSeparator: '.'});
   const model = buildTracingModel(system, patientCase, analysis);
   const buildFigure = ({selectedId, viewport = PHONE_VIEWPORT, ...options} = {}) => {
     const selectedDrawing = selectedId ? buildMeasurementDrawing(analysis.rowsById[selectedId], patientCase) : null;

@@ -37,10 +37,10 @@ describe.each(SYSTEMS.flatMap(({id}) => CASES.map((entry) => [id, ...entry])))(
 
     it('labels every selected measurement that has a drawing', () => {
       const hasSelected = (items, selectedId) => items.some(({measurementId}) => measurementId === selectedId);
-      const unlabelledFigures = figures.filter(
+      const unlabeledFigures = figures.filter(
         ({drawings, labels, selectedId}) => hasSelected(drawings, selectedId) && !hasSelected(labels, selectedId),
       );
-      expect(unlabelledFigures.map(({selectedId}) => selectedId)).toEqual([]);
+      expect(unlabeledFigures.map(({selectedId}) => selectedId)).toEqual([]);
     });
   },
 );

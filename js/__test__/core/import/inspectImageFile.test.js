@@ -1,7 +1,7 @@
 import {inspectImageFile} from '../../../core/import/inspectImageFile';
-import {createDicomFile, createGreyImage, createJpegWithDeclaredSize} from '../../support/testImages';
+import {createDicomFile, createGrayImage, createJpegWithDeclaredSize} from '../../support/testImages';
 
-const encodeImage = (format, options) => createGreyImage(300, 200).toFormat(format, options).toBuffer();
+const encodeImage = (format, options) => createGrayImage(300, 200).toFormat(format, options).toBuffer();
 
 function insertExifThumbnail(jpeg, thumbnail) {
   const payload = Buffer.concat([Buffer.from('Exif\0\0'), thumbnail]);
@@ -33,7 +33,7 @@ describe.each([
 });
 
 it("does not take an EXIF thumbnail's end marker for the image's", async () => {
-  const bytes = insertExifThumbnail(await encodeImage('jpeg'), await createGreyImage(8, 8).jpeg().toBuffer());
+  const bytes = insertExifThumbnail(await encodeImage('jpeg'), await createGrayImage(8, 8).jpeg().toBuffer());
   expect(inspectImageFile(bytes.subarray(0, -20))).toEqual({errorCode: 'fileTruncated'});
 });
 

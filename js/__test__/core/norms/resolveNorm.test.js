@@ -1,11 +1,11 @@
 import {getAdultNorm} from '../../../catalog/systems';
-import {analyseValues, buildTestSystem} from '../../support/analyseValues';
+import {analyzeValues, buildTestSystem} from '../../support/analyzeValues';
 
 const GROWTH = {baseAge: 9, stopAge: {F: 15, M: 18, U: 15}};
 
-function analyseRow(row, patient, otherValues = {}) {
+function analyzeRow(row, patient, otherValues = {}) {
   const system = buildTestSystem([row, ...Object.keys(otherValues).map((id) => ({id}))]);
-  const analysis = analyseValues(system, {[row.id]: 110, ...otherValues}, patient);
+  const analysis = analyzeValues(system, {[row.id]: 110, ...otherValues}, patient);
   return {...analysis.rowsById[row.id], notes: analysis.notes};
 }
 
@@ -25,17 +25,17 @@ describe('norms by sex', () => {
     ['M', -1, 1.9],
     ['U', -0.5, 1.9],
   ])('gives sex %s a mean of %d and an SD of %d', (sex, mean, sd) => {
-    expect(analyseRow(row, {sex}).norm).toMatchObject({mean, sd});
+    expect(analyzeRow(row, {sex}).norm).toMatchObject({mean, sd});
   });
 
   it('names the fallback for an unknown sex', () => {
-    expect(findNoteText(analyseRow(row, {sex: 'U'}), 'unknownSex')).toBe(
+    expect(findNoteText(analyzeRow(row, {sex: 'U'}), 'unknownSex')).toBe(
       'Sex not recorded: the midpoint of the female and male norms is used for Wits.',
     );
   });
 
   it('prefers a norm for both sexes to the midpoint', () => {
-    expect(analyseRow({...row, norms: [...row.norms, {mean: 3, sd: 2}]}, {sex: 'U'}).norm.mean).toBe(3);
+    expect(analyzeRow({...row, norms: [...row.norms, {mean: 3, sd: 2}]}, {sex: 'U'}).norm.mean).toBe(3);
   });
 });
 
@@ -54,18 +54,18 @@ describe('norms by age', () => {
     [18, 92],
     [null, 92],
   ])('gives age %s a mean of %d', (ageYears, mean) => {
-    expect(analyseRow(row, {ageYears}).norm.mean).toBe(mean);
+    expect(analyzeRow(row, {ageYears}).norm.mean).toBe(mean);
   });
 
   it('names the fallback for an unknown age', () => {
-    expect(findNoteText(analyseRow(row, {ageYears: null}), 'unknownAge')).toBe(
+    expect(findNoteText(analyzeRow(row, {ageYears: null}), 'unknownAge')).toBe(
       'Age not recorded: adult norms are used.',
     );
   });
 
   it('gives the reason and no flag where an age has no norm', () => {
     const adultRow = {id: 'mpH', norms: [{belowAge: 18, note: 'Adults only.'}]};
-    expect(analyseRow(adultRow, {ageYears: 10})).toMatchObject({norm: null, flag: 'none', note: 'Adults only.'});
+    expect(analyzeRow(adultRow, {ageYears: 10})).toMatchObject({norm: null, flag: 'none', note: 'Adults only.'});
   });
 
   it.each([
@@ -76,7 +76,7 @@ describe('norms by age', () => {
     ['U', null, 29],
   ])('applies a yearly change for sex %s at age %s', (sex, ageYears, mean) => {
     const growingRow = {id: 'mandibularArc', norm: {mean: 26, tolerance: 4, perYear: 0.5, growth: GROWTH}};
-    expect(analyseRow(growingRow, {sex, ageYears}).norm).toMatchObject({mean, sd: 4});
+    expect(analyzeRow(growingRow, {sex, ageYears}).norm).toMatchObject({mean, sd: 4});
   });
 
   it.each([
@@ -88,7 +88,7 @@ describe('norms by age', () => {
       {age: 6, mean: 80, sd: 2},
       {age: 9, mean: 86, sd: 3},
     ];
-    expect(analyseRow({id: 'midfacialLength', norm: {byAge}}, {ageYears}).norm).toMatchObject({mean, sd});
+    expect(analyzeRow({id: 'midfacialLength', norm: {byAge}}, {ageYears}).norm).toMatchObject({mean, sd});
   });
 });
 
@@ -96,15 +96,15 @@ describe('film enlargement', () => {
   const row = {id: 'mandibularLength', norm: {mean: 120.2, sd: 5.3, enlargement: 1.08}};
 
   it('reads a true-size 110 mm as normal against 120.2 mm on film enlarged by 8%', () => {
-    expect(analyseRow(row)).toMatchObject({value: 110, flag: 'normal', norm: {mean: 111.3, sd: 4.9}});
+    expect(analyzeRow(row)).toMatchObject({value: 110, flag: 'normal', norm: {mean: 111.3, sd: 4.9}});
   });
 
   it('says that the norm was scaled', () => {
-    expect(findNoteText(analyseRow(row), 'enlargement')).toMatch(/enlarged by 8% and are scaled to true size/);
+    expect(findNoteText(analyzeRow(row), 'enlargement')).toMatch(/enlarged by 8% and are scaled to true size/);
   });
 
   it('leaves an angle unscaled', () => {
-    expect(analyseRow({id: 'sna', norm: {mean: 82, sd: 3, enlargement: 1.08}}).norm.mean).toBe(82);
+    expect(analyzeRow({id: 'sna', norm: {mean: 82, sd: 3, enlargement: 1.08}}).norm.mean).toBe(82);
   });
 });
 
@@ -119,11 +119,11 @@ describe('norms that depend on another value', () => {
   };
 
   it('looks up an enlarged table with the enlarged input', () => {
-    expect(analyseRow(tableRow, {}, {midfacialLength: 85}).norm).toMatchObject({min: 108.3, max: 111.1});
+    expect(analyzeRow(tableRow, {}, {midfacialLength: 85}).norm).toMatchObject({min: 108.3, max: 111.1});
   });
 
   it('uses the next norm outside the table', () => {
-    expect(analyseRow(tableRow, {}, {midfacialLength: 60}).norm.mean).toBe(100);
+    expect(analyzeRow(tableRow, {}, {midfacialLength: 60}).norm.mean).toBe(100);
   });
 
   it('uses the next norm for an adult lookup without a tracing', () => {
@@ -134,7 +134,7 @@ describe('norms that depend on another value', () => {
     const system = buildTestSystem([{id: 'anb'}, {id: 'l1ToNbAngle', norm: {mean: 'target', tolerance: 4}}], {
       derived: [{id: 'target', unit: '°', linear: {constant: 22.4, anb: 1.51}}],
     });
-    expect(analyseValues(system, {anb: 4, l1ToNbAngle: 30}).rowsById.l1ToNbAngle.norm.text).toBe('28.4 ± 4°');
+    expect(analyzeValues(system, {anb: 4, l1ToNbAngle: 30}).rowsById.l1ToNbAngle.norm.text).toBe('28.4 ± 4°');
   });
 
   it.each([
@@ -142,6 +142,6 @@ describe('norms that depend on another value', () => {
     [25, 68],
   ])('selects the norm by a condition, for an FMA of %d', (fma, mean) => {
     const norms = [{when: {fma: {gte: 30}}, label: 'High angle', mean: 65}, {mean: 68}];
-    expect(analyseRow({id: 'fmia', norms}, {}, {fma}).norm.mean).toBe(mean);
+    expect(analyzeRow({id: 'fmia', norms}, {}, {fma}).norm.mean).toBe(mean);
   });
 });

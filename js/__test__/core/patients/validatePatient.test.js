@@ -1,4 +1,4 @@
-import {normaliseLabel, validatePatient} from '../../../core/patients/validatePatient';
+import {normalizeLabel, validatePatient} from '../../../core/patients/validatePatient';
 
 const TODAY = '2026-06-15';
 
@@ -28,5 +28,5 @@ it('accepts an image taken today', () => {
 });
 
 it('stores a pasted label without its line break and repeated spaces', () => {
-  expect(normaliseLabel(' Ana  María\n')).toBe('Ana María');
+  expect(normalizeLabel(' Ana  María\n')).toBe('Ana María');
 });

@@ -5,7 +5,7 @@ import {chooseRoundCodes, planDrill, planGuidedRound, planMixedRound} from '../.
 const RANDOM_VALUES = [0, 0.25, 0.5, 0.999];
 const sampleIds = ['a', 'b', 'c', 'd', 'e', 'f'];
 const samples = sampleIds.map((id) => ({id, unscoredCodes: id === 'f' ? [] : ['U3C']}));
-const createEntry = (isOnTarget, fields) => ({isOnTarget, sampleId: 'a', practisedOn: '2026-01-02', ...fields});
+const createEntry = (isOnTarget, fields) => ({isOnTarget, sampleId: 'a', practicedOn: '2026-01-02', ...fields});
 const context = {schedule: {S: createEntry(false), N: createEntry(false, {sampleId: 'b'})}, samples, random: () => 0};
 
 describe('chooseRoundCodes', () => {
@@ -20,7 +20,7 @@ describe('chooseRoundCodes', () => {
   });
 
   it('returns to the least recently practised landmark first', () => {
-    const schedule = {A: createEntry(true), B: createEntry(true, {practisedOn: '2026-01-01'})};
+    const schedule = {A: createEntry(true), B: createEntry(true, {practicedOn: '2026-01-01'})};
     expect(chooseRoundCodes(['A', 'B'], schedule)).toEqual(['B', 'A']);
   });
 });

@@ -1,7 +1,7 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {CLASS_II_CASE} from '../../fixtures/syntheticCases';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const system = getSystem('bjork-jarabak');
 
@@ -19,12 +19,12 @@ it.each([
   [66, 404, 'mixed'],
   [57, 388, 'mixed'],
 ])('classifies a height ratio of %d with a sum of %d as %s', (jarabakRatio, bjorkSum, category) => {
-  expect(analyseValues(system, {jarabakRatio, bjorkSum}).conclusionsById.growthPattern.category).toBe(category);
+  expect(analyzeValues(system, {jarabakRatio, bjorkSum}).conclusionsById.growthPattern.category).toBe(category);
 });
 
 it('reports compensation when one angle is large, another is small and the sum is normal', () => {
   const values = {saddleAngle: 131, articularAngle: 135, gonialAngle: 130, bjorkSum: 396};
-  expect(analyseValues(system, values).conclusionsById.posteriorAngles).toMatchObject({
+  expect(analyzeValues(system, values).conclusionsById.posteriorAngles).toMatchObject({
     title: 'The angles compensate',
     text: expect.stringContaining('The saddle angle is large. The articular angle is small.'),
   });
@@ -37,10 +37,10 @@ it.each([
   ['F', 13, 72.4],
   ['F', 30, 73.8],
 ])('gives sex %s at age %d an anterior cranial base of %d mm', (sex, ageYears, mean) => {
-  expect(analyseValues(system, {}, {sex, ageYears}).rowsById.anteriorCranialBaseLength.norm.mean).toBe(mean);
+  expect(analyzeValues(system, {}, {sex, ageYears}).rowsById.anteriorCranialBaseLength.norm.mean).toBe(mean);
 });
 
 it('flags none of the lengths, whose film enlargement is unknown', () => {
-  const {rows} = analyseCase(system, CLASS_II_CASE).groups.find(({id}) => id === 'lengths');
+  const {rows} = analyzeCase(system, CLASS_II_CASE).groups.find(({id}) => id === 'lengths');
   expect(rows.map((row) => row.flag)).toEqual(Array(6).fill('none'));
 });

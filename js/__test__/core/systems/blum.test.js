@@ -1,8 +1,8 @@
-import {analyseCase, buildReference} from '../../../catalog/analysis';
+import {analyzeCase, buildReference} from '../../../catalog/analysis';
 import {listNormChoices, searchSelectableMeasurements} from '../../../catalog/blumSelection';
 import {buildBlumSystem, DEFAULT_BLUM_SELECTION, getSystem, resolveBlumSelection} from '../../../catalog/systems';
 import {CLASS_II_CASE} from '../../fixtures/syntheticCases';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 import {findFaultyTexts} from '../../support/findFaultyTexts';
 
 const blum = getSystem('blum');
@@ -14,7 +14,7 @@ const listAllChoices = () =>
   );
 
 it('says in its results that the selection is not Blum’s protocol', () => {
-  const {notes} = analyseCase(blum, CLASS_II_CASE);
+  const {notes} = analyzeCase(blum, CLASS_II_CASE);
   expect(notes).toContainEqual({id: 'provisional', text: expect.stringContaining('not Blum’s published protocol')});
 });
 
@@ -31,7 +31,7 @@ it('asks only for the points of the selection', () => {
 });
 
 it('flags a value against a typed norm', () => {
-  expect(analyseValues(buildBlumSystem([TYPED_SNA]), {sna: 86}).rowsById.sna).toMatchObject({
+  expect(analyzeValues(buildBlumSystem([TYPED_SNA]), {sna: 86}).rowsById.sna).toMatchObject({
     flag: 'above',
     deviationSd: 2,
     norm: {sourceText: 'Typed by you'},
@@ -40,7 +40,7 @@ it('flags a value against a typed norm', () => {
 
 it('keeps the yearly change of a borrowed norm', () => {
   const system = buildBlumSystem([{measurementId: 'u6ToPtv', systemId: 'ricketts'}]);
-  expect(analyseValues(system, {}, {sex: 'F', ageYears: 11}).rowsById.u6ToPtv.norm.mean).toBe(14);
+  expect(analyzeValues(system, {}, {sex: 'F', ageYears: 11}).rowsById.u6ToPtv.norm.mean).toBe(14);
 });
 
 it.each([
@@ -48,12 +48,12 @@ it.each([
   [{wits: 7}, /\(Jacobson 1975\)/],
   [{u1ToSn: 120}, /\(Björk–Jarabak; indicative\)/],
 ])('credits the meaning of %j to the author of its norm', (values, expectedPattern) => {
-  expect(analyseValues(blum, values).authorAnalysis.paragraphs.at(-1)).toMatch(expectedPattern);
+  expect(analyzeValues(blum, values).authorAnalysis.paragraphs.at(-1)).toMatch(expectedPattern);
 });
 
 it('keeps a row whose norm is no longer in the catalog, without a flag', () => {
   const system = buildBlumSystem([{measurementId: 'sna', systemId: 'removed'}]);
-  expect(analyseValues(system, {sna: 90}).rowsById.sna.flag).toBe('none');
+  expect(analyzeValues(system, {sna: 90}).rowsById.sna.flag).toBe('none');
 });
 
 it('leaves out a stored measurement that the catalog lacks', () => {
@@ -61,7 +61,7 @@ it('leaves out a stored measurement that the catalog lacks', () => {
 });
 
 it('analyses a case without a faulty text for every norm on offer', () => {
-  const analyses = listAllChoices().map((entry) => analyseCase(buildBlumSystem([entry]), CLASS_II_CASE));
+  const analyses = listAllChoices().map((entry) => analyzeCase(buildBlumSystem([entry]), CLASS_II_CASE));
   expect(findFaultyTexts(analyses)).toEqual([]);
 });
 

@@ -1,8 +1,8 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {SAMPLES} from '../../../catalog/samples';
 import {getSystem} from '../../../catalog/systems';
 import {CLASS_I_CASE} from '../../fixtures/syntheticCases';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const CAUTION_PATTERN = /close to (a|the) limit/;
 
@@ -15,9 +15,9 @@ describe.each([
   ['slavicek', 'convexityDistance', 'II'],
 ])('%s', (systemId, measurementId, highClass) => {
   const system = getSystem(systemId);
-  const {max} = analyseValues(system, {}).rowsById[measurementId].norm;
+  const {max} = analyzeValues(system, {}).rowsById[measurementId].norm;
   const concludeAt = (offset) =>
-    analyseValues(system, {[measurementId]: max + offset}, {points: CLASS_I_CASE.points}).conclusionsById.skeletalClass;
+    analyzeValues(system, {[measurementId]: max + offset}, {points: CLASS_I_CASE.points}).conclusionsById.skeletalClass;
 
   it('calls the class borderline just outside the norm', () => {
     expect(concludeAt(0.5).title).toBe(`Borderline Class ${highClass}`);
@@ -34,11 +34,11 @@ describe.each([
 
 it('gives Sato no treatment for a frame that is only borderline', () => {
   const values = {apdi: 85.1, odi: 72, basalPlaneAngle: 24.6, occlusalPlaneRatio: 65};
-  expect(analyseValues(getSystem('sato'), values).authorAnalysis.paragraphs.join(' ')).not.toContain('treatment');
+  expect(analyzeValues(getSystem('sato'), values).authorAnalysis.paragraphs.join(' ')).not.toContain('treatment');
 });
 
 it('explains why Sassouni’s arcs read a long Class II face as Class I', () => {
   const {referencePoints, mmPerPx} = SAMPLES.find(({id}) => id === 'jonas');
-  const analysis = analyseCase(getSystem('sassouni-plus'), {points: referencePoints, mmPerPx});
+  const analysis = analyzeCase(getSystem('sassouni-plus'), {points: referencePoints, mmPerPx});
   expect(analysis.conclusionsById.skeletalClass.text).toContain('a Class II by ANB can read as Class I');
 });

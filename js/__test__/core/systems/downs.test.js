@@ -1,5 +1,5 @@
 import {getSystem} from '../../../catalog/systems';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const system = getSystem('downs');
 // Each entry is the Class II end, the mean and the Class III end of a scale of the polygon.
@@ -17,7 +17,7 @@ const SCALES = {
 };
 
 const getValues = (index) => Object.fromEntries(Object.entries(SCALES).map(([id, scale]) => [id, scale[index]]));
-const analyseChanges = (values, patient) => analyseValues(system, {...getValues(1), ...values}, patient);
+const analyzeChanges = (values, patient) => analyzeValues(system, {...getValues(1), ...values}, patient);
 const listScales = (analysis) => analysis.signatures[0].sections.flatMap(({scales}) => scales);
 
 it.each([
@@ -25,7 +25,7 @@ it.each([
   ['means', 1, 0],
   ['Class III ends', 2, 1],
 ])('positions the %s on one line of the polygon', (_name, index, position) => {
-  const positions = listScales(analyseChanges(getValues(index))).map((scale) => scale.position);
+  const positions = listScales(analyzeChanges(getValues(index))).map((scale) => scale.position);
   expect(positions).toEqual(Array(10).fill(expect.closeTo(position)));
 });
 
@@ -35,7 +35,7 @@ it.each([
   [{convexityAngle: -9}, 'Outside, on the Class III side'],
   [{fma: 30, abPlaneAngle: 1}, 'Outside, on both sides'],
 ])('judges the skeleton with %j as "%s"', (values, title) => {
-  expect(analyseChanges(values).conclusionsById.skeletalBalance.title).toBe(title);
+  expect(analyzeChanges(values).conclusionsById.skeletalBalance.title).toBe(title);
 });
 
 it.each([
@@ -44,11 +44,11 @@ it.each([
   [-0.9, 'classI'],
   [-0.8, 'classIII'],
 ])('classifies an A–B plane angle of %d as %s', (abPlaneAngle, category) => {
-  expect(analyseChanges({abPlaneAngle}).conclusionsById.skeletalClass.category).toBe(category);
+  expect(analyzeChanges({abPlaneAngle}).conclusionsById.skeletalClass.category).toBe(category);
 });
 
 it('names a forward chin with a convex profile true prognathism', () => {
-  expect(analyseChanges({facialAngle: 93, convexityAngle: 7}).summary.title).toBe('True prognathism');
+  expect(analyzeChanges({facialAngle: 93, convexityAngle: 7}).summary.title).toBe('True prognathism');
 });
 
 it.each([
@@ -56,5 +56,5 @@ it.each([
   [14, false],
   [25, true],
 ])('at age %d has the note on the sample’s age: %s', (ageYears, hasNote) => {
-  expect(analyseChanges({}, {ageYears}).notes.some(({id}) => id === 'sampleAge')).toBe(hasNote);
+  expect(analyzeChanges({}, {ageYears}).notes.some(({id}) => id === 'sampleAge')).toBe(hasNote);
 });

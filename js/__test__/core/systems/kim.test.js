@@ -1,7 +1,7 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {CLASS_II_CASE} from '../../fixtures/syntheticCases';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const system = getSystem('kim');
 
@@ -11,7 +11,7 @@ it.each([
   [80.5, 77.7, 'Skeletal Class I', 'Normal vertical pattern'],
   [80.6, 77.6, 'Borderline Class II', 'Deep-bite pattern'],
 ])('summarises ODI %d and APDI %d as "%s: %s"', (odi, apdi, title, detail) => {
-  expect(analyseValues(system, {odi, apdi}).summary).toMatchObject({title, detail});
+  expect(analyzeValues(system, {odi, apdi}).summary).toMatchObject({title, detail});
 });
 
 it.each([
@@ -20,7 +20,7 @@ it.each([
   [155, 'Borderline for extraction'],
   [155.1, 'Leans against extraction'],
 ])('reads an extraction index of %d as "%s"', (extractionIndex, title) => {
-  expect(analyseValues(system, {extractionIndex}).conclusionsById.extraction.title).toBe(title);
+  expect(analyzeValues(system, {extractionIndex}).conclusionsById.extraction.title).toBe(title);
 });
 
 it.each([
@@ -29,10 +29,10 @@ it.each([
   [6, 84, 'Skeletal deep bite'],
   [3, 62, 'The teeth compensate'],
 ])('reads an overbite of %d mm with ODI %d as "%s"', (overbiteKimPlane, odi, title) => {
-  expect(analyseValues(system, {overbiteKimPlane, odi}).conclusionsById.overbite.title).toBe(title);
+  expect(analyzeValues(system, {overbiteKimPlane, odi}).conclusionsById.overbite.title).toBe(title);
 });
 
 it('gives no extraction tendency without calibration', () => {
-  const {extraction} = analyseCase(system, {...CLASS_II_CASE, mmPerPx: null}).conclusionsById;
+  const {extraction} = analyzeCase(system, {...CLASS_II_CASE, mmPerPx: null}).conclusionsById;
   expect(extraction.unavailable.reason).toBe('uncalibrated');
 });

@@ -1,7 +1,7 @@
 import {getSystem} from '../../../catalog/systems';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
-function analyseVertebrae([c2Concavity, c3Concavity, c4Concavity], [c3ShapeRatio, c4ShapeRatio], ageYears = 12) {
+function analyzeVertebrae([c2Concavity, c3Concavity, c4Concavity], [c3ShapeRatio, c4ShapeRatio], ageYears = 12) {
   const values = {
     c2Concavity,
     c3Concavity,
@@ -11,7 +11,7 @@ function analyseVertebrae([c2Concavity, c3Concavity, c4Concavity], [c3ShapeRatio
     c3TaperRatio: 0.8,
     c4TaperRatio: 1,
   };
-  const analysis = analyseValues(getSystem('posture-growth-class'), values, {ageYears});
+  const analysis = analyzeValues(getSystem('posture-growth-class'), values, {ageYears});
   return {...analysis.conclusionsById.maturation, figure: analysis.signatures[0]};
 }
 
@@ -24,31 +24,31 @@ it.each([
   ['Postpubertal, CS6', [12, 12, 12], [1, 1.2]],
   ['Unusual pattern: check the points', [1, 12, 1], [0.7, 0.7]],
 ])('stages "%s" from concavities %j and shapes %j', (title, concavities, shapeRatios) => {
-  expect(analyseVertebrae(concavities, shapeRatios).title).toBe(title);
+  expect(analyzeVertebrae(concavities, shapeRatios).title).toBe(title);
 });
 
 it('gives a range when a concavity is near its limit', () => {
-  expect(analyseVertebrae([12, 12, 6], [0.8, 0.8])).toMatchObject({category: 'CS3', title: 'Circumpubertal, CS3–CS4'});
+  expect(analyzeVertebrae([12, 12, 6], [0.8, 0.8])).toMatchObject({category: 'CS3', title: 'Circumpubertal, CS3–CS4'});
 });
 
 it('names both phases when a borderline shape spans them', () => {
-  expect(analyseVertebrae([12, 12, 12], [0.88, 0.8]).title).toBe('Circumpubertal to postpubertal, CS4–CS5');
+  expect(analyzeVertebrae([12, 12, 12], [0.88, 0.8]).title).toBe('Circumpubertal to postpubertal, CS4–CS5');
 });
 
 it('counts a concavity of exactly 7% as concave', () => {
-  expect(analyseVertebrae([7, 1, 1], [0.6, 0.6]).category).toBe('CS2');
+  expect(analyzeVertebrae([7, 1, 1], [0.6, 0.6]).category).toBe('CS2');
 });
 
 it('forecasts the growth peak for a child', () => {
-  expect(analyseVertebrae([12, 12, 1], [0.7, 0.7], 12).text).toMatch(/within the coming year/);
+  expect(analyzeVertebrae([12, 12, 1], [0.7, 0.7], 12).text).toMatch(/within the coming year/);
 });
 
 it('gives no forecast from age 20', () => {
-  expect(analyseVertebrae([12, 12, 1], [0.7, 0.7], 20).text).not.toMatch(/peak/);
+  expect(analyzeVertebrae([12, 12, 1], [0.7, 0.7], 20).text).not.toMatch(/peak/);
 });
 
 it('describes the three vertebrae for the figure', () => {
-  expect(analyseVertebrae([12, 12, 1], [0.7, 0.7]).figure.vertebrae).toMatchObject([
+  expect(analyzeVertebrae([12, 12, 1], [0.7, 0.7]).figure.vertebrae).toMatchObject([
     {id: 'C2', isConcave: true, shape: null},
     {id: 'C3', isConcave: true, shape: 'trapezoid'},
     {id: 'C4', isConcave: false, shape: 'horizontal'},

@@ -1,7 +1,7 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {CLASS_II_CASE} from '../../fixtures/syntheticCases';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const system = getSystem('mcnamara');
 const ADULT_FEMALE = {sex: 'F', ageYears: 27};
@@ -9,14 +9,14 @@ const ADULT_FEMALE = {sex: 'F', ageYears: 27};
 const toTrueSize = (filmLength) => filmLength / 1.08;
 const getPublishedText = (row) => row.norm.publishedText.replace(/\smm$/, '');
 
-function analyseChanges(values, patient = ADULT_FEMALE) {
+function analyzeChanges(values, patient = ADULT_FEMALE) {
   const {mandibularLength, midfacialLength} = values;
   const maxillomandibularDifferential = mandibularLength && mandibularLength - midfacialLength;
-  return analyseValues(system, {...values, maxillomandibularDifferential}, patient);
+  return analyzeValues(system, {...values, maxillomandibularDifferential}, patient);
 }
 
 describe('film enlargement', () => {
-  const analysis = analyseChanges({midfacialLength: toTrueSize(92), mandibularLength: 110});
+  const analysis = analyzeChanges({midfacialLength: toTrueSize(92), mandibularLength: 110});
 
   it('accepts a life-size mandible of 110 mm, whose published range is 117–120 mm', () => {
     expect(analysis.rowsById.mandibularLength).toMatchObject({flag: 'normal', norm: {min: 108.3, max: 111.1}});
@@ -38,7 +38,7 @@ it.each([
   [100, '130–133', '70–74'],
   [105, '138–141', '75–79'],
 ])('matches a midface of %d mm on film with Co–Gn %s and ANS–Me %s', (filmLength, mandibleText, heightText) => {
-  const {mandibularLength, lowerAnteriorFacialHeight} = analyseChanges({
+  const {mandibularLength, lowerAnteriorFacialHeight} = analyzeChanges({
     midfacialLength: toTrueSize(filmLength),
   }).rowsById;
   expect([mandibularLength, lowerAnteriorFacialHeight].map(getPublishedText)).toEqual([mandibleText, heightText]);
@@ -51,14 +51,14 @@ it.each([
   ['F', 27, '91.0 ± 4.3'],
   ['M', 31, '99.8 ± 6.0'],
 ])('compares the midface of sex %s at age %d with %s mm', (sex, ageYears, text) => {
-  expect(getPublishedText(analyseChanges({}, {sex, ageYears}).rowsById.midfacialLength)).toBe(text);
+  expect(getPublishedText(analyzeChanges({}, {sex, ageYears}).rowsById.midfacialLength)).toBe(text);
 });
 
 it.each([
   [7, '−7.0 ± 4.5'],
   [13, '−5.0 ± 4.5'],
 ])('expects pogonion at age %d at %s mm', (ageYears, text) => {
-  expect(getPublishedText(analyseChanges({}, {sex: 'M', ageYears}).rowsById.pogToNasionPerpendicular)).toBe(text);
+  expect(getPublishedText(analyzeChanges({}, {sex: 'M', ageYears}).rowsById.pogToNasionPerpendicular)).toBe(text);
 });
 
 it.each([
@@ -68,22 +68,22 @@ it.each([
   [113.1, 'borderlineIII'],
   [113.2, 'classIII'],
 ])('classifies a mandible of %d mm against 108.3–111.1 mm as %s', (mandibularLength, category) => {
-  const {skeletalClass} = analyseChanges({midfacialLength: toTrueSize(92), mandibularLength}).conclusionsById;
+  const {skeletalClass} = analyzeChanges({midfacialLength: toTrueSize(92), mandibularLength}).conclusionsById;
   expect(skeletalClass.category).toBe(category);
 });
 
 it('gives Co–Gn and the jaw difference the same deviation when they round differently', () => {
-  const {rowsById} = analyseChanges({midfacialLength: 85.34, mandibularLength: 122.36});
+  const {rowsById} = analyzeChanges({midfacialLength: 85.34, mandibularLength: 122.36});
   expect(rowsById.maxillomandibularDifferential.deviationText).toBe(rowsById.mandibularLength.deviationText);
 });
 
 it('names no class when a long lower face masks a long mandible', () => {
   const values = {midfacialLength: toTrueSize(92), mandibularLength: 115, lowerAnteriorFacialHeight: 70};
-  expect(analyseChanges(values).summary.title).toBe('Long mandible, masked by height');
+  expect(analyzeChanges(values).summary.title).toBe('Long mandible, masked by height');
 });
 
 describe('a midface outside the table', () => {
-  const analysis = analyseChanges({midfacialLength: toTrueSize(108), mandibularLength: 125});
+  const analysis = analyzeChanges({midfacialLength: toTrueSize(108), mandibularLength: 125});
 
   it('gives no class', () => {
     expect(analysis.conclusionsById.skeletalClass).toMatchObject({title: 'Midface outside the table', category: null});
@@ -95,7 +95,7 @@ describe('a midface outside the table', () => {
 });
 
 it('attributes the discrepancy to a protrusive maxilla when the mandible fits the corrected midface', () => {
-  const {paragraphs} = analyseChanges({
+  const {paragraphs} = analyzeChanges({
     midfacialLength: 90.2,
     mandibularLength: 110,
     aToNasionPerpendicular: 5.4,
@@ -108,10 +108,10 @@ it.each([
   [4.7, 13.9, 'No screening sign'],
   [15, 14, 'Lower pharynx over the screening limit'],
 ])('screens pharynx widths of %d and %d mm as "%s"', (upperPharynxWidth, lowerPharynxWidth, title) => {
-  expect(analyseChanges({upperPharynxWidth, lowerPharynxWidth}).conclusionsById.airway.title).toBe(title);
+  expect(analyzeChanges({upperPharynxWidth, lowerPharynxWidth}).conclusionsById.airway.title).toBe(title);
 });
 
 it('says why the author’s analysis is empty without a calibration', () => {
-  const {paragraphs} = analyseCase(system, {...CLASS_II_CASE, mmPerPx: null}).authorAnalysis;
+  const {paragraphs} = analyzeCase(system, {...CLASS_II_CASE, mmPerPx: null}).authorAnalysis;
   expect(paragraphs).toEqual(['Not enough data. Needs a calibrated image.']);
 });

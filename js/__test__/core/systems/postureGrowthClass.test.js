@@ -1,7 +1,7 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {CLASS_I_CASE, omitLandmarks} from '../../fixtures/syntheticCases';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const system = getSystem('posture-growth-class');
 
@@ -19,7 +19,7 @@ const GROWTH_VALUES = {
 };
 const STEEP_MANDIBLE_VALUES = {goGnToSn: 40, fmaGoMe: 34, bjorkSumGoMe: 404, faceHeightRatio: 58};
 
-const getConclusions = (values, patient) => analyseValues(system, values, patient).conclusionsById;
+const getConclusions = (values, patient) => analyzeValues(system, values, patient).conclusionsById;
 
 describe('the set', () => {
   it('has 46 rows', () => {
@@ -36,7 +36,7 @@ describe('the set', () => {
   });
 
   it('loses only the dependent rows to a point that is not visible', () => {
-    const {rowsById} = analyseCase(system, {...omitLandmarks(CLASS_I_CASE, ['C2sp']), notVisibleCodes: ['C2sp']});
+    const {rowsById} = analyzeCase(system, {...omitLandmarks(CLASS_I_CASE, ['C2sp']), notVisibleCodes: ['C2sp']});
     expect(Object.values(rowsById).filter((row) => row.flag === 'n/a')).toMatchObject([
       {measurementId: 'c1C2Space', unavailable: {reason: 'notVisible'}},
     ]);
@@ -86,7 +86,7 @@ describe('skeletal class', () => {
   });
 
   it('is decided without calibration', () => {
-    expect(analyseCase(system, {...CLASS_I_CASE, mmPerPx: null}).conclusionsById.skeletalClass.category).toBe('classI');
+    expect(analyzeCase(system, {...CLASS_I_CASE, mmPerPx: null}).conclusionsById.skeletalClass.category).toBe('classI');
   });
 
   it('says when the Frankfort plane does not confirm the jaw', () => {
@@ -125,7 +125,7 @@ describe('posture and airway', () => {
   });
 
   it('asks for natural head position before judging the neck', () => {
-    const {conclusionsById} = analyseCase(system, {...CLASS_I_CASE, isNaturalHeadPosition: false});
+    const {conclusionsById} = analyzeCase(system, {...CLASS_I_CASE, isNaturalHeadPosition: false});
     expect(conclusionsById.neckInclination.text).toBe('Needs a radiograph taken in natural head position.');
   });
 
@@ -141,6 +141,6 @@ it.each([
   [15, 'none', 'No norm under 18.'],
   [25, 'normal', 'Within the norm.'],
 ])('gives an upper pharynx of 15 mm at age %d the flag %s', (ageYears, flag, meaning) => {
-  const {rowsById} = analyseValues(system, {upperPharynxWidth: 15}, {sex: 'F', ageYears});
+  const {rowsById} = analyzeValues(system, {upperPharynxWidth: 15}, {sex: 'F', ageYears});
   expect(rowsById.upperPharynxWidth).toMatchObject({flag, meaning});
 });

@@ -1,5 +1,5 @@
 import {getSystem} from '../../../catalog/systems';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const ricketts = getSystem('ricketts');
 const CHILD = {sex: 'M', ageYears: 9};
@@ -15,7 +15,7 @@ const createAngles = (score) => ({
 });
 
 const getFacialType = (values, patient = CHILD) =>
-  analyseValues(ricketts, values, patient).conclusionsById.growthPattern;
+  analyzeValues(ricketts, values, patient).conclusionsById.growthPattern;
 
 it('takes 22 points for the summary', () => {
   expect(ricketts.requiredLandmarkCodes).toHaveLength(22);
@@ -57,7 +57,7 @@ it.each([
   ['U', null, {facialAngle: 89, fma: 24, mandibularArc: 29, convexityDistance: 0.8, u6ToPtv: 18}],
   ['M', 30, {facialAngle: 90, fma: 23, mandibularArc: 30.5, convexityDistance: 0.2, u6ToPtv: 21}],
 ])('applies the yearly changes for sex %s at age %s', (sex, ageYears, expectedMeans) => {
-  const {rowsById} = analyseValues(ricketts, {}, {sex, ageYears});
+  const {rowsById} = analyzeValues(ricketts, {}, {sex, ageYears});
   const means = Object.keys(expectedMeans).map((id) => [id, rowsById[id].norm.mean]);
   expect(Object.fromEntries(means)).toEqual(expectedMeans);
 });
@@ -68,19 +68,19 @@ it.each([
   [0, 'classI'],
   [-0.1, 'classIII'],
 ])('reads a convexity of %d mm at age 9 as %s', (convexityDistance, expectedCategory) => {
-  expect(analyseValues(ricketts, {convexityDistance}, CHILD).conclusionsById.skeletalClass.category).toBe(
+  expect(analyzeValues(ricketts, {convexityDistance}, CHILD).conclusionsById.skeletalClass.category).toBe(
     expectedCategory,
   );
 });
 
 it('counts 2 mm of arch length for each millimetre that the lower incisor moves', () => {
-  const {paragraphs} = analyseValues(ricketts, {convexityDistance: 2, l1TipToAPog: 5}, CHILD).authorAnalysis;
+  const {paragraphs} = analyzeValues(ricketts, {convexityDistance: 2, l1TipToAPog: 5}, CHILD).authorAnalysis;
   expect(paragraphs.join(' ')).toMatch(/back by 4\.0\smm.*use about 8\.0\smm/);
 });
 
 it('does not blame a short mandible when the maxilla is the jaw out of place', () => {
   const values = {convexityDistance: 7, maxillaryDepth: 95, facialAngle: 87, corpusLength: 58, ramusPosition: 70};
-  expect(analyseValues(ricketts, values, CHILD).conclusionsById.jawPosition).toMatchObject({
+  expect(analyzeValues(ricketts, values, CHILD).conclusionsById.jawPosition).toMatchObject({
     title: 'Maxilla forward',
     text: '',
   });

@@ -1,11 +1,11 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {sampleArc} from '../../../core/diagram/signatures/archialConstruction';
 import {fitConvergence} from '../../../core/geometry/convergence';
 import {measureDistance} from '../../../core/geometry/vectors';
 import {classifyPlanes, listPlanes} from '../../../core/systems/sassouniPlus';
 import {CLASS_I_CASE} from '../../fixtures/syntheticCases';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const sassouniPlus = getSystem('sassouni-plus');
 const CENTER = {x: -190, y: 0};
@@ -73,12 +73,12 @@ it('leaves the rows with an unconfirmed construction unflagged', () => {
     'lowerAxisBalance',
     'ramusIncisorBalance',
   ];
-  const {rowsById} = analyseCase(sassouniPlus, CLASS_I_CASE);
+  const {rowsById} = analyzeCase(sassouniPlus, CLASS_I_CASE);
   expect(ids.filter((id) => rowsById[id].flag !== 'none')).toEqual([]);
 });
 
 it('gives no deviation in SD', () => {
-  const rows = Object.values(analyseCase(sassouniPlus, CLASS_I_CASE).rowsById);
+  const rows = Object.values(analyzeCase(sassouniPlus, CLASS_I_CASE).rowsById);
   expect(rows.filter((row) => row.deviationSd !== null)).toEqual([]);
 });
 
@@ -89,6 +89,6 @@ it.each([
   [1, -6, 'convex'],
   [-3, 4, 'concave'],
 ])('reads ANS at %d mm and Pog at %d mm as %s', (ansToAnteriorArc, pogToAnteriorArc, expectedCategory) => {
-  const {profile} = analyseValues(sassouniPlus, {ansToAnteriorArc, pogToAnteriorArc}).conclusionsById;
+  const {profile} = analyzeValues(sassouniPlus, {ansToAnteriorArc, pogToAnteriorArc}).conclusionsById;
   expect(profile.category).toBe(expectedCategory);
 });

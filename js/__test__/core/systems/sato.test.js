@@ -1,22 +1,22 @@
 import {getSystem} from '../../../catalog/systems';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const sato = getSystem('sato');
 const AVERAGE_FRAME = {apdi: 81, odi: 72, basalPlaneAngle: 24.6, occlusalPlaneRatio: 54};
 const CROWDED_MOLARS = {maxillaryBaseLength: 44, anteriorBaseRatio: 56, intermolarAngle: 160};
 
 const getCategory = (criterionId, values, patient) =>
-  analyseValues(sato, values, patient).conclusionsById[criterionId].category;
+  analyzeValues(sato, values, patient).conclusionsById[criterionId].category;
 
 it('shows only the difference from a mean that has no SD', () => {
-  expect(analyseValues(sato, {abToMandibularPlane: 80}).rowsById.abToMandibularPlane).toMatchObject({
+  expect(analyzeValues(sato, {abToMandibularPlane: 80}).rowsById.abToMandibularPlane).toMatchObject({
     flag: 'none',
     deviationText: '+8.7°',
   });
 });
 
 it('names Kim as the source of a borrowed SD', () => {
-  expect(analyseValues(sato, {}).rowsById.fma.norm).toMatchObject({
+  expect(analyzeValues(sato, {}).rowsById.fma.norm).toMatchObject({
     sd: 4.91,
     isIndicative: true,
     sourceText: expect.stringContaining('spread: Kim'),
@@ -29,7 +29,7 @@ it.each([
   [12, 81.03],
   [null, 81.03],
 ])('takes the APDI of Japanese children at age %s', (ageYears, expectedMean) => {
-  expect(analyseValues(sato, {}, {ageYears}).rowsById.apdi.norm.mean).toBe(expectedMean);
+  expect(analyzeValues(sato, {}, {ageYears}).rowsById.apdi.norm.mean).toBe(expectedMean);
 });
 
 it.each([

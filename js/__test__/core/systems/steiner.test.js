@@ -1,8 +1,8 @@
-import {analyseCase} from '../../../catalog/analysis';
+import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {calculateCompromise} from '../../../core/systems/steiner';
 import {CLASS_II_CASE, omitLandmarks} from '../../fixtures/syntheticCases';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const steiner = getSystem('steiner');
 const INCISOR_VALUES = {u1ToNaAngle: 28, u1ToNaDistance: 7, l1ToNbAngle: 29, l1ToNbDistance: 7, pogToNb: 3};
@@ -16,11 +16,11 @@ it.each([
   [82, 85, 'Skeletal Class III', 'Mainly a protrusive mandible'],
   [83, 79, 'Skeletal Class I', 'Both jaws well positioned'],
 ])('summarises SNA %d and SNB %d as "%s: %s"', (sna, snb, title, detail) => {
-  expect(analyseValues(steiner, {sna, snb, anb: sna - snb}).summary).toMatchObject({title, detail});
+  expect(analyzeValues(steiner, {sna, snb, anb: sna - snb}).summary).toMatchObject({title, detail});
 });
 
 it('suspects the cranial base when both jaw angles are low', () => {
-  const {jawPosition} = analyseValues(steiner, {sna: 77, snb: 75, anb: 2}).conclusionsById;
+  const {jawPosition} = analyzeValues(steiner, {sna: 77, snb: 75, anb: 2}).conclusionsById;
   expect(jawPosition.text).toMatch(/slope and length of S–N/);
 });
 
@@ -34,22 +34,22 @@ it.each([
 });
 
 it.each([-1.1, 8.1])('draws no compromise chevron for an ANB of %d', (anb) => {
-  const [{chevrons}] = analyseValues(steiner, {anb, ...INCISOR_VALUES}).signatures;
+  const [{chevrons}] = analyzeValues(steiner, {anb, ...INCISOR_VALUES}).signatures;
   expect(chevrons.map((chevron) => chevron.id)).toEqual(['ideal', 'patient']);
 });
 
 it('averages the compromise and the chin solution into the individual goal', () => {
-  const {paragraphs} = analyseValues(steiner, {anb: 6, ...INCISOR_VALUES}).authorAnalysis;
+  const {paragraphs} = analyzeValues(steiner, {anb: 6, ...INCISOR_VALUES}).authorAnalysis;
   expect(paragraphs[2]).toMatch(/goal is −1.0\smm to NA .* and 4.0\smm to NB .* would use 6.0\smm of arch length/);
 });
 
 it('quotes no length in the author’s analysis or the chevrons without calibration', () => {
-  const {authorAnalysis, signatures} = analyseCase(steiner, {...CLASS_II_CASE, mmPerPx: null});
+  const {authorAnalysis, signatures} = analyzeCase(steiner, {...CLASS_II_CASE, mmPerPx: null});
   expect(JSON.stringify([authorAnalysis, signatures])).not.toMatch(/\smm/);
 });
 
 it('withholds only the conclusions that need a missing point', () => {
-  const {conclusions} = analyseCase(steiner, omitLandmarks(CLASS_II_CASE, ['Go']));
+  const {conclusions} = analyzeCase(steiner, omitLandmarks(CLASS_II_CASE, ['Go']));
   expect(conclusions.filter((conclusion) => !conclusion.isAvailable)).toMatchObject([
     {id: 'growthPattern', title: 'Not enough data', text: 'Needs point Go.'},
   ]);

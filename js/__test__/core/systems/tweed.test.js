@@ -1,10 +1,10 @@
 import {getSystem} from '../../../catalog/systems';
 import {calculateTarget} from '../../../core/systems/tweed';
-import {analyseValues} from '../../support/analyseValues';
+import {analyzeValues} from '../../support/analyzeValues';
 
 const system = getSystem('tweed');
 
-const analyseTriangle = (fma, fmia) => analyseValues(system, {fma, fmia, impa: 180 - fma - fmia});
+const analyzeTriangle = (fma, fmia) => analyzeValues(system, {fma, fmia, impa: 180 - fma - fmia});
 
 it('requires six landmarks', () => {
   expect(system.requiredLandmarkCodes).toHaveLength(6);
@@ -25,7 +25,7 @@ it.each([
 });
 
 it.each([20.1, 29.9, 30, 40])('uses the target as the norm of FMIA at an FMA of %d', (fma) => {
-  expect(analyseTriangle(fma, 60).rowsById.fmia.norm.mean).toBe(calculateTarget({fma, fmia: 60}).fmia);
+  expect(analyzeTriangle(fma, 60).rowsById.fmia.norm.mean).toBe(calculateTarget({fma, fmia: 60}).fmia);
 });
 
 it.each([
@@ -34,12 +34,12 @@ it.each([
   [15, 68, 'below', 'above'],
   [15, 85, 'above', 'below'],
 ])('flags FMIA and IMPA in opposite directions for FMA %d and FMIA %d', (fma, fmia, fmiaFlag, impaFlag) => {
-  expect(analyseTriangle(fma, fmia).rowsById).toMatchObject({fmia: {flag: fmiaFlag}, impa: {flag: impaFlag}});
+  expect(analyzeTriangle(fma, fmia).rowsById).toMatchObject({fmia: {flag: fmiaFlag}, impa: {flag: impaFlag}});
 });
 
 it('adds the weighted distances outside the ranges into the difficulty score', () => {
   const values = {fma: 32, anb: 7, zAngle: 60, occlusalPlaneCant: 10, snb: 76, hornIndex: 63};
-  expect(analyseValues(system, values).conclusionsById.craniofacialDifficulty).toMatchObject({
+  expect(analyzeValues(system, values).conclusionsById.craniofacialDifficulty).toMatchObject({
     title: 'Difficulty score 86',
     text: expect.stringContaining('comes from ANB'),
   });

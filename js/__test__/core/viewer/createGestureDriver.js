@@ -17,7 +17,7 @@ const DEFAULT_RULES = {
 /** Runs the gesture machine as the viewer does. Like gesture-handler, it reports `tool` for every contact. */
 export function createGestureDriver(tool, rules) {
   const driver = {state: IDLE_GESTURE, view: rules?.view ?? INITIAL_VIEW, actions: []};
-  const send = (event) => {
+  const sendEvent = (event) => {
     const {state, view, action} = reduceGesture(driver.state, event, {...DEFAULT_RULES, ...rules, view: driver.view});
     Object.assign(driver, {
       state,
@@ -29,13 +29,13 @@ export function createGestureDriver(tool, rules) {
   const sendTouch =
     (type) =>
     (x, y, id = 0) =>
-      send({type, tool, touches: [{id, x, y}]});
+      sendEvent({type, tool, touches: [{id, x, y}]});
   return Object.assign(driver, {
-    send,
+    send: sendEvent,
     down: sendTouch('down'),
     move: sendTouch('move'),
     up: sendTouch('up'),
-    hold: () => send({type: 'hold'}),
-    cancel: () => send({type: 'cancel'}),
+    hold: () => sendEvent({type: 'hold'}),
+    cancel: () => sendEvent({type: 'cancel'}),
   });
 }

@@ -84,10 +84,10 @@ describe('a drag', () => {
 });
 
 describe('a pinch', () => {
-  const pinch = () => createFinger().down(100, 400).down(200, 400, 1).move(50, 400).move(250, 400, 1);
+  const startPinch = () => createFinger().down(100, 400).down(200, 400, 1).move(50, 400).move(250, 400, 1);
 
   test('keeps the image under both fingers', () => {
-    const {view} = pinch();
+    const {view} = startPinch();
     expect(toImagePoint({x: 50, y: 400}, view).x).toBeCloseTo(toImagePoint({x: 100, y: 400}, INITIAL_VIEW).x);
     expect(toImagePoint({x: 250, y: 400}, view).x).toBeCloseTo(toImagePoint({x: 200, y: 400}, INITIAL_VIEW).x);
   });
@@ -101,7 +101,7 @@ describe('a pinch', () => {
   });
 
   test('continues as a pan with the remaining finger', () => {
-    const driver = pinch().up(50, 400);
+    const driver = startPinch().up(50, 400);
     const {x} = driver.view;
     expect(driver.move(240, 400, 1).view.x).toBeCloseTo(x - 10);
   });

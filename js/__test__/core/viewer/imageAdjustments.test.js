@@ -4,11 +4,11 @@ const clampLevel = (level) => Math.min(Math.max(level, 0), 1);
 
 // The formulas of the W3C's Compositing and Blending and Filter Effects specifications.
 const BLEND_MODES = {
-  normal: (backdrop, grey) => grey,
-  multiply: (backdrop, grey) => backdrop * grey,
-  difference: (backdrop, grey) => Math.abs(backdrop - grey),
-  'color-dodge': (backdrop, grey) => Math.min(1, backdrop / (1 - grey)),
-  'color-burn': (backdrop, grey) => 1 - Math.min(1, (1 - backdrop) / grey),
+  normal: (backdrop, gray) => gray,
+  multiply: (backdrop, gray) => backdrop * gray,
+  difference: (backdrop, gray) => Math.abs(backdrop - gray),
+  'color-dodge': (backdrop, gray) => Math.min(1, backdrop / (1 - gray)),
+  'color-burn': (backdrop, gray) => 1 - Math.min(1, (1 - backdrop) / gray),
 };
 const FILTERS = {
   brightness: (level, amount) => level * amount,
@@ -16,8 +16,8 @@ const FILTERS = {
   invert: (level, amount) => level + amount * (1 - 2 * level),
 };
 
-const applyLayer = (level, {blendMode, grey, opacity}) =>
-  level + opacity * (BLEND_MODES[blendMode](level, grey) - level);
+const applyLayer = (level, {blendMode, gray, opacity}) =>
+  level + opacity * (BLEND_MODES[blendMode](level, gray) - level);
 const applyFilter = (level, [[name, amount]]) => clampLevel(FILTERS[name](level, amount));
 
 test('the default setting adds no layer', () => {

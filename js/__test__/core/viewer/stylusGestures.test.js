@@ -66,28 +66,28 @@ describe('a finger in stylus mode', () => {
 });
 
 describe('a palm that lands after the stylus', () => {
-  const restPalm = () => createStylus().down(50, 60).down(300, 500, 1).move(330, 540, 1);
+  const addPalmContact = () => createStylus().down(50, 60).down(300, 500, 1).move(330, 540, 1);
 
   test('does not shift the point', () => {
-    expect(restPalm().up(50, 60).actions).toMatchObject([{type: 'place', point: {x: 75, y: 130}}]);
+    expect(addPalmContact().up(50, 60).actions).toMatchObject([{type: 'place', point: {x: 75, y: 130}}]);
   });
 
   test('does not move the image', () => {
-    expect(restPalm().view).toBe(INITIAL_VIEW);
+    expect(addPalmContact().view).toBe(INITIAL_VIEW);
   });
 
   test('does not commit the point when it lifts first', () => {
-    const {state, actions} = restPalm().up(330, 540, 1);
+    const {state, actions} = addPalmContact().up(330, 540, 1);
     expect({phase: state.phase, actions}).toEqual({phase: 'editing', actions: []});
   });
 
   test('does nothing once the stylus has lifted', () => {
-    const {view, actions} = restPalm().up(50, 60).move(200, 300, 1).up(200, 300, 1);
+    const {view, actions} = addPalmContact().up(50, 60).move(200, 300, 1).up(200, 300, 1);
     expect({view, actionCount: actions.length}).toEqual({view: INITIAL_VIEW, actionCount: 1});
   });
 
   test('makes a later contact place nothing, because its tool is unknown', () => {
-    expect(restPalm().up(50, 60).down(90, 90).up(90, 90).actions).toHaveLength(1);
+    expect(addPalmContact().up(50, 60).down(90, 90).up(90, 90).actions).toHaveLength(1);
   });
 });
 

@@ -24,7 +24,7 @@ import {TrendCard} from './TrendCard';
 const LANDSCAPE_WIDTH = 1080;
 const LOADING_BLOCK_HEIGHTS = [252, 150, 170];
 
-function ProgressContent({progress, onPractise}) {
+function ProgressContent({progress, onPractice}) {
   const {t} = useTranslation();
   const {isLandscape} = useLayout();
   return (
@@ -35,7 +35,7 @@ function ProgressContent({progress, onPractise}) {
       </View>
       <View style={isLandscape && [styles.column, styles.listColumn]}>
         {progress.landmarks.length > 0 ? (
-          <ProgressLists progress={progress} onPractise={onPractise} />
+          <ProgressLists progress={progress} onPractice={onPractice} />
         ) : (
           <EmptyState
             icon="target"
@@ -95,7 +95,7 @@ export function PracticeProgressScreen() {
           />
         )}
         {/* Each attempt of a drill changes the progress, and the drill's feedback comes first. */}
-        <Deferred>{status === 'ready' && <ProgressContent progress={progress} onPractise={startDrill} />}</Deferred>
+        <Deferred>{status === 'ready' && <ProgressContent progress={progress} onPractice={startDrill} />}</Deferred>
       </ScrollContent>
       {status === 'ready' && (
         <BottomBar>

@@ -36,7 +36,7 @@ function FigureRow({figure, subtitle, ...rowProps}) {
   );
 }
 
-function LandmarkRow({landmark, onPractise}) {
+function LandmarkRow({landmark, onPractice}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormat();
   const {code, isOnTarget, biasDirections, onTargetCount, recentCount, meanErrorMm} = landmark;
@@ -53,13 +53,13 @@ function LandmarkRow({landmark, onPractise}) {
           : t('practice.progress.recent', {onTargetCount, total: recentCount})
       }
       figure={meanErrorMm === null ? '' : formatQuantity(meanErrorMm, 'mm')}
-      onPress={() => onPractise([code])}
+      onPress={() => onPractice([code])}
     />
   );
 }
 
 /** What to practise next, the recent tests, and the other landmarks from the weakest on. */
-export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPractise}) {
+export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPractice}) {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -68,7 +68,7 @@ export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPr
   const hasLowerSections = useDeferredValue(Boolean(size));
   const otherLandmarks = landmarks.slice(nextLandmarks.length);
   const shownLandmarks = isExpanded ? otherLandmarks : otherLandmarks.slice(0, COLLAPSED_ROW_COUNT);
-  const renderLandmark = (landmark) => <LandmarkRow key={landmark.code} landmark={landmark} onPractise={onPractise} />;
+  const renderLandmark = (landmark) => <LandmarkRow key={landmark.code} landmark={landmark} onPractice={onPractice} />;
   const renderTest = ({systemId, score, durationSeconds, takenOn}, index) => (
     <FigureRow
       key={index}

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {analyseSample} from '../../../catalog/practice';
+import {analyzeSample} from '../../../catalog/practice';
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {PracticePanel} from '../../../components/practice/PracticePanel';
@@ -22,7 +22,7 @@ export function CallPanel({test}) {
   const {system, sample, points, calls} = test;
   useAnnouncement(t('practice.test.callTitle'));
   const {conclusionsById} = useMemo(
-    () => analyseSample(system, sample, points, {decimalSeparator}),
+    () => analyzeSample(system, sample, points, {decimalSeparator}),
     [system, sample, points, decimalSeparator],
   );
   const renderTopic = (topic) => {

@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {analyseSample} from '../../../catalog/practice';
+import {analyzeSample} from '../../../catalog/practice';
 import {AppText} from '../../../components/AppText';
 import {ComparisonView} from '../../../components/comparison/ComparisonView';
 import {ValueTable} from '../../../components/comparison/ValueTable';
@@ -81,8 +81,8 @@ function TestValues({test: {system, sample, points}}) {
   const {decimalSeparator} = useFormat();
   const analyses = useMemo(
     () => ({
-      analysis: analyseSample(system, sample, points, {decimalSeparator}),
-      referenceAnalysis: analyseSample(system, sample, sample.referencePoints, {decimalSeparator}),
+      analysis: analyzeSample(system, sample, points, {decimalSeparator}),
+      referenceAnalysis: analyzeSample(system, sample, sample.referencePoints, {decimalSeparator}),
     }),
     [system, sample, points, decimalSeparator],
   );

@@ -33,14 +33,14 @@ function useRowInView(rowTop, rowHeight, visibleHeight) {
   return {ref: scrollRef, onScroll, scrollEventThrottle: 100};
 }
 
-function ChartRows({rows, view, width, isRoomy, bottomPadding}) {
+function ChartRows({rows, view, width, isLarge, bottomPadding}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const {margin, fontScale} = useLayout();
   const [visibleSize, onLayout] = useMeasuredSize();
   const chartWidth = width - 2 * margin;
   const chart = useMemo(() => {
-    const {rowHeight, fontSize} = isRoomy ? LARGE_SIZES : COMPACT_SIZES;
+    const {rowHeight, fontSize} = isLarge ? LARGE_SIZES : COMPACT_SIZES;
     const textScale = Math.min(fontScale, MAX_TEXT_SCALE);
     return buildDeviationChart(rows, {
       width: chartWidth,
@@ -49,7 +49,7 @@ function ChartRows({rows, view, width, isRoomy, bottomPadding}) {
       rowHeight: Math.round(rowHeight * textScale),
       fontSize: fontSize * textScale,
     });
-  }, [rows, chartWidth, palette, isRoomy, fontScale, t]);
+  }, [rows, chartWidth, palette, isLarge, fontScale, t]);
   const label = useMemo(
     () => t('results.chart.label', {rows: rows.map((row) => describeRow(row, t)).join('. ')}),
     [rows, t],
@@ -95,7 +95,7 @@ function ChartRows({rows, view, width, isRoomy, bottomPadding}) {
         </Pressable>
       </ScrollView>
       <ShapeCanvas shapes={chart.axisShapes} width={chartWidth} height={chart.axisHeight} style={styles.axis} />
-      {isRoomy && (
+      {isLarge && (
         <AppText variant="caption" color="textSecondary" style={[styles.hint, {paddingHorizontal: margin}]}>
           {t('results.chart.hint')}
         </AppText>

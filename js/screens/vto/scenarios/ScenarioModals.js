@@ -3,7 +3,7 @@ import {useDispatch} from 'react-redux';
 import {Banner} from '../../../components/Banner';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
 import {LeaveDialog} from '../../../components/LeaveDialog';
-import {normaliseLabel} from '../../../core/patients/validatePatient';
+import {normalizeLabel} from '../../../core/patients/validatePatient';
 import {deleteScenario, renameScenario, saveScenario} from '../../../state/scenarios';
 import {NameDialog} from './NameDialog';
 import {ScenarioSheet} from './ScenarioSheet';
@@ -24,7 +24,7 @@ function SaveDialog({data, editor, onExport, onClose}) {
   const dispatch = useDispatch();
   const {openScenario, moves, frame} = editor;
   const saveMoves = async (name) => {
-    const replacedId = normaliseLabel(name) === openScenario?.name ? openScenario.id : undefined;
+    const replacedId = normalizeLabel(name) === openScenario?.name ? openScenario.id : undefined;
     const id = await dispatch(saveScenario({...data.target, scenarioId: replacedId, name, moves, frame})).unwrap();
     editor.markSaved(id);
     onExport?.({id});

@@ -4,7 +4,7 @@ import {buildAnalysis} from '../../core/analysis/buildAnalysis';
 import {createFacts} from '../../core/analysis/createFacts';
 
 /** Analyses measurement `values` given by id, as a published example states them. Every other row is n/a. */
-export function analyseValues(system, values, patient = {}) {
+export function analyzeValues(system, values, patient = {}) {
   const tracedCase = {points: {}, mmPerPx: 0.1, ...patient};
   const measured = {
     anatomy: createCaseAnatomy(tracedCase),
