@@ -73,7 +73,7 @@ export function createNoticeBlock(texts, paper) {
 }
 
 /** Returns a table row of `cells`, each `{width, text?, content?, className?}`. A cell's `text` sets its height. */
-export function createRowBlock(cells, className = '') {
+function createRowBlock(cells, className = '') {
   const measureCell = ({text, width}) => estimateTextHeight(text ?? '', width - 2 * CELL_PADDING, BODY_TEXT);
   const renderCell = (cell) =>
     markup`<div class="cell ${cell.className}" style="width:${cell.width}px">${cell.content ?? cell.text}</div>`;

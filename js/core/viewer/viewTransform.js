@@ -38,7 +38,7 @@ export function alignView(imagePoint, screenPoint, scale) {
   return {scale, x: screenPoint.x - imagePoint.x * scale, y: screenPoint.y - imagePoint.y * scale};
 }
 
-export function getFitScale(size, viewport) {
+function getFitScale(size, viewport) {
   'worklet';
   return Math.min(viewport.width / size.width, viewport.height / size.height);
 }

@@ -29,55 +29,55 @@ function getExpectedFlag({valueText, norm}) {
 }
 
 describe.each(SYSTEMS)('$id', (system) => {
-  const analyze = (tracedCase, options) => analyzeCase(system, tracedCase, options);
+  const analyzeTracing = (tracedCase, options) => analyzeCase(system, tracedCase, options);
 
   it('has no faulty text for any age or sex', () => {
-    expect(VARIED_CASES.flatMap((tracedCase) => findFaultyTexts(analyze(tracedCase)))).toEqual([]);
+    expect(VARIED_CASES.flatMap((tracedCase) => findFaultyTexts(analyzeTracing(tracedCase)))).toEqual([]);
   });
 
   it('has no faulty text when any one landmark is missing', () => {
     const tracedCases = system.landmarkCodes.map((code) => omitLandmarks(CLASS_II_CASE, [code]));
-    expect(tracedCases.flatMap((tracedCase) => findFaultyTexts(analyze(tracedCase)))).toEqual([]);
+    expect(tracedCases.flatMap((tracedCase) => findFaultyTexts(analyzeTracing(tracedCase)))).toEqual([]);
   });
 
   it('has no faulty text without calibration', () => {
-    expect(findFaultyTexts(analyze(UNCALIBRATED_CASE))).toEqual([]);
+    expect(findFaultyTexts(analyzeTracing(UNCALIBRATED_CASE))).toEqual([]);
   });
 
   it('flags each row as its shown value and norm imply', () => {
-    const rows = VARIED_CASES.flatMap((tracedCase) => listRows(analyze(tracedCase)));
+    const rows = VARIED_CASES.flatMap((tracedCase) => listRows(analyzeTracing(tracedCase)));
     expect(rows.filter((row) => row.gaugePosition !== null && row.flag !== getExpectedFlag(row))).toEqual([]);
   });
 
   it('gives a summary from the required landmarks alone', () => {
-    expect(analyze(keepLandmarks(CLASS_II_CASE, system.requiredLandmarkCodes)).summary.title).not.toBe(
+    expect(analyzeTracing(keepLandmarks(CLASS_II_CASE, system.requiredLandmarkCodes)).summary.title).not.toBe(
       'Not enough data',
     );
   });
 
   it('concludes nothing from an empty tracing', () => {
-    expect(analyze({points: {}}).conclusions.filter((conclusion) => conclusion.isAvailable)).toEqual([]);
+    expect(analyzeTracing({points: {}}).conclusions.filter((conclusion) => conclusion.isAvailable)).toEqual([]);
   });
 
   it('concludes the same from a mirrored image', () => {
     const selectTexts = ({summary, conclusions, authorAnalysis}) => ({summary, conclusions, authorAnalysis});
-    expect(selectTexts(analyze(mirrorCase(CLASS_II_CASE)))).toEqual(selectTexts(analyze(CLASS_II_CASE)));
+    expect(selectTexts(analyzeTracing(mirrorCase(CLASS_II_CASE)))).toEqual(selectTexts(analyzeTracing(CLASS_II_CASE)));
   });
 
   it('shows each uncalibrated length as such, without a flag or a chart position', () => {
-    const rows = listRows(analyze(UNCALIBRATED_CASE));
+    const rows = listRows(analyzeTracing(UNCALIBRATED_CASE));
     const lengthRows = rows.filter((row) => getMeasurement(row.measurementId).needsCalibration);
     const expectedRow = expect.objectContaining({valueText: 'uncalibrated', flag: 'n/a', gaugePosition: null});
     expect(lengthRows).toEqual(lengthRows.map(() => expectedRow));
   });
 
   it('keeps uncalibrated lengths out of the evidence', () => {
-    const evidence = analyze(UNCALIBRATED_CASE).conclusions.flatMap((conclusion) => conclusion.evidence);
+    const evidence = analyzeTracing(UNCALIBRATED_CASE).conclusions.flatMap((conclusion) => conclusion.evidence);
     expect(evidence.filter(({valueText}) => /mm|uncalibrated/.test(valueText))).toEqual([]);
   });
 
   it('writes every value and norm with the given decimal separator', () => {
-    const rows = listRows(analyze(CLASS_II_CASE, {decimalSeparator: ','}));
+    const rows = listRows(analyzeTracing(CLASS_II_CASE, {decimalSeparator: ','}));
     const texts = rows.flatMap((row) => [row.valueText, row.deviationText, row.norm?.text ?? '']);
     expect(texts.filter((text) => text.includes('.'))).toEqual([]);
   });
@@ -85,7 +85,7 @@ describe.each(SYSTEMS)('$id', (system) => {
   it('writes the figures in its prose with the given decimal separator', () => {
     const options = {decimalSeparator: ','};
     const {sources, ...reference} = buildReference(system, options);
-    const documents = [reference, ...SYNTHETIC_CASES.map((tracedCase) => analyze(tracedCase, options))];
+    const documents = [reference, ...SYNTHETIC_CASES.map((tracedCase) => analyzeTracing(tracedCase, options))];
     expect(listStrings(documents).filter((text) => /\d\.\d/.test(text))).toEqual([]);
   });
 });
