@@ -1,6 +1,7 @@
 import {createInstance} from 'i18next';
 import common from '../../json/locales/en/common.json';
 import errors from '../../json/locales/en/errors.json';
+import figures from '../../json/locales/en/figures.json';
 import library from '../../json/locales/en/library.json';
 import patients from '../../json/locales/en/patients.json';
 import practice from '../../json/locales/en/practice.json';
@@ -11,7 +12,20 @@ import systems from '../../json/locales/en/systems.json';
 import tracing from '../../json/locales/en/tracing.json';
 import vto from '../../json/locales/en/vto.json';
 
-const translation = {common, errors, library, patients, practice, reports, results, settings, systems, tracing, vto};
+const translation = {
+  common,
+  errors,
+  figures,
+  library,
+  patients,
+  practice,
+  reports,
+  results,
+  settings,
+  systems,
+  tracing,
+  vto,
+};
 
 // React and the report builder escape text themselves. skipOnVariables keeps users' text out of the template syntax.
 export const i18n = createInstance({

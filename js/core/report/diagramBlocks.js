@@ -23,9 +23,9 @@ function buildChartBlock(rows, {paper, palette, t}) {
   });
 }
 
-function buildSignatureBlock(signature, {paper, palette, decimalSeparator}) {
+function buildSignatureBlock(signature, {paper, palette, decimalSeparator, t}) {
   return createPanelBlock(paper, 'plain', (width) => {
-    const {shapes, height, caption} = buildSignatureFigure(signature, {width, palette, decimalSeparator});
+    const {shapes, height, caption} = buildSignatureFigure(signature, {width, palette, decimalSeparator, t});
     return [
       createTextPart(signature.title, width, TITLE_TEXT, 'title'),
       createSvgPart(shapes, width, height),

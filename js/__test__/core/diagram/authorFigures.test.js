@@ -2,11 +2,13 @@ import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {buildSignatureFigure, buildSignatureOverlay} from '../../../core/diagram/signatures/signatureFigures';
 import {rotateVector} from '../../../core/geometry/vectors';
+import {i18n} from '../../../i18n/i18n';
 import {lightPalette as palette} from '../../../theme/colors';
 import {CLASS_II_CASE, mapPoints, mirrorCase} from '../../fixtures/syntheticCases';
 import {analyzeValues} from '../../support/analyzeValues';
 
-const buildFigure = ({signatures}) => buildSignatureFigure(signatures[0], {width: 327, palette, decimalSeparator: '.'});
+const buildFigure = ({signatures}) =>
+  buildSignatureFigure(signatures[0], {width: 327, palette, decimalSeparator: '.', t: i18n.t});
 const listTextShapes = (analysis) => buildFigure(analysis).shapes.filter((shape) => shape.type === 'text');
 
 describe.each([

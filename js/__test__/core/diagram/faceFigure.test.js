@@ -2,13 +2,15 @@ import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
 import {createLevelView} from '../../../core/diagram/levelView';
 import {buildSignatureFigure, buildSignatureOverlay} from '../../../core/diagram/signatures/signatureFigures';
+import {i18n} from '../../../i18n/i18n';
 import {lightPalette as palette} from '../../../theme/colors';
 import {CLASS_II_CASE, keepLandmarks, mirrorCase, omitLandmarks} from '../../fixtures/syntheticCases';
 import {findFaultyTexts} from '../../support/findFaultyTexts';
 
 const RECORDED_CASE = {...CLASS_II_CASE, typedValues: {condylarInclination: 48}};
 
-const buildFigure = (signature) => buildSignatureFigure(signature, {width: 327, palette, decimalSeparator: '.'});
+const buildFigure = (signature) =>
+  buildSignatureFigure(signature, {width: 327, palette, decimalSeparator: '.', t: i18n.t});
 const buildOverlay = (signature) => buildSignatureOverlay(signature, {toView: (point) => point, scale: 1, palette});
 
 describe.each([

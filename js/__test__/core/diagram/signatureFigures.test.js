@@ -1,6 +1,7 @@
 import {SYSTEMS} from '../../../catalog/systems';
 import {estimateTextWidth} from '../../../core/diagram/estimateTextWidth';
 import {buildSignatureFigure, hasSignatureFigure} from '../../../core/diagram/signatures/signatureFigures';
+import {i18n} from '../../../i18n/i18n';
 import {lightPalette as palette} from '../../../theme/colors';
 import {CLASS_I_CASE, CLASS_II_CASE, CLASS_III_CASE} from '../../fixtures/syntheticCases';
 import {createTracing} from './tracingFixture';
@@ -10,7 +11,7 @@ const CASES = [CLASS_I_CASE, CLASS_II_CASE, CLASS_III_CASE, {...CLASS_II_CASE, m
 const ANCHOR_FRACTIONS = {start: 0, middle: 0.5, end: 1};
 
 const buildFigure = (signature, width = 327) =>
-  buildSignatureFigure(signature, {width, palette, decimalSeparator: '.'});
+  buildSignatureFigure(signature, {width, palette, decimalSeparator: '.', t: i18n.t});
 
 function isTextInside({text, x, y, fontSize, textAnchor}, {width, height}) {
   const textWidth = estimateTextWidth(text, fontSize);

@@ -46,7 +46,7 @@ function sampleHeightArc({ANS, Me}, radius) {
 }
 
 /**
- * Returns Sassouni's construction as polylines in image pixels: `planes`, named `arcs` and `heightArcs`. `rearPoint`
+ * Returns Sassouni's construction as polylines in image pixels: `planes`, `arcs` and `heightArcs`. `rearPoint`
  * is O when `isCenterReached`, and otherwise the point on the way to it at which the planes are cut off.
  */
 export function constructArchialLines({anatomy, mmPerPx}) {
@@ -66,11 +66,12 @@ export function constructArchialLines({anatomy, mmPerPx}) {
     const end = addScaledVector(front, normalizeVector(getDirection(plane)), PLANE_OVERSHOOT_MM / mmPerPx);
     return [intersectLines(plane, rearLine) ?? plane.start, end];
   };
+  // The anterior, basal, midfacial and posterior arcs.
   const arcs = [
-    {name: 'Anterior', start: N, end: Pog},
-    {name: 'Basal', start: A, end: B},
-    {name: 'Midfacial', start: Te, end: U6M},
-    {name: 'Posterior', start: Sp, end: Go},
+    {start: N, end: Pog},
+    {start: A, end: B},
+    {start: Te, end: U6M},
+    {start: Sp, end: Go},
   ];
   const heightOffsets = SOr ? [0, ADULT_ARC_OFFSET_MM / mmPerPx] : [];
   return {
@@ -81,7 +82,7 @@ export function constructArchialLines({anatomy, mmPerPx}) {
     planes: planes.map(cutPlane),
     arcs: arcs
       .filter(({start, end}) => start && end)
-      .map(({name, start, end}) => ({name, points: sampleArc(start, end, convergence, ARC_OVERSHOOT_MM / mmPerPx)})),
+      .map(({start, end}) => sampleArc(start, end, convergence, ARC_OVERSHOOT_MM / mmPerPx)),
     heightArcs: heightOffsets.map((offset) => sampleHeightArc(points, measureDistance(ANS, SOr) + offset)),
   };
 }

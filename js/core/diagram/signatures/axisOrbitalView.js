@@ -82,13 +82,14 @@ function buildOverlay(signature, view) {
 /** Draws the tracing with the axis–orbital plane level, and lists the values that relate the teeth to the joint. */
 function buildFigure(signature, options) {
   const {anatomy, rows} = signature;
+  const {t} = options;
   const points = anatomy.getPoints();
   const {CoC, Or, L6DC, L1T} = points;
   const axisOrbitalPlane = [interpolatePoints(CoC, Or, -0.15), interpolatePoints(CoC, Or, 1.45)];
   const occlusalPlane = [projectOntoLine(CoC, {start: L6DC, end: L1T}), interpolatePoints(L6DC, L1T, 1.3)];
   const slopes = constructSlopes(signature, points);
-  const createRowLabel = (measurementId, prefix = '') =>
-    hasValue(rows[measurementId]) ? [{measurementId, label: prefix + rows[measurementId].valueText}] : [];
+  const createRowLabel = (measurementId, formatLabel = (value) => value) =>
+    hasValue(rows[measurementId]) ? [{measurementId, label: formatLabel(rows[measurementId].valueText)}] : [];
   const drawPlanes = ({toView, palette}) =>
     buildImageLines([axisOrbitalPlane, occlusalPlane], toView, {
       ...getTracingStyles(palette).line,
@@ -99,13 +100,16 @@ function buildFigure(signature, options) {
     anatomy,
     levelLine: {start: CoC, end: Or},
     framePoints: [...axisOrbitalPlane, ...occlusalPlane, ...findOutlinePoints(anatomy, FRAME_CODES)],
-    measurements: [...createRowLabel('axisToLowerOcclusalPlane', 'DPO '), ...createRowLabel('lowerFacialHeightAngle')],
+    measurements: [
+      ...createRowLabel('axisToLowerOcclusalPlane', (value) => t('figures.axisOrbitalView.planeDistance', {value})),
+      ...createRowLabel('lowerFacialHeightAngle'),
+    ],
     markers: ['CoC', 'Or', 'Xi'].filter((code) => points[code]).map((code) => ({text: code, point: points[code]})),
     tags: [
       ...slopes.map(({row, end}) => ({text: row.valueText, point: end})),
-      {text: 'AOP', point: interpolatePoints(CoC, Or, 0.65)},
+      {text: t('figures.axisOrbitalView.axisOrbitalPlane'), point: interpolatePoints(CoC, Or, 0.65)},
       {
-        text: `OP ${rows.lowerOcclusalPlaneToAop.valueText}`,
+        text: t('figures.axisOrbitalView.occlusalPlane', {value: rows.lowerOcclusalPlaneToAop.valueText}),
         point: interpolatePoints(...occlusalPlane, 0.5),
       },
     ],
@@ -113,14 +117,17 @@ function buildFigure(signature, options) {
     buildConstruction: (view) => [...drawPlanes(view), ...buildOverlay(signature, view)],
   };
   const items = toListItems(Object.values(rows), 'name');
-  const slopeCaption = hasValue(rows.condylarInclination)
-    ? 'The wedge at the joint is the recorded condylar path.'
-    : 'No condylar path has been entered.';
-  const guidanceCaption = hasValue(rows.anteriorGuidance) ? ' The wedge at the incisor is its guidance.' : '';
+  const captionSentences = [
+    t('figures.axisOrbitalView.caption'),
+    hasValue(rows.condylarInclination)
+      ? t('figures.axisOrbitalView.condylarPath')
+      : t('figures.axisOrbitalView.noCondylarPath'),
+    hasValue(rows.anteriorGuidance) && t('figures.axisOrbitalView.guidance'),
+  ];
   return {
     ...buildFaceFigure(face, (frame) => buildValueList(items, frame), options),
-    description: `The tracing with the axis–orbital plane level. ${describeRows(Object.values(rows))}`,
-    caption: `The head is turned so that the axis–orbital plane (AOP) is level. The dashed curve is the curve of Spee. ${slopeCaption}${guidanceCaption}`,
+    description: t('figures.axisOrbitalView.description', {rows: describeRows(Object.values(rows), t)}),
+    caption: captionSentences.filter(Boolean).join(' '),
   };
 }
 

@@ -49,7 +49,7 @@ function buildLengthLabels({N, S, Ar, GoC, Me}, rows, palette) {
   ];
 }
 
-function buildPolygon(corners, rows, palette) {
+function buildPolygon(corners, rows, {palette, t}) {
   const {N, S, Ar, GoC, Me} = corners;
   const cornerList = Object.values(corners);
   const angles = [0, 1, 2].map((index) => cornerList.slice(index, index + 3));
@@ -60,13 +60,21 @@ function buildPolygon(corners, rows, palette) {
     ...buildAngleSectors(angles, 18, palette),
     ...buildLines([[S, GoC, N]], palette.primary, 1, {...DASHES, strokeOpacity: 0.7}),
     ...buildCornerRings(cornerList, palette),
-    ...buildAngleLabel({...rows.saddleAngle, shortName: 'S · saddle'}, S, -12),
-    ...buildAngleLabel({...rows.articularAngle, shortName: 'Ar · articular'}, {x: Ar.x + 3, y: Ar.y}, 3),
-    ...buildAngleLabel({...rows.gonialAngle, shortName: 'Go · gonial'}, GoC, 12),
+    ...buildAngleLabel({...rows.saddleAngle, shortName: t('figures.bjorkPolygon.saddle')}, S, -12),
+    ...buildAngleLabel(
+      {...rows.articularAngle, shortName: t('figures.bjorkPolygon.articular')},
+      {x: Ar.x + 3, y: Ar.y},
+      3,
+    ),
+    ...buildAngleLabel({...rows.gonialAngle, shortName: t('figures.bjorkPolygon.gonial')}, GoC, 12),
     createText('N', {x: N.x + 8, y: N.y - 5}, codeStyle),
     createText('Me', {x: Me.x + 8, y: Me.y + 5}, codeStyle),
     ...buildLengthLabels(corners, rows, palette),
-    ...buildRowLabel({...rows.bjorkSum, shortName: 'Sum'}, interpolatePoints(findMidpoint(N, Me), GoC, 0.3), {palette}),
+    ...buildRowLabel(
+      {...rows.bjorkSum, shortName: t('figures.bjorkPolygon.sum')},
+      interpolatePoints(findMidpoint(N, Me), GoC, 0.3),
+      {palette},
+    ),
   ];
 }
 
@@ -78,7 +86,7 @@ function buildGrowthArrow(start, side, palette) {
 }
 
 /** Draws the height ratio on a scale whose three zones are the directions of growth. */
-function buildRatioScale(row, {left, width, top, palette}) {
+function buildRatioScale(row, {left, width, top, palette, t}) {
   const {min, max} = RATIO_SCALE;
   const toX = (ratio) => left + ((clampNumber(ratio, min, max) - min) / (max - min)) * width;
   const y = top + 44;
@@ -86,7 +94,11 @@ function buildRatioScale(row, {left, width, top, palette}) {
   const captionStyle = {fontSize: 10, fontWeight: 500, fill: palette.textSecondary};
   const neutralX = toX(row.norm.mean);
   return [
-    createText('Height ratio, S–Go to N–Me', {x: left, y: top + 6}, {...captionStyle, fontSize: 11, fontWeight: 600}),
+    createText(
+      t('figures.bjorkPolygon.heightRatio'),
+      {x: left, y: top + 6},
+      {...captionStyle, fontSize: 11, fontWeight: 600},
+    ),
     {type: 'rect', x: left, y: y - 5, width, height: 10, rx: 5, fill: palette.outerBand},
     {
       type: 'rect',
@@ -104,15 +116,19 @@ function buildRatioScale(row, {left, width, top, palette}) {
     ),
     ...buildGrowthArrow({x: left + 26, y: y + 26}, -1, palette),
     ...buildGrowthArrow({x: left + width - 34, y: y + 26}, 1, palette),
-    createText('Clockwise', {x: left, y: y + 17}, captionStyle),
-    createText('Neutral', {x: neutralX, y: y + 17}, {...captionStyle, textAnchor: 'middle'}),
+    createText(t('figures.bjorkPolygon.clockwise'), {x: left, y: y + 17}, captionStyle),
+    createText(t('figures.bjorkPolygon.neutral'), {x: neutralX, y: y + 17}, {...captionStyle, textAnchor: 'middle'}),
     createText(row.norm.text, {x: neutralX, y: y + 31}, {...captionStyle, fontWeight: 400, textAnchor: 'middle'}),
-    createText('Anticlockwise', {x: left + width, y: y + 17}, {...captionStyle, textAnchor: 'end'}),
+    createText(
+      t('figures.bjorkPolygon.anticlockwise'),
+      {x: left + width, y: y + 17},
+      {...captionStyle, textAnchor: 'end'},
+    ),
   ];
 }
 
 /** Draws the patient's polygon facing right, with its angles and sides, above the scale of the height ratio. */
-function buildFigure({anatomy, rows}, {width, palette}) {
+function buildFigure({anatomy, rows}, {width, palette, t}) {
   const column = centerColumn(width, MAX_WIDTH);
   const frame = createBackdropFrame(column, MARGINS, HEIGHT_PER_WIDTH);
   const backdrop = buildBoneBackdrop(anatomy, {codes: CORNER_CODES, levelLine: getLevelLine(anatomy), frame, palette});
@@ -120,12 +136,12 @@ function buildFigure({anatomy, rows}, {width, palette}) {
   return {
     shapes: [
       ...backdrop.shapes,
-      ...buildPolygon(backdrop.points, rows, palette),
-      ...buildRatioScale(rows.jarabakRatio, {...column, top: scaleTop, palette}),
+      ...buildPolygon(backdrop.points, rows, {palette, t}),
+      ...buildRatioScale(rows.jarabakRatio, {...column, top: scaleTop, palette, t}),
     ],
     height: scaleTop + RATIO_SCALE.height,
-    description: describeRows(Object.values(rows)),
-    caption: 'The dashed lines are the posterior facial height and the line that splits the gonial angle.',
+    description: describeRows(Object.values(rows), t),
+    caption: t('figures.bjorkPolygon.caption'),
   };
 }
 

@@ -1,3 +1,4 @@
+import {joinNames} from '../../conclusions/joinNames';
 import {buildPolylineData, createText} from '../shapes';
 
 const HEIGHT = 186;
@@ -46,22 +47,22 @@ function buildChevron(chevron, {left, width, palette}) {
   ];
 }
 
-function describeChevron({label, anb, u1Distance, u1Angle, l1Distance, l1Angle, pogToNb}) {
-  const describeQuantities = (name, quantities) => {
+function describeChevron({label, anb, u1Distance, u1Angle, l1Distance, l1Angle, pogToNb}, t) {
+  const describeQuantities = (key, quantities) => {
     const texts = quantities.filter(Boolean).map((quantity) => quantity.text);
-    return texts.length > 0 ? [`${name} ${texts.join(' and ')}`] : [];
+    return texts.length > 0 ? [t(`figures.chevron.${key}`, {values: joinNames(texts)})] : [];
   };
   const parts = [
-    ...describeQuantities('ANB', [anb]),
-    ...describeQuantities('upper incisor', [u1Distance, u1Angle]),
-    ...describeQuantities('lower incisor', [l1Distance, l1Angle]),
-    ...describeQuantities('pogonion to NB', [pogToNb]),
+    ...describeQuantities('anb', [anb]),
+    ...describeQuantities('upperIncisor', [u1Distance, u1Angle]),
+    ...describeQuantities('lowerIncisor', [l1Distance, l1Angle]),
+    ...describeQuantities('pogonion', [pogToNb]),
   ];
   return `${label}: ${parts.join(', ')}.`;
 }
 
 /** Draws Steiner's chevrons in a row: the ideal, the patient and the acceptable compromise. */
-function buildFigure({chevrons}, {width, palette}) {
+function buildFigure({chevrons}, {width, palette, t}) {
   const pitch = Math.min(MAX_COLUMN_WIDTH + COLUMN_GAP, (width + COLUMN_GAP) / chevrons.length);
   const left = (width + COLUMN_GAP - pitch * chevrons.length) / 2;
   return {
@@ -69,8 +70,8 @@ function buildFigure({chevrons}, {width, palette}) {
       buildChevron(chevron, {left: left + index * pitch, width: pitch - COLUMN_GAP, palette}),
     ),
     height: HEIGHT,
-    description: chevrons.map(describeChevron).join(' '),
-    caption: 'The upper stroke is the upper incisor against NA, and the lower stroke is the lower incisor against NB.',
+    description: chevrons.map((chevron) => describeChevron(chevron, t)).join(' '),
+    caption: t('figures.chevron.caption'),
   };
 }
 

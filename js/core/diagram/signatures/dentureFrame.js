@@ -70,6 +70,7 @@ const buildOverlay = ({anatomy}, view) => drawFrame(constructFrame(anatomy.getPo
 
 /** Draws the shaded denture frame with the occlusal plane through it, and lists its values. */
 function buildFigure({anatomy, rows}, options) {
+  const {t} = options;
   const points = anatomy.getPoints();
   const frame = constructFrame(points);
   const [upperRear, upperFront, lowerFront, lowerRear] = frame.corners;
@@ -82,18 +83,17 @@ function buildFigure({anatomy, rows}, options) {
     markers: ['A', 'B'].map((code) => ({text: code, point: points[code]})),
     tags: [
       ...frame.ticks,
-      {text: 'PP', point: interpolatePoints(upperRear, upperFront, 0.3)},
-      {text: 'MP', point: interpolatePoints(lowerRear, lowerFront, 0.5)},
-      {text: 'OP', point: interpolatePoints(...frame.occlusalPlane, 0.3)},
+      {text: t('figures.dentureFrame.palatalPlane'), point: interpolatePoints(upperRear, upperFront, 0.3)},
+      {text: t('figures.dentureFrame.mandibularPlane'), point: interpolatePoints(lowerRear, lowerFront, 0.5)},
+      {text: t('figures.dentureFrame.occlusalPlane'), point: interpolatePoints(...frame.occlusalPlane, 0.3)},
     ],
     guides: [frame.corners, frame.occlusalPlane, ...frame.tickLines],
     buildConstruction: (view) => drawFrame(frame, view),
   };
   return {
     ...buildFaceFigure(face, (listFrame) => buildValueList(items, listFrame), options),
-    description: `The triangle of the palatal plane, the line A–B and the mandibular plane. ${describeRows(Object.values(rows))}`,
-    caption:
-      'The palatal plane (PP), A–B and the mandibular plane (MP) bound the frame. The heavy occlusal plane (OP) should about halve the angle between PP and MP.',
+    description: t('figures.dentureFrame.description', {rows: describeRows(Object.values(rows), t)}),
+    caption: t('figures.dentureFrame.caption'),
   };
 }
 

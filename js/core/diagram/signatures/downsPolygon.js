@@ -27,15 +27,19 @@ function layOutScale(scale, y, plot) {
   };
 }
 
-function buildScaleTexts({row, range, y, isOutside}, {left, palette, decimalSeparator}) {
-  const limitTexts = [range.classIILimit, range.classIIILimit].map((limit) =>
+function buildScaleTexts({row, range, y, isOutside}, {left, palette, decimalSeparator, t}) {
+  const [from, to] = [range.classIILimit, range.classIIILimit].map((limit) =>
     formatNumber(limit, {trimsZeros: true, decimalSeparator}),
   );
   const valueStyle = {fontWeight: isOutside ? 700 : 600, fill: isOutside ? palette.flagAbove : palette.textPrimary};
   return [
     createText(row.shortName, {x: left, y: y - 12}, {fontSize: 10, fontWeight: 500, fill: palette.textPrimary}),
     createText(row.valueText, {x: left, y}, valueStyle),
-    createText(limitTexts.join(' to '), {x: left, y: y + 12}, {fontSize: 9, fill: palette.textSecondary}),
+    createText(
+      t('figures.downsPolygon.limits', {from, to}),
+      {x: left, y: y + 12},
+      {fontSize: 9, fill: palette.textSecondary},
+    ),
   ];
 }
 
@@ -69,36 +73,35 @@ function buildSection({name, scales}, top, options) {
   ];
 }
 
-function describeScale({row, position, isOutside}) {
-  const side = position < 0 ? 'Class II' : 'Class III';
-  return `${row.name} ${row.valueText}, ${isOutside ? `outside the polygon on the ${side} side` : 'inside the polygon'}.`;
+function describeScale({row, position, isOutside}, t) {
+  const outsideKey = position < 0 ? 'outsideClassII' : 'outsideClassIII';
+  return t(`figures.downsPolygon.${isOutside ? outsideKey : 'inside'}`, {name: row.name, value: row.valueText});
 }
 
 /** Draws the skeletal polygon above the dental one, with the patient's values joined across each. */
-function buildFigure({sections}, {width, palette, decimalSeparator}) {
+function buildFigure({sections}, {width, palette, decimalSeparator, t}) {
   const column = centerColumn(width, MAX_WIDTH);
   const halfWidth = (column.width - LABEL_WIDTH) / 2 - EDGE_INSET;
   const plot = {centerX: column.left + LABEL_WIDTH + EDGE_INSET + halfWidth, halfWidth};
   const sectionHeight = HEADING_HEIGHT + sections[0].scales.length * ROW_HEIGHT + 4;
-  const options = {left: column.left, plot, palette, decimalSeparator};
+  const options = {left: column.left, plot, palette, decimalSeparator, t};
   const sideStyle = {fontSize: 11, fontWeight: 500, fill: palette.textSecondary};
   const legendItems = [
-    {label: 'Downs’ range', fill: palette.outerBand, stroke: palette.brand},
-    {label: 'Patient', stroke: palette.textPrimary, strokeWidth: 2},
+    {label: t('figures.downsPolygon.range'), fill: palette.outerBand, stroke: palette.brand},
+    {label: t('figures.patient'), stroke: palette.textPrimary, strokeWidth: 2},
   ];
   const legend = buildLegend(legendItems, {...column, top: sections.length * sectionHeight + 6, palette});
   const measuredScales = sections.flatMap(({scales}) => scales).filter(({position}) => position !== null);
   return {
     shapes: [
-      createText('Class II', {x: plot.centerX - halfWidth, y: 12}, sideStyle),
-      createText('Class III', {x: plot.centerX + halfWidth, y: 12}, {...sideStyle, textAnchor: 'end'}),
+      createText(t('figures.classII'), {x: plot.centerX - halfWidth, y: 12}, sideStyle),
+      createText(t('figures.classIII'), {x: plot.centerX + halfWidth, y: 12}, {...sideStyle, textAnchor: 'end'}),
       ...sections.flatMap((section, index) => buildSection(section, index * sectionHeight, options)),
       ...legend.shapes,
     ],
     height: legend.bottom,
-    description: measuredScales.map(describeScale).join(' '),
-    caption:
-      'The means lie on the centre line. Under each value is the range that Downs observed, from left to right. A ring marks a value outside it.',
+    description: measuredScales.map((scale) => describeScale(scale, t)).join(' '),
+    caption: t('figures.downsPolygon.caption'),
   };
 }
 

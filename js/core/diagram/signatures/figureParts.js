@@ -11,7 +11,6 @@ const MARK_GAP = 4;
 const LEGEND_FONT_SIZE = 11;
 const LEGEND_LINE_HEIGHT = 19;
 const SWATCH_WIDTH = 16;
-const FLAG_TEXTS = {normal: 'within', above: 'above', below: 'below'};
 
 /** Returns the `{left, width}` of a column of at most `maxWidth` in the middle of `figureWidth`. */
 export function centerColumn(figureWidth, maxWidth) {
@@ -100,9 +99,9 @@ export function buildLegend(items, {left, width, top, palette}) {
 }
 
 /** Returns one sentence for each of `rows` that has a value: its name, its value and how it compares with its norm. */
-export function describeRows(rows) {
+export function describeRows(rows, t) {
   const describeRow = ({name, valueText, flag, norm}) =>
-    flag in FLAG_TEXTS ? `${name} ${valueText}, ${FLAG_TEXTS[flag]} ${norm.text}.` : `${name} ${valueText}.`;
+    t(`figures.rows.${flag}`, {name, value: valueText, norm: norm?.text});
   return rows
     .filter((row) => row.value !== null)
     .map(describeRow)

@@ -8,7 +8,6 @@ const BOX = {top: 40, height: 340, padding: 27};
 // Scale figures are whole degrees, about this many levels apart.
 const LEVELS_PER_FIGURE = 3.4;
 const CLEARANCE = {mark: 12, line: 5.5};
-const FRAME_TEXTS = {normal: 'inside the frame', above: 'too large', below: 'too small'};
 
 function toY(level) {
   const fraction = (clampNumber(level, LEVELS.min, LEVELS.max) - LEVELS.min) / (LEVELS.max - LEVELS.min);
@@ -62,20 +61,20 @@ function buildColumnHeading({x, shortName, valueText}, pitch, palette) {
   ];
 }
 
-function buildBox({orthognathicLevels}, {left, width}, palette) {
+function buildBox({orthognathicLevels}, {left, width}, {palette, t}) {
   const zoneStyle = {fontSize: 11, fontWeight: 600, textAnchor: 'middle', fill: palette.primary};
   const zoneTop = toY(orthognathicLevels.min);
   const x = left + width / 2;
   return [
     {type: 'rect', x: left, y: BOX.top, width, height: BOX.height, rx: 14, fill: palette.surfaceVariant},
     {type: 'rect', x: left, y: zoneTop, width, height: toY(orthognathicLevels.max) - zoneTop, fill: palette.divider},
-    createText('Retrognathic', {x, y: BOX.top + 13}, zoneStyle),
-    createText('Prognathic', {x, y: BOX.top + BOX.height - 13}, zoneStyle),
+    createText(t('figures.harmonyBox.retrognathic'), {x, y: BOX.top + 13}, zoneStyle),
+    createText(t('figures.harmonyBox.prognathic'), {x, y: BOX.top + BOX.height - 13}, zoneStyle),
   ];
 }
 
 /** Draws Segner and Hasund's box: six scales, the fitted harmony line in its frame, and the patient's values. */
-function buildFigure(signature, {width, palette}) {
+function buildFigure(signature, {width, palette, t}) {
   const {level, levelText} = signature;
   const box = centerColumn(width, MAX_WIDTH);
   const pitch = (box.width - 2) / signature.columns.length;
@@ -83,17 +82,19 @@ function buildFigure(signature, {width, palette}) {
   const getPoint = (column) => ({x: column.x, y: toY(column.level)});
   const frameStyle = {fill: palette.brand, fillOpacity: 0.16, stroke: palette.primary};
   const legendItems = [
-    {label: 'Patient', stroke: palette.textPrimary, strokeWidth: 2},
-    {label: 'Harmony line', stroke: palette.primary, ...DASHES},
-    {label: 'Tolerance frame', ...frameStyle},
-    {label: 'Orthognathic', fill: palette.divider},
+    {label: t('figures.patient'), stroke: palette.textPrimary, strokeWidth: 2},
+    {label: t('figures.harmonyBox.line'), stroke: palette.primary, ...DASHES},
+    {label: t('figures.harmonyBox.frame'), ...frameStyle},
+    {label: t('figures.harmonyBox.orthognathic'), fill: palette.divider},
   ];
   const legend = buildLegend(legendItems, {...box, top: BOX.top + BOX.height + 8, palette});
   const harmonyLine = [box.left + 1, box.left + box.width - 1].map((x) => ({x, y: toY(level)}));
-  const columnTexts = columns.map(({shortName, valueText, flag}) => `${shortName} ${valueText}, ${FRAME_TEXTS[flag]}.`);
+  const columnTexts = columns.map(({shortName, valueText, flag}) =>
+    t(`figures.harmonyBox.columns.${flag}`, {name: shortName, value: valueText}),
+  );
   return {
     shapes: [
-      ...buildBox(signature, box, palette),
+      ...buildBox(signature, box, {palette, t}),
       {
         type: 'path',
         d: buildPolygonData(getFrameOutline(columns, level, pitch)),
@@ -110,9 +111,8 @@ function buildFigure(signature, {width, palette}) {
       ...legend.shapes,
     ],
     height: legend.bottom,
-    description: `The harmony line lies at ${levelText} on the SNA scale. ${columnTexts.join(' ')}`,
-    caption:
-      'Each level of the box is one harmonious face. A triangle marks an angle outside the frame: too large if it points up, too small if it points down.',
+    description: t('figures.harmonyBox.description', {level: levelText, columns: columnTexts.join(' ')}),
+    caption: t('figures.harmonyBox.caption'),
   };
 }
 

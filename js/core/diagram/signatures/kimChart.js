@@ -41,7 +41,7 @@ function buildBands({odi, apdi}, {xAxis, yAxis, plot}, palette) {
   ];
 }
 
-function buildAxisTexts({xAxis, yAxis, plot}, palette) {
+function buildAxisTexts({xAxis, yAxis, plot}, {palette, t}) {
   const {x: left, y: top} = plot;
   const [right, bottom] = [left + plot.width, top + plot.height];
   const tickStyle = {fontSize: 10, fill: palette.textSecondary};
@@ -57,10 +57,10 @@ function buildAxisTexts({xAxis, yAxis, plot}, palette) {
     ),
     createText('ODI', {x: left - MARGINS.left, y: 7}, nameStyle),
     createText('APDI', {x: left + plot.width / 2, y: bottom + 24}, {...nameStyle, textAnchor: 'middle'}),
-    createText('Class II', {x: left, y: bottom + 24}, zoneStyle),
-    createText('Class III', {x: right, y: bottom + 24}, {...zoneStyle, textAnchor: 'end'}),
-    createText('Deep bite', {x: right - 10, y: top + 14}, {...zoneStyle, textAnchor: 'end'}),
-    createText('Open bite', {x: left + 10, y: bottom - 14}, zoneStyle),
+    createText(t('figures.classII'), {x: left, y: bottom + 24}, zoneStyle),
+    createText(t('figures.classIII'), {x: right, y: bottom + 24}, {...zoneStyle, textAnchor: 'end'}),
+    createText(t('figures.kimChart.deepBite'), {x: right - 10, y: top + 14}, {...zoneStyle, textAnchor: 'end'}),
+    createText(t('figures.kimChart.openBite'), {x: left + 10, y: bottom - 14}, zoneStyle),
   ];
 }
 
@@ -82,7 +82,7 @@ function buildPatientMark({odi, apdi}, {xAxis, yAxis, plot}, palette) {
 }
 
 /** Plots the patient's ODI against APDI, over the bands of one SD and the borderline diagonals of their sum. */
-function buildFigure({rows: rowsById}, {width, palette}) {
+function buildFigure({rows: rowsById}, {width, palette, t}) {
   const {odi, apdi, combinationFactor} = rowsById;
   const column = centerColumn(width, MAX_WIDTH);
   const plotWidth = column.width - MARGINS.left;
@@ -90,9 +90,10 @@ function buildFigure({rows: rowsById}, {width, palette}) {
   const xAxis = createAxis(apdi, MIN_HALF_SPANS.apdi, plot.x, plot.x + plot.width);
   const yAxis = createAxis(odi, MIN_HALF_SPANS.odi, plot.y + plot.height, plot.y);
   const chart = {xAxis, yAxis, plot};
+  const [lower, upper] = BORDERLINE_FACTORS;
   const legendItems = [
-    {label: 'Both within 1 SD', fill: palette.innerBand},
-    {label: `CF ${BORDERLINE_FACTORS.join(' and ')}`, stroke: palette.primary, ...DASHES},
+    {label: t('figures.kimChart.innerBand'), fill: palette.innerBand},
+    {label: t('figures.kimChart.diagonals', {lower, upper}), stroke: palette.primary, ...DASHES},
   ];
   const legend = buildLegend(legendItems, {...column, top: plot.y + plot.height + MARGINS.bottom + 2, palette});
   const rows = [odi, apdi, combinationFactor];
@@ -102,15 +103,14 @@ function buildFigure({rows: rowsById}, {width, palette}) {
     shapes: [
       ...buildBands(rowsById, chart, palette),
       ...buildLines(diagonals, palette.primary, 1.2, DASHES),
-      ...buildAxisTexts(chart, palette),
+      ...buildAxisTexts(chart, {palette, t}),
       ...buildPatientMark(rowsById, chart, palette),
       ...legend.shapes,
       ...tiles.shapes,
     ],
     height: tiles.bottom,
-    description: describeRows(rows),
-    caption:
-      'The dot is the patient. Above both diagonals the skeleton is likely to hold all the teeth; below both, extraction is more likely.',
+    description: describeRows(rows, t),
+    caption: t('figures.kimChart.caption'),
   };
 }
 

@@ -9,12 +9,6 @@ const BODY_WIDTH = 54;
 const BODY_GAP = 9;
 const AXIS_HEIGHT = 80;
 const CORNER_RADIUS = 4;
-const SHAPE_NAMES = {
-  trapezoid: 'Trapezoid',
-  horizontal: 'Wider than tall',
-  square: 'Square',
-  vertical: 'Taller than wide',
-};
 
 /** Returns the heights of a body's borders. The ratios are clamped, so that a misplaced point cannot break the figure. */
 function measureBody({shapeRatio, taperRatio}) {
@@ -56,9 +50,9 @@ function buildVertebra(vertebra, origin, palette) {
   ];
 }
 
-function buildVertebraLabel({id, shape, isConcave, concavityText}, {x, y}, palette) {
-  const name = shape ? `${id} · ${SHAPE_NAMES[shape]}` : `${id} · Axis`;
-  const border = `${isConcave ? 'Concave' : 'Flat'} border, ${concavityText}`;
+function buildVertebraLabel({id, shape, isConcave, concavityText}, {x, y}, {palette, t}) {
+  const name = t(`figures.maturation.shapes.${shape ?? 'axis'}`, {id});
+  const border = t(`figures.maturation.borders.${isConcave ? 'concave' : 'flat'}`, {depth: concavityText});
   return [
     createText(name, {x, y: y - 9}, {fontSize: 13, fontWeight: 600, fill: palette.textPrimary}),
     createText(border, {x, y: y + 9}, {fill: isConcave ? palette.primary : palette.textSecondary}),
@@ -80,7 +74,7 @@ function buildStageBar(stageNumbers, {left, top, width, palette}) {
 }
 
 /** Draws C2, C3 and C4 as a column with the measured proportions, above the scale of the six stages. */
-function buildFigure({vertebrae, stageNumbers, stageText}, {width, palette}) {
+function buildFigure({vertebrae, stageNumbers, stageText}, {width, palette, t}) {
   const figureWidth = Math.min(width, MAX_FIGURE_WIDTH);
   const left = (width - figureWidth) / 2;
   const bodyLeft = left + Math.max(4, (figureWidth - 250) / 2);
@@ -93,7 +87,7 @@ function buildFigure({vertebrae, stageNumbers, stageText}, {width, palette}) {
     const labelPoint = {x: bodyLeft + BODY_WIDTH + 22, y: bottom - Math.min(height / 2, 24)};
     shapes.push(
       ...buildVertebra(vertebra, {x: bodyLeft, y: bottom}, palette),
-      ...buildVertebraLabel(vertebra, labelPoint, palette),
+      ...buildVertebraLabel(vertebra, labelPoint, {palette, t}),
     );
   }
   const top = bottom + 18;
@@ -102,7 +96,7 @@ function buildFigure({vertebrae, stageNumbers, stageText}, {width, palette}) {
     shapes: [...shapes, ...buildStageBar(stageNumbers, {left, top, width: figureWidth, palette})],
     height: top + STAGE_BAR_HEIGHT,
     description: [`${stageText}.`, ...findings].join(' '),
-    caption: 'Drawn from the measured proportions. The percentage is the depth of the lower border against its length.',
+    caption: t('figures.maturation.caption'),
   };
 }
 

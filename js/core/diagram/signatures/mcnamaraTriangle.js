@@ -16,7 +16,7 @@ const HEIGHT_PER_WIDTH = 0.95;
 const POINT_CODES = ['Po', 'N', 'Co', 'A', 'ANS', 'Pog', 'Gn', 'Me'];
 
 /** Draws Frankfort and the perpendicular, with the offsets of A and Pog from it labelled in the right margin. */
-function buildPerpendicular({Po, N, A, ANS, Pog, Me}, rows, palette) {
+function buildPerpendicular({Po, N, A, ANS, Pog, Me}, rows, {palette, t}) {
   const labelX = Math.max(N.x, A.x, ANS.x, Pog.x) + 12;
   const captionStyle = {fontSize: 10, fontWeight: 500, fill: palette.textSecondary};
   const offsets = [A, Pog].map((point) => [point, {x: N.x, y: point.y}]);
@@ -24,7 +24,7 @@ function buildPerpendicular({Po, N, A, ANS, Pog, Me}, rows, palette) {
     ...buildLines([[Po, {x: N.x + 8, y: Po.y}]], palette.textSecondary, 1),
     ...buildLines([[N, {x: N.x, y: Me.y + 2}]], palette.textPrimary, 1.3, DASHES),
     ...buildLines(offsets, palette.textPrimary, 2.5),
-    createText('Frankfort', {x: (Po.x + N.x) / 2, y: Po.y - 9}, {...captionStyle, textAnchor: 'middle'}),
+    createText(t('figures.frankfort'), {x: (Po.x + N.x) / 2, y: Po.y - 9}, {...captionStyle, textAnchor: 'middle'}),
     ...buildRowLabel(rows.aToNasionPerpendicular, {x: labelX, y: A.y + 14}, {textAnchor: 'start', palette}),
     ...buildRowLabel(rows.pogToNasionPerpendicular, {x: labelX, y: Pog.y}, {textAnchor: 'start', palette}),
   ];
@@ -62,7 +62,7 @@ function buildSideLabels({Po, N, Co, A, Gn}, rows, palette) {
 }
 
 /** Draws the patient's jaw lengths and nasion perpendicular with Frankfort level, above the ranges of the lengths. */
-function buildFigure({anatomy, rows}, {width, palette}) {
+function buildFigure({anatomy, rows}, {width, palette, t}) {
   const column = centerColumn(width, MAX_WIDTH);
   const frame = createBackdropFrame(column, MARGINS, HEIGHT_PER_WIDTH);
   const {Po, Or} = anatomy.getPoints();
@@ -74,15 +74,14 @@ function buildFigure({anatomy, rows}, {width, palette}) {
     shapes: [
       ...backdrop.shapes,
       buildPolygonShape([points.Co, points.A, points.Gn], palette),
-      ...buildPerpendicular(points, rows, palette),
+      ...buildPerpendicular(points, rows, {palette, t}),
       ...buildTriangle(points, palette),
       ...(column.width >= SIDE_LABELS_MIN_WIDTH ? buildSideLabels(points, rows, palette) : []),
       ...tiles.shapes,
     ],
     height: tiles.bottom,
-    description: describeRows(Object.values(rows)),
-    caption:
-      'The dashed line is the nasion perpendicular. Beneath each length is its norm for this patient, at true size.',
+    description: describeRows(Object.values(rows), t),
+    caption: t('figures.mcnamaraTriangle.caption'),
   };
 }
 

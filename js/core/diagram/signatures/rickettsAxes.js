@@ -29,16 +29,20 @@ function buildOverlay({anatomy}, {toView, palette}) {
   return buildImageLines(polylines, toView, styles.extension);
 }
 
-function describeFigure({angles, vertText, facialType}, decimalSeparator) {
+function describeFigure({angles, vertText, facialType}, {decimalSeparator, t}) {
   const describeAngle = ({row, score}) =>
-    `${row.name} ${row.valueText}, score ${formatNumber(score, {hasPlusSign: true, decimalSeparator})}.`;
-  return [`${facialType}, VERT ${vertText}.`, ...angles.map(describeAngle)].join(' ');
+    t('figures.rickettsAxes.angle', {
+      name: row.name,
+      value: row.valueText,
+      score: formatNumber(score, {hasPlusSign: true, decimalSeparator}),
+    });
+  return [t('figures.rickettsAxes.facialType', {facialType, vert: vertText}), ...angles.map(describeAngle)].join(' ');
 }
 
 /** Draws the five angles of facial type on the patient's outline, with the chart of their scores. */
 function buildFigure(signature, options) {
   const {anatomy, angles} = signature;
-  const {decimalSeparator} = options;
+  const {decimalSeparator, t} = options;
   const points = anatomy.getPoints();
   const face = {
     anatomy,
@@ -49,10 +53,9 @@ function buildFigure(signature, options) {
     buildConstruction: (view) => buildOverlay(signature, view),
   };
   return {
-    ...buildFaceFigure(face, (frame) => buildVertChart(signature, {...frame, decimalSeparator}), options),
-    description: describeFigure(signature, decimalSeparator),
-    caption:
-      'Each bar is one angle’s distance from the norm for this age, in clinical deviations. VERT is their mean, and the central band is mesofacial.',
+    ...buildFaceFigure(face, (frame) => buildVertChart(signature, {...frame, decimalSeparator, t}), options),
+    description: describeFigure(signature, options),
+    caption: t('figures.rickettsAxes.caption'),
   };
 }
 

@@ -14,11 +14,7 @@ function drawConstruction({planes, arcs, heightArcs}, {toView, palette}) {
   const arcStyle = {...styles.line, stroke: palette.primary, strokeWidth: 2};
   return [
     ...buildImageLines(planes, toView, styles.line),
-    ...buildImageLines(
-      arcs.map((arc) => arc.points),
-      toView,
-      arcStyle,
-    ),
+    ...buildImageLines(arcs, toView, arcStyle),
     ...buildImageLines(heightArcs, toView, {...arcStyle, strokeWidth: 1.5, strokeDasharray: '3 3'}),
   ];
 }
@@ -28,6 +24,7 @@ const buildOverlay = (signature, view) => drawConstruction(constructArchialLines
 /** Draws the four planes running back to O and the arcs swung from it, with the bottom line of findings. */
 function buildFigure(signature, options) {
   const {anatomy, findings, distanceText} = signature;
+  const {t} = options;
   const construction = constructArchialLines(signature);
   const {points, planes, heightArcs, rearPoint, isCenterReached} = construction;
   const markers = MARKER_CODES.filter((code) => points[code]).map((code) => ({text: code, point: points[code]}));
@@ -35,22 +32,24 @@ function buildFigure(signature, options) {
     text: PLANE_NUMERALS[index],
     point: interpolatePoints(rear, front, PLANE_TAG_FRACTION),
   }));
-  const distantCenterTags = !isCenterReached && distanceText ? [{text: `O at ${distanceText}`, point: rearPoint}] : [];
+  const distantCenterTags =
+    !isCenterReached && distanceText
+      ? [{text: t('figures.sassouniArcs.distantCenter', {distance: distanceText}), point: rearPoint}]
+      : [];
   const findingTexts = findings.map(({label, text}) => `${label}: ${text}.`);
   const face = {
     anatomy,
     levelLine: construction.palatalPlane,
     framePoints: [rearPoint, ...planes.flat(), ...heightArcs.flat(), ...findOutlinePoints(anatomy, ['N', 'Prn'])],
-    markers: isCenterReached ? [{text: 'Point O', point: rearPoint}, ...markers] : markers,
+    markers: isCenterReached ? [{text: t('figures.sassouniArcs.center'), point: rearPoint}, ...markers] : markers,
     tags: [...distantCenterTags, ...planeTags],
-    guides: [...construction.arcs.map((arc) => arc.points), ...heightArcs],
+    guides: [...construction.arcs, ...heightArcs],
     buildConstruction: (view) => drawConstruction(construction, view),
   };
   return {
     ...buildFaceFigure(face, (frame) => buildValueList(findings, frame), options),
-    description: `Four planes run back towards point O, with arcs centred on it. ${findingTexts.join(' ')}`,
-    caption:
-      'Planes: I cranial base, II palatal, III occlusal, IV mandibular. The heavy arcs are centred on O and pass through N, A, Te and Sp. Menton belongs between the two dashed arcs.',
+    description: t('figures.sassouniArcs.description', {findings: findingTexts.join(' ')}),
+    caption: t('figures.sassouniArcs.caption'),
   };
 }
 

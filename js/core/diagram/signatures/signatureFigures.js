@@ -34,7 +34,7 @@ export function hasSignatureFigure(signature) {
 
 /**
  * Returns `{shapes, height, description, caption?}` for a `signature` of an analysis that has a figure. `options` are
- * `{width, palette, decimalSeparator}`. `description` is the text equivalent, and `caption` says how to read it.
+ * `{width, palette, decimalSeparator, t}`. `description` is the text equivalent, and `caption` says how to read it.
  */
 export function buildSignatureFigure(signature, options) {
   return SIGNATURES[signature.type].buildFigure(signature, options);

@@ -61,7 +61,7 @@ function buildIncisor({lower, depth}, fmia, uprighting, palette) {
   ];
 }
 
-function buildTriangle({backTop, backBottom, front, lower, isCut}, {fma, fmia, impa}, palette) {
+function buildTriangle({backTop, backBottom, front, lower, isCut}, {fma, fmia, impa}, {palette, t}) {
   const nameStyle = {fontSize: 11, fontWeight: 600, fill: palette.primary};
   const captionStyle = {fontSize: 10, fontWeight: 500, textAnchor: 'middle', fill: palette.textSecondary};
   const planePoint = interpolatePoints(backBottom, lower, 0.7);
@@ -77,31 +77,36 @@ function buildTriangle({backTop, backBottom, front, lower, isCut}, {fma, fmia, i
     createText(`FMA ${fma.valueText}`, {x: backTop.x, y: backTop.y - 11}, nameStyle),
     createText(`FMIA ${fmia.valueText}`, {x: front.x, y: front.y - 11}, {...nameStyle, textAnchor: 'end'}),
     createText(`IMPA ${impa.valueText}`, {x: lower.x + 4, y: lower.y + 12}, {...nameStyle, textAnchor: 'end'}),
-    createText('Frankfort', {x: (backTop.x + front.x) / 2, y: front.y - 11}, captionStyle),
-    createText('Mandibular plane', {x: planePoint.x, y: planePoint.y + 13}, {...captionStyle, textAnchor: 'end'}),
+    createText(t('figures.frankfort'), {x: (backTop.x + front.x) / 2, y: front.y - 11}, captionStyle),
+    createText(
+      t('figures.tweedTriangle.mandibularPlane'),
+      {x: planePoint.x, y: planePoint.y + 13},
+      {...captionStyle, textAnchor: 'end'},
+    ),
   ];
 }
 
 /** Draws the triangle from the patient's angles, with the lower incisor and its target axis. */
-function buildFigure({fma, fmia, impa, uprighting, targetText}, {width, palette}) {
+function buildFigure({fma, fmia, impa, uprighting, targetText}, {width, palette, t}) {
   const column = centerColumn(width, MAX_WIDTH);
   const drawnFmia = clampNumber(fmia.value, DRAWN_FMIA.min, DRAWN_FMIA.max);
   const triangle = layOutTriangle(clampNumber(fma.value, DRAWN_FMA.min, DRAWN_FMA.max), drawnFmia, column);
-  const legendItems = [{label: `Target axis, FMIA ${targetText}`, stroke: palette.flagAbove, ...DASHES}];
+  const legendItems = [
+    {label: t('figures.tweedTriangle.targetAxis', {target: targetText}), stroke: palette.flagAbove, ...DASHES},
+  ];
   const legend = buildLegend(legendItems, {...column, top: triangle.lower.y + MARGINS.bottom, palette});
   const rows = [fma, impa, fmia];
   const tiles = buildValueTiles(rows, {...column, top: legend.bottom + 8, palette});
   return {
     shapes: [
-      ...buildTriangle(triangle, {fma, fmia, impa}, palette),
+      ...buildTriangle(triangle, {fma, fmia, impa}, {palette, t}),
       ...buildIncisor(triangle, drawnFmia, uprighting, palette),
       ...legend.shapes,
       ...tiles.shapes,
     ],
     height: tiles.bottom,
-    description: `${describeRows(rows)} The target FMIA is ${targetText}.`,
-    caption:
-      'The three angles add up to 180°. The dashed line shows the incisor tipped about its apex to Tweed’s target.',
+    description: t('figures.tweedTriangle.description', {rows: describeRows(rows, t), target: targetText}),
+    caption: t('figures.tweedTriangle.caption'),
   };
 }
 

@@ -16,7 +16,7 @@ const AXIS_TICKS = [-2, -1, 0, 1, 2];
 const MARKER_RADIUS = 7;
 
 /** Draws the five scores of VERT as bars and their mean as a diamond, with dolichofacial to the left. */
-export function buildVertChart({angles, vert, vertText, facialType}, {left, top, width, palette, decimalSeparator}) {
+export function buildVertChart({angles, vert, vertText, facialType}, {left, top, width, palette, decimalSeparator, t}) {
   const plot = {left: left + LABEL_WIDTH, top: top + HEADER_HEIGHT, width: width - LABEL_WIDTH - SCORE_WIDTH};
   const toX = (score) =>
     plot.left + (plot.width * (clampNumber(score, -MAX_SCORE, MAX_SCORE) + MAX_SCORE)) / (2 * MAX_SCORE);
@@ -64,9 +64,13 @@ export function buildVertChart({angles, vert, vertText, facialType}, {left, top,
     buildBand(MAX_SCORE, palette.surfaceVariant),
     buildBand(MESOFACIAL_LIMIT, palette.outerBand),
     ...mergePaths(gridData, {stroke: palette.textSecondary, strokeOpacity: 0.22}),
-    createText('Dolicho', {x: plot.left, y: headerY}, axisStyle),
-    createText('Meso', {x: toX(0), y: headerY}, {...axisStyle, textAnchor: 'middle'}),
-    createText('Brachy', {x: plot.left + plot.width, y: headerY}, {...axisStyle, textAnchor: 'end'}),
+    createText(t('figures.rickettsAxes.dolichofacial'), {x: plot.left, y: headerY}, axisStyle),
+    createText(t('figures.rickettsAxes.mesofacial'), {x: toX(0), y: headerY}, {...axisStyle, textAnchor: 'middle'}),
+    createText(
+      t('figures.rickettsAxes.brachyfacial'),
+      {x: plot.left + plot.width, y: headerY},
+      {...axisStyle, textAnchor: 'end'},
+    ),
     ...angles.flatMap(buildAngleRow),
     {type: 'path', d: buildPolygonData(diamond), fill: palette.textPrimary, stroke: palette.background},
     ...buildRowTexts('VERT', vertText, vertY, 700),

@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {SectionPanel} from '../../../components/SectionPanel';
@@ -14,11 +15,12 @@ const BORDER_WIDTH = 1.5;
 
 /** A system's signature figure in a card that is `width` wide. A figure's text cannot grow, so large text adds words. */
 export const SignatureCard = memo(function SignatureCard({signature, width}) {
+  const {t} = useTranslation();
   const palette = usePalette();
   const {decimalSeparator} = useFormat();
   const {hasLargeText} = useLayout();
   const figureWidth = width - 2 * (PADDING + BORDER_WIDTH);
-  const figure = buildSignatureFigure(signature, {width: figureWidth, palette, decimalSeparator});
+  const figure = buildSignatureFigure(signature, {width: figureWidth, palette, decimalSeparator, t});
   return (
     <SectionPanel testID={`signature-${signature.type}`} style={styles.panel}>
       <AppText variant="overline" color="textSecondary" role="heading">
