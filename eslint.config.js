@@ -18,7 +18,7 @@ function restrictImports(layer, forbiddenDirectories, extraPatterns = []) {
   };
 }
 
-const INTERFACE_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'theme', 'i18n'];
+const INTERFACE_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'theme'];
 
 module.exports = [
   {ignores: ['android/', 'ios/', 'dist/', '.expo/', 'screenshots/']},
@@ -53,9 +53,9 @@ module.exports = [
     files: ['js/*.js'],
     rules: {'no-restricted-imports': ['error', {patterns: ['./services/*', '../dev/*']}]},
   },
-  restrictImports('core', [...INTERFACE_LAYERS, 'state', 'catalog', 'json'], [DEVICE_PACKAGES]),
+  restrictImports('core', [...INTERFACE_LAYERS, 'i18n', 'state', 'catalog', 'json'], [DEVICE_PACKAGES]),
   restrictImports('catalog', [...INTERFACE_LAYERS, 'state'], [DEVICE_PACKAGES]),
-  restrictImports('state', INTERFACE_LAYERS, [DEVICE_PACKAGES]),
+  restrictImports('state', [...INTERFACE_LAYERS, 'i18n'], [DEVICE_PACKAGES]),
   restrictImports('theme', ['navigation', 'screens', 'components', 'hooks', 'state', 'catalog']),
   restrictImports('hooks', ['navigation', 'screens', 'components', 'state']),
   restrictImports('components', ['navigation', 'screens', 'state']),

@@ -2,6 +2,7 @@ import {resolveAdultNorm} from '../core/norms/resolveNorm';
 import {listBorrowableNorms} from '../core/systems/blum';
 import {MEASUREMENTS} from './measurements';
 import {SYSTEMS} from './systems';
+import {translateText} from './translateText';
 
 const splitWords = (text) =>
   text
@@ -24,8 +25,9 @@ export function searchSelectableMeasurements(query) {
 
 /** Returns `{system, norm}` for each author's adult norm that a selection can borrow, confirmed norms first. */
 export function listNormChoices(measurementId, decimalSeparator) {
+  const options = {decimalSeparator, t: translateText};
   const choices = SYSTEMS.filter((system) => !system.isProvisional)
-    .map((system) => ({system, norm: resolveAdultNorm(listBorrowableNorms(system, measurementId), {decimalSeparator})}))
+    .map((system) => ({system, norm: resolveAdultNorm(listBorrowableNorms(system, measurementId), options)}))
     .filter(({norm}) => norm !== null);
   return [...choices.filter(({norm}) => !norm.isIndicative), ...choices.filter(({norm}) => norm.isIndicative)];
 }

@@ -7,6 +7,7 @@ import {buildSelectionModule} from '../core/systems/blum';
 import {sortLandmarkCodes} from './landmarks';
 import {getMeasurement, hasMeasurement} from './measurements';
 import * as systemModules from './systemModules';
+import {translateText} from './translateText';
 
 const FIRST_SYSTEM_ID = 'posture-growth-class';
 
@@ -17,7 +18,7 @@ const outlineLandmarkCodes = [...INCISOR_CODES, ...MOLAR_CODES, ...PROFILE_CODES
 
 /** Builds a system from `{definition, reference, functions}`, whether bundled or assembled at run time. */
 export function buildSystem(systemModule) {
-  return compileSystem(systemModule, {getMeasurement, sortLandmarkCodes, outlineLandmarkCodes});
+  return compileSystem(systemModule, {getMeasurement, sortLandmarkCodes, outlineLandmarkCodes, t: translateText});
 }
 
 const authorSystems = Object.values(systemModules).map(buildSystem);
@@ -34,7 +35,7 @@ export function resolveBlumSelection(storedSelection) {
 /** Builds the Blum system from the user's `selection`. buildSelectionModule describes its entries. */
 export function buildBlumSystem(selection) {
   const template = {definition: {...blumDefinition, ...blumConclusions}, reference: blumReference};
-  return buildSystem(buildSelectionModule(selection, template, getAuthorSystem));
+  return buildSystem(buildSelectionModule(selection, template, {getSystem: getAuthorSystem, t: translateText}));
 }
 
 const getSortKey = (system) => (system.id === FIRST_SYSTEM_ID ? '' : system.id);
@@ -51,5 +52,5 @@ export function getSystem(systemId) {
 /** Returns the norm that `system` gives an adult for `measurementId`, or null. `options` is `{sex, decimalSeparator}`. */
 export function getAdultNorm(system, measurementId, options) {
   const row = system.rows.find((candidate) => candidate.measurementId === measurementId);
-  return row ? resolveAdultNorm(row.norms, options) : null;
+  return row ? resolveAdultNorm(row.norms, {...options, t: translateText}) : null;
 }

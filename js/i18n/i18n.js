@@ -1,7 +1,9 @@
 import {createInstance} from 'i18next';
+import analysis from '../../json/locales/en/analysis.json';
 import common from '../../json/locales/en/common.json';
 import errors from '../../json/locales/en/errors.json';
 import figures from '../../json/locales/en/figures.json';
+import findings from '../../json/locales/en/findings.json';
 import library from '../../json/locales/en/library.json';
 import patients from '../../json/locales/en/patients.json';
 import practice from '../../json/locales/en/practice.json';
@@ -13,9 +15,11 @@ import tracing from '../../json/locales/en/tracing.json';
 import vto from '../../json/locales/en/vto.json';
 
 const translation = {
+  analysis,
   common,
   errors,
   figures,
+  findings,
   library,
   patients,
   practice,

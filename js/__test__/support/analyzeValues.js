@@ -1,5 +1,6 @@
 import {createCaseAnatomy} from '../../catalog/caseAnatomy';
 import {buildSystem} from '../../catalog/systems';
+import {translateText} from '../../catalog/translateText';
 import {buildAnalysis} from '../../core/analysis/buildAnalysis';
 import {createFacts} from '../../core/analysis/createFacts';
 
@@ -11,7 +12,7 @@ export function analyzeValues(system, values, patient = {}) {
     values: Object.fromEntries(system.measurementIds.map((id) => [id, values[id] ?? null])),
     getUnavailable: (id) => ({reason: 'missing', landmarkCodes: system.factsById.get(id).definition.landmarkCodes}),
   };
-  return buildAnalysis(system, createFacts(system, tracedCase, measured));
+  return buildAnalysis(system, createFacts(system, tracedCase, measured, {t: translateText}));
 }
 
 /** Builds a system of `rows` at run time. `fields` adds to or replaces the rest of its definition. */

@@ -26,7 +26,10 @@ function describeSuspects({results: {system, measurementCase}, actions, t}) {
   const names =
     count > MAX_NAMED_SUSPECTS
       ? t('results.unavailable.pointCount', {count})
-      : joinNames(codes.map((code) => getLandmark(code).name));
+      : joinNames(
+          codes.map((code) => getLandmark(code).name),
+          t,
+        );
   return (
     count > 0 && {
       icon: 'alert-outline',

@@ -1,4 +1,4 @@
-import {buildConclusion, NOT_ENOUGH_DATA} from '../conclusions/buildConclusion';
+import {buildConclusion} from '../conclusions/buildConclusion';
 import {writeParagraph, writePassage} from '../conclusions/rules';
 import {buildNotes} from './buildNotes';
 import {readInputs} from './derivedValues';
@@ -29,13 +29,17 @@ function buildSummary({summary}, rows, conclusions, facts) {
   if (title) {
     return {title, detail: writePassage(summary.detail, facts), flagCounts};
   }
-  return {title: NOT_ENOUGH_DATA, detail: findUnavailableText(conclusions).replace(/\.$/, ''), flagCounts};
+  return {
+    title: facts.t('analysis.notEnoughData'),
+    detail: findUnavailableText(conclusions).replace(/\.$/, ''),
+    flagCounts,
+  };
 }
 
 function buildAuthorAnalysis({authorAnalysis}, conclusions, facts) {
   const paragraphs = authorAnalysis.paragraphs.map((passages) => writeParagraph(passages, facts)).filter(Boolean);
   if (paragraphs.length === 0) {
-    paragraphs.push(`${NOT_ENOUGH_DATA}. ${findUnavailableText(conclusions)}`.trim());
+    paragraphs.push(facts.t('analysis.noAuthorAnalysis', {reason: findUnavailableText(conclusions)}).trim());
   }
   return {heading: authorAnalysis.heading, paragraphs};
 }

@@ -6,68 +6,74 @@ import {formatEnlargement} from '../norms/resolveNorm';
 const SECTION_IDS = ['history', 'purpose', 'interpretation', 'limits'];
 
 /** The keys of a table by another measurement are enlarged too, so each is followed by its true size. */
-function describeKeys({byAge, table, enlargement}, system, decimalSeparator) {
+function describeKeys({byAge, table, enlargement}, system, {decimalSeparator, t}) {
   if (byAge) {
-    return {name: 'Age', format: ({age}) => formatFigure(age, decimalSeparator)};
+    return {name: t('analysis.reference.age'), format: ({age}) => formatFigure(age, decimalSeparator)};
   }
   const {shortName} = system.factsById.get(table.input).definition;
   if (enlargement === 1) {
     return {name: shortName, format: ({at}) => formatFigure(at, decimalSeparator)};
   }
   return {
-    name: `${shortName} (true)`,
+    name: t('analysis.reference.trueSizeKey', {name: shortName}),
     format: ({at}) => `${formatFigure(at, decimalSeparator)} (${formatNumber(at / enlargement, {decimalSeparator})})`,
   };
 }
 
-function buildTable(variant, system, decimalSeparator) {
+function buildTable(variant, system, options) {
+  const {t} = options;
   const entries = variant.byAge ?? variant.table?.rows;
   if (!entries) {
     return null;
   }
-  const keys = describeKeys(variant, system, decimalSeparator);
+  const keys = describeKeys(variant, system, options);
   const isScaled = variant.enlargement !== 1;
   // The unit stands once in the heading, which keeps each cell on one line on a narrow screen.
-  const formatCell = (figures) => formatNorm(figures, undefined, decimalSeparator);
+  const formatCell = (figures) => formatNorm(figures, undefined, options);
   const formatEntry = (entry) => {
     const figures = {...variant, ...entry};
     const cells = [keys.format(entry), formatCell(figures)];
     return isScaled ? [...cells, formatCell(scaleToTrueSize(figures, variant))] : cells;
   };
-  const valueNames = isScaled ? ['Published', 'True size'] : ['Norm'];
+  const valueNames = isScaled
+    ? [t('analysis.reference.published'), t('analysis.reference.trueSize')]
+    : [t('analysis.reference.norm')];
   const unitText = getUnitSuffix(variant.unit).trim();
   const columns = [keys.name, ...valueNames.map((name) => (unitText ? `${name} (${unitText})` : name))];
   return {columns, rows: entries.map(formatEntry)};
 }
 
-function describePatients({label, perYear, growth}) {
+function describePatients({label, perYear, growth}, t) {
   if (perYear === undefined) {
-    return label ?? 'All patients';
+    return label ?? t('analysis.reference.allPatients');
   }
-  return label ? `${label} at age ${growth.baseAge}` : `At age ${growth.baseAge}`;
+  const age = growth.baseAge;
+  return label ? t('analysis.reference.patientsAtAge', {patients: label, age}) : t('analysis.reference.atAge', {age});
 }
 
-function describeYearlyChange({perYear, growth, sex, unit}, decimalSeparator) {
+function describeYearlyChange({perYear, growth, sex, unit}, {decimalSeparator, t}) {
   const options = {fractionDigits: 2, trimsZeros: true, hasPlusSign: true, decimalSeparator};
   const change = formatNumber(perYear, options) + getUnitSuffix(unit);
   const {F, M} = growth.stopAge;
-  const stopAges = sex === undefined && F !== M ? `${F} in females and ${M} in males` : growth.stopAge[sex ?? 'F'];
-  return `Changes by ${change} a year until age ${stopAges}.`;
+  return sex === undefined && F !== M
+    ? t('analysis.reference.yearlyChangeBySex', {change, femaleAge: F, maleAge: M})
+    : t('analysis.reference.yearlyChange', {change, age: growth.stopAge[sex ?? 'F']});
 }
 
-function describeVariant(variant, system, decimalSeparator) {
-  const table = buildTable(variant, system, decimalSeparator);
-  const text = table || isFloatingNorm(variant) ? null : formatNorm(variant, variant.unit, decimalSeparator);
+function describeVariant(variant, system, options) {
+  const {decimalSeparator, t} = options;
+  const table = buildTable(variant, system, options);
+  const text = table || isFloatingNorm(variant) ? null : formatNorm(variant, variant.unit, options);
   const isScaled = variant.enlargement !== 1 && (text !== null || table !== null);
   const sentences = [
-    variant.perYear !== undefined && describeYearlyChange(variant, decimalSeparator),
-    isScaled && `Published at ${formatEnlargement(variant, decimalSeparator)} film enlargement.`,
+    variant.perYear !== undefined && describeYearlyChange(variant, options),
+    isScaled && t('analysis.reference.enlargement', {percentage: formatEnlargement(variant, decimalSeparator)}),
     localizeDecimals(variant.note, decimalSeparator),
   ];
   return {
-    label: describePatients(variant),
+    label: describePatients(variant, t),
     text,
-    scaledText: isScaled && text ? formatNorm(scaleToTrueSize(variant, variant), variant.unit, decimalSeparator) : null,
+    scaledText: isScaled && text ? formatNorm(scaleToTrueSize(variant, variant), variant.unit, options) : null,
     isFloating: isFloatingNorm(variant),
     isIndicative: variant.isIndicative === true,
     sourceText: variant.sourceText,
@@ -77,14 +83,14 @@ function describeVariant(variant, system, decimalSeparator) {
 }
 
 /** Returns the reference document of `system`. Its figures come from the norms that the results use. */
-export function buildReferenceDocument(system, {decimalSeparator = '.'} = {}) {
+export function buildReferenceDocument(system, {decimalSeparator = '.', t}) {
   const {reference} = system;
   const localizeText = (text) => localizeDecimals(text, decimalSeparator);
   const describeRow = ({norms, meaning, fractionDigits, ...row}) => ({
     ...row,
     definition: localizeText(row.definition),
     note: localizeText(row.note),
-    norms: norms.map((variant) => describeVariant(variant, system, decimalSeparator)),
+    norms: norms.map((variant) => describeVariant(variant, system, {decimalSeparator, t})),
   });
   return {
     systemId: system.id,

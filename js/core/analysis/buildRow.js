@@ -7,12 +7,12 @@ const UNAVAILABLE_COMPARISON = {flag: 'n/a', deviationSd: null, gaugePosition: n
 
 function describeMeaning(row, flag, facts) {
   const ownMeaning = row.meaning && flag !== 'n/a' ? writePassage(row.meaning, facts) : '';
-  return ownMeaning || ({above: row.high, below: row.low, normal: 'Within the norm.'}[flag] ?? null);
+  return ownMeaning || ({above: row.high, below: row.low, normal: facts.t('analysis.row.withinNorm')}[flag] ?? null);
 }
 
-function formatValue(shownValue, {unit, fractionDigits}, unavailable, decimalSeparator) {
+function formatValue(shownValue, {unit, fractionDigits}, unavailable, {decimalSeparator, t}) {
   if (shownValue === null) {
-    return unavailable?.reason === 'uncalibrated' ? 'uncalibrated' : 'n/a';
+    return unavailable?.reason === 'uncalibrated' ? t('analysis.row.uncalibrated') : t('analysis.row.notAvailable');
   }
   return formatQuantity(shownValue, unit, {fractionDigits, decimalSeparator});
 }
@@ -24,7 +24,7 @@ export function buildRow(row, {value, unavailable}, facts) {
   const shownValue = facts.getValue(measurementId);
   const {norm, note} = resolveNorm(row.norms, facts);
   const {flag, deviationSd, gaugePosition, deviationText} =
-    shownValue === null ? UNAVAILABLE_COMPARISON : compareWithNorm(shownValue, norm, unit, decimalSeparator);
+    shownValue === null ? UNAVAILABLE_COMPARISON : compareWithNorm(shownValue, norm, unit, facts);
   return {
     measurementId,
     name: row.name,
@@ -34,7 +34,7 @@ export function buildRow(row, {value, unavailable}, facts) {
     high: row.high,
     low: row.low,
     value,
-    valueText: formatValue(shownValue, row, unavailable, decimalSeparator),
+    valueText: formatValue(shownValue, row, unavailable, facts),
     flag,
     deviationSd,
     gaugePosition,

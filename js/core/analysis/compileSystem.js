@@ -4,13 +4,7 @@ import {compileNorms} from '../norms/compileNorms';
 import {getFractionDigits} from '../norms/rounding';
 import {compileDerivedValue, getNamedFunction} from './derivedValues';
 
-const OUTLINE_GROUP = {
-  id: 'outline',
-  name: 'Outline',
-  description: 'Incisors, molars and profile, for an exact drawing.',
-};
-
-function compileRow(row, {normDefaults}, sources, getMeasurement) {
+function compileRow(row, {normDefaults}, sources, {getMeasurement, t}) {
   const measurement = getMeasurement(row.id);
   return {
     measurementId: row.id,
@@ -24,11 +18,11 @@ function compileRow(row, {normDefaults}, sources, getMeasurement) {
     landmarkCodes: measurement.landmarkCodes,
     note: row.note ?? null,
     meaning: row.meaning ? compilePassage(row.meaning) : null,
-    norms: compileNorms(row, {unit: measurement.unit, normDefaults, sources}),
+    norms: compileNorms(row, {unit: measurement.unit, normDefaults, sources, t}),
   };
 }
 
-function deriveLandmarks(groups, {outlineLandmarkCodes, sortLandmarkCodes}) {
+function deriveLandmarks(groups, {outlineLandmarkCodes, sortLandmarkCodes, t}) {
   const sortUniqueCodes = (codes) => sortLandmarkCodes([...new Set(codes)]);
   const getCodes = (group) => group.rows.flatMap((row) => row.landmarkCodes);
   const requiredLandmarkCodes = sortUniqueCodes(groups.filter((group) => !group.isOptional).flatMap(getCodes));
@@ -36,9 +30,14 @@ function deriveLandmarks(groups, {outlineLandmarkCodes, sortLandmarkCodes}) {
     const landmarkCodes = sortUniqueCodes(codes.filter((code) => !requiredLandmarkCodes.includes(code)));
     return {id, name, description, landmarkCodes};
   };
+  const outlineGroup = {
+    id: 'outline',
+    name: t('analysis.outline.name'),
+    description: t('analysis.outline.description'),
+  };
   const optionalGroups = [
     ...groups.map((group) => describeGroup(group, getCodes(group))).filter((group) => group.landmarkCodes.length > 0),
-    describeGroup(OUTLINE_GROUP, outlineLandmarkCodes),
+    describeGroup(outlineGroup, outlineLandmarkCodes),
   ];
   const optionalCodes = optionalGroups.flatMap((group) => group.landmarkCodes);
   return {
@@ -64,14 +63,14 @@ function indexFacts(definitionsByKind) {
 
 /**
  * Compiles a system's `definition`, `reference` and named `functions` into the form that analyzeCase and
- * buildReference take. `catalog` is `{getMeasurement, sortLandmarkCodes, outlineLandmarkCodes}`.
+ * buildReference take. `catalog` is `{getMeasurement, sortLandmarkCodes, outlineLandmarkCodes, t}`.
  */
 export function compileSystem({definition, reference, functions = {}}, catalog) {
   const {derived = [], votes = [], notes = [], signatures = [], summary, authorAnalysis} = definition;
   const groups = definition.groups.map((group) => ({
     ...group,
     isOptional: group.isOptional === true,
-    rows: group.rows.map((row) => compileRow(row, definition, reference.sources, catalog.getMeasurement)),
+    rows: group.rows.map((row) => compileRow(row, definition, reference.sources, catalog)),
   }));
   const rows = groups.flatMap((group) => group.rows);
   const criteria = definition.criteria.map(compileCriterion);

@@ -39,7 +39,7 @@ function roundMeasuredValues(rows, values) {
  * criteria and the patient's details. Each is calculated on first use, so definitions can refer to each other in any
  * order. `measured` is `{values, anatomy, getUnavailable(measurementId)}`.
  */
-export function createFacts(system, tracedCase, measured, {decimalSeparator = '.'} = {}) {
+export function createFacts(system, tracedCase, measured, {decimalSeparator = '.', t}) {
   const {sex = 'U', ageYears = null, isNaturalHeadPosition = false, mmPerPx = null} = tracedCase;
   const isAdult = ageYears === null || ageYears >= ADULT_AGE_YEARS;
   const caseValues = {sex, ageYears, isAdult, isNaturalHeadPosition, isCalibrated: mmPerPx !== null};
@@ -62,7 +62,7 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
       case 'derived':
         return calculateDerivedValue(definition, facts);
       case 'vote':
-        return countVotes(definition, getRow);
+        return countVotes(definition, facts);
       case 'criterion': {
         const rule = facts.getDecidingRule(factId);
         return rule === null ? null : (rule.definition.category ?? rule.definition.title);
@@ -104,6 +104,7 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
     anatomy: measured.anatomy,
     landmarkCodes: system.landmarkCodes,
     decimalSeparator,
+    t,
     getDefinition,
     getBlockingRows,
     getValue,

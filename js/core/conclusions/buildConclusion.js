@@ -2,8 +2,6 @@ import {VOTE_SIDES} from './countVotes';
 import {explainUnavailable} from './explainUnavailable';
 import {compilePassage, compileRuleSet, writeParagraph} from './rules';
 
-export const NOT_ENOUGH_DATA = 'Not enough data';
-
 /** Compiles a verbal criterion. Its inputs are the facts that its rules name. */
 export function compileCriterion(definition) {
   const {rules, requiredFactIds} = compileRuleSet(definition.rules, definition.optionalInputs);
@@ -48,13 +46,13 @@ function describeVote(voteId, facts) {
 }
 
 function buildUnavailableConclusion(criterion, facts) {
-  const explanation = explainUnavailable(facts.getBlockingRows(criterion.id), facts.landmarkCodes);
+  const explanation = explainUnavailable(facts.getBlockingRows(criterion.id), facts.landmarkCodes, facts.t);
   return {
     id: criterion.id,
     topic: criterion.topic,
     isAvailable: false,
     category: null,
-    title: NOT_ENOUGH_DATA,
+    title: facts.t('analysis.notEnoughData'),
     text: explanation?.text ?? criterion.unavailableText,
     evidence: [],
     unavailable: explanation?.unavailable ?? null,

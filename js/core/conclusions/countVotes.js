@@ -20,7 +20,7 @@ function castBallots(family, invertedIds, getRow) {
  * Returns null with fewer than `quorum` families or without a required one. Otherwise returns `ballots`, each
  * member's side under its id, and `highShare`, `highCount` and `highNames`, and the same for `neutral` and `low`.
  */
-export function countVotes({families, quorum, inverted = []}, getRow) {
+export function countVotes({families, quorum, inverted = []}, {getRow, t}) {
   const ballotsByFamily = families.map((family) => castBallots(family, inverted, getRow));
   const votingFamilies = ballotsByFamily.filter((ballots) => ballots.length > 0);
   const lacksRequiredFamily = families.some((family, index) => family.isRequired && !ballotsByFamily[index].length);
@@ -38,7 +38,10 @@ export function countVotes({families, quorum, inverted = []}, getRow) {
     const sideBallots = ballots.filter((ballot) => ballot.side === side);
     result[`${side}Share`] = sumWeights(sideBallots) / totalWeight;
     result[`${side}Count`] = sideBallots.length;
-    result[`${side}Names`] = joinNames(sideBallots.map((ballot) => ballot.row.shortName));
+    result[`${side}Names`] = joinNames(
+      sideBallots.map((ballot) => ballot.row.shortName),
+      t,
+    );
   }
   for (const ballot of ballots) {
     result[ballot.row.measurementId] = ballot.side;

@@ -32,7 +32,7 @@ export function measureExcess(value, {min, max}) {
  * Returns the flag and the deviation of `value`, which is already rounded as shown. The limits count as normal.
  * `gaugePosition` is ±1 at the limits, for a range as for an SD.
  */
-export function compareWithNorm(value, norm, unit, decimalSeparator) {
+export function compareWithNorm(value, norm, unit, {decimalSeparator, t}) {
   if (norm === null) {
     return NOT_COMPARED;
   }
@@ -44,7 +44,9 @@ export function compareWithNorm(value, norm, unit, decimalSeparator) {
   const gaugePosition = removeFloatError((2 * value - norm.min - norm.max) / (norm.max - norm.min));
   if (norm.spreadType === 'range') {
     const deviationText =
-      flag === 'normal' ? 'In range' : formatDeviation(measureExcess(value, norm), unit, 0, decimalSeparator);
+      flag === 'normal'
+        ? t('analysis.row.inRange')
+        : formatDeviation(measureExcess(value, norm), unit, 0, decimalSeparator);
     return {flag, deviationSd: null, gaugePosition, deviationText};
   }
   const deviationText = formatDeviation(gaugePosition, 'SD', flag === 'normal' ? null : 1, decimalSeparator);

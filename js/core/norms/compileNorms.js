@@ -3,27 +3,25 @@ import {dependsOnOtherValues} from './normFigures';
 
 export const ADULT_AGE_YEARS = 18;
 
-const SEX_LABELS = {
-  adult: {F: 'Women', M: 'Men', any: 'Adults'},
-  child: {F: 'Girls', M: 'Boys', any: 'Children'},
-  all: {F: 'Females', M: 'Males', any: null},
-};
-
-function describePatients({sex = 'any', fromAge, belowAge}) {
+function describePatients({sex = 'any', fromAge, belowAge}, t) {
   if (sex === 'U') {
-    return 'Sex not recorded';
+    return t('analysis.patients.unknownSex');
   }
   if (belowAge !== undefined) {
-    const ages = fromAge === undefined ? `under ${belowAge}` : `from ${fromAge} to under ${belowAge}`;
-    return `${SEX_LABELS.child[sex]} ${ages}`;
+    const children = t(`analysis.patients.children.${sex}`);
+    return fromAge === undefined
+      ? t('analysis.patients.belowAge', {children, belowAge})
+      : t('analysis.patients.betweenAges', {children, fromAge, belowAge});
   }
   if (fromAge === undefined) {
-    return SEX_LABELS.all[sex];
+    return sex === 'any' ? null : t(`analysis.patients.allAges.${sex}`);
   }
-  return fromAge >= ADULT_AGE_YEARS ? SEX_LABELS.adult[sex] : `${SEX_LABELS.all[sex] ?? 'Patients'} from ${fromAge}`;
+  return fromAge >= ADULT_AGE_YEARS
+    ? t(`analysis.patients.adults.${sex}`)
+    : t('analysis.patients.fromAge', {patients: t(`analysis.patients.allAges.${sex}`), fromAge});
 }
 
-function describeSources({source, spreadSource, tolerance}, sources) {
+function describeSources({source, spreadSource, tolerance}, sources, t) {
   const getLabel = (id) => {
     if (!sources[id]) {
       throw new Error(`Norm source "${id}" is not in the reference's sources.`);
@@ -33,12 +31,12 @@ function describeSources({source, spreadSource, tolerance}, sources) {
   if (source === undefined) {
     return null;
   }
-  const spreadName = tolerance === undefined ? 'spread' : 'tolerance';
-  return spreadSource ? `${getLabel(source)}; ${spreadName}: ${getLabel(spreadSource)}` : getLabel(source);
+  const key = tolerance === undefined ? 'analysis.norm.spreadSource' : 'analysis.norm.toleranceSource';
+  return spreadSource ? t(key, {source: getLabel(source), spreadSource: getLabel(spreadSource)}) : getLabel(source);
 }
 
 /** Returns the norm variants of a row definition, in order of precedence, with the system's defaults applied. */
-export function compileNorms(row, {unit, normDefaults, sources}) {
+export function compileNorms(row, {unit, normDefaults, sources, t}) {
   const definitions = row.norms ?? (row.norm ? [row.norm] : []);
   return definitions.map((definition) => {
     const variant = {...normDefaults, ...definition};
@@ -46,8 +44,8 @@ export function compileNorms(row, {unit, normDefaults, sources}) {
       ...variant,
       unit,
       enlargement: unit === 'mm' ? (variant.enlargement ?? 1) : 1,
-      label: variant.label ?? describePatients(variant),
-      sourceText: describeSources(variant, sources),
+      label: variant.label ?? describePatients(variant, t),
+      sourceText: describeSources(variant, sources, t),
       resultCache: dependsOnOtherValues(variant) ? null : new Map(),
       condition: variant.when ? compileCondition(variant.when) : null,
     };

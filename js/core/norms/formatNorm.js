@@ -11,14 +11,12 @@ export function formatFigure(figure, decimalSeparator, minimumDigits = 0) {
 }
 
 /** Formats figures as "82 ± 2°", "4–9 mm", "−8 to −6 mm" or "27 mm". Returns null when there is no figure. */
-export function formatNorm({mean, sd, tolerance, min, max}, unit, decimalSeparator) {
+export function formatNorm({mean, sd, tolerance, min, max}, unit, {decimalSeparator, t}) {
   const suffix = getUnitSuffix(unit);
   if (min !== undefined) {
     const digits = Number.isInteger(min) && Number.isInteger(max) ? 0 : 1;
-    const separator = min < 0 ? ' to ' : '–';
-    return (
-      formatFigure(min, decimalSeparator, digits) + separator + formatFigure(max, decimalSeparator, digits) + suffix
-    );
+    const [from, to] = [min, max].map((figure) => formatFigure(figure, decimalSeparator, digits));
+    return (min < 0 ? t('analysis.norm.signedRange', {from, to}) : `${from}–${to}`) + suffix;
   }
   if (mean === undefined) {
     return null;

@@ -4,8 +4,6 @@ import {formatFigure, formatNorm} from './formatNorm';
 import {averageFigures, getGrowthAge, getPublishedFigures, scaleToTrueSize} from './normFigures';
 import {removeFloatError, roundToDigits} from './rounding';
 
-const POOLED_LABEL = 'Midpoint of the female and male norms';
-
 function appliesTo(variant, patient, facts) {
   return (
     (variant.sex === undefined || variant.sex === patient.sex) &&
@@ -54,15 +52,15 @@ function getEffectiveAge(variant, patient) {
   return variant.perYear === undefined ? null : getGrowthAge(variant, patient);
 }
 
-function describeAdjustments(selection, patient, publishedText, decimalSeparator) {
+function describeAdjustments(selection, patient, publishedText, {decimalSeparator, t}) {
   const {variant, isPooled} = selection;
   // The sexes stop growing at different ages, so a pooled yearly norm has no one age.
   const age = isPooled && !variant.byAge ? null : getEffectiveAge(variant, patient);
   const sentences = [
-    isPooled && `${POOLED_LABEL}, because the sex is not recorded.`,
-    age !== null && `Norm for age ${formatFigure(roundToDigits(age, 1), decimalSeparator)}.`,
+    isPooled && t('analysis.norm.pooledNote'),
+    age !== null && t('analysis.norm.age', {age: formatFigure(roundToDigits(age, 1), decimalSeparator)}),
     publishedText &&
-      `Scaled to true size from ${publishedText} at ${formatEnlargement(variant, decimalSeparator)} film enlargement.`,
+      t('analysis.norm.scaled', {published: publishedText, percentage: formatEnlargement(variant, decimalSeparator)}),
     localizeDecimals(variant.note, decimalSeparator),
   ];
   return sentences.filter(Boolean).join(' ') || null;
@@ -73,30 +71,30 @@ export function formatEnlargement({enlargement}, decimalSeparator) {
   return `${formatFigure(roundToDigits((enlargement - 1) * 100, 1), decimalSeparator)}%`;
 }
 
-function describeSelection(selection, patient, decimalSeparator) {
+function describeSelection(selection, patient, options) {
   const {variant, figures, isPooled} = selection;
   const trueSizeFigures = scaleToTrueSize(figures, variant);
-  const text = formatNorm(trueSizeFigures, variant.unit, decimalSeparator);
+  const text = formatNorm(trueSizeFigures, variant.unit, options);
   if (text === null) {
     return {norm: null, note: variant.note ?? null};
   }
-  const publishedText = variant.enlargement === 1 ? null : formatNorm(figures, variant.unit, decimalSeparator);
+  const publishedText = variant.enlargement === 1 ? null : formatNorm(figures, variant.unit, options);
   const norm = {
     text,
     ...getLimits(trueSizeFigures),
     isIndicative: variant.isIndicative === true,
     isPooled,
-    label: isPooled ? POOLED_LABEL : variant.label,
+    label: isPooled ? options.t('analysis.norm.pooledLabel') : variant.label,
     publishedText,
     sourceText: variant.sourceText,
-    note: describeAdjustments(selection, patient, publishedText, decimalSeparator),
+    note: describeAdjustments(selection, patient, publishedText, options),
   };
   return {norm, note: null};
 }
 
-function describeVariant(variant, patient, {getValue, decimalSeparator}) {
-  const figures = getPublishedFigures(variant, patient, getValue);
-  return figures && describeSelection({variant, figures, isPooled: false}, patient, decimalSeparator);
+function describeVariant(variant, patient, facts) {
+  const figures = getPublishedFigures(variant, patient, facts.getValue);
+  return figures && describeSelection({variant, figures, isPooled: false}, patient, facts);
 }
 
 /** A variant that reads no other value gives one result for each age, however the points move, so that is cached. */
@@ -127,11 +125,11 @@ export function resolveNorm(variants, facts) {
     }
   }
   const selection = patient.sex === 'U' && selectPooledVariant(variants, patient, facts);
-  return selection ? describeSelection(selection, patient, facts.decimalSeparator) : {norm: null, note: null};
+  return selection ? describeSelection(selection, patient, facts) : {norm: null, note: null};
 }
 
 /** Returns the adult norm among `variants` that depends on none of the patient's values, or null. */
-export function resolveAdultNorm(variants, {sex = 'U', decimalSeparator = '.'} = {}) {
+export function resolveAdultNorm(variants, {sex = 'U', decimalSeparator = '.', t}) {
   const fixedVariants = variants.filter((variant) => variant.condition === null);
-  return resolveNorm(fixedVariants, {sex, ageYears: null, decimalSeparator, getValue: () => null}).norm;
+  return resolveNorm(fixedVariants, {sex, ageYears: null, decimalSeparator, t, getValue: () => null}).norm;
 }

@@ -2,8 +2,7 @@ import {dependsOnOtherValues} from '../norms/normFigures';
 
 const MAX_DIAGRAM_MEASUREMENTS = 8;
 const TYPED_SOURCE_ID = 'typed';
-const OWN_GROUP = {id: 'own', name: 'Your own norms'};
-const UNCOMPARED_GROUP = {id: 'uncompared', name: 'Without a norm'};
+const OWN_GROUP_ID = 'own';
 
 const hasFigures = (variant) => [variant.mean, variant.min, variant.byAge].some((figure) => figure !== undefined);
 
@@ -14,7 +13,7 @@ export function listBorrowableNorms(system, measurementId) {
   return variants.some(hasFigures) ? variants : [];
 }
 
-function borrowRow(measurementId, system, variants) {
+function borrowRow(measurementId, system, variants, t) {
   const sources = {};
   // Systems reuse source ids, so each borrowed id is prefixed with its system.
   const borrowSource = (sourceId) => {
@@ -32,18 +31,29 @@ function borrowRow(measurementId, system, variants) {
   }));
   // A system without a year is a collection, so its norms are credited to their own sources.
   const author = system.year === null ? null : system.name;
-  return {group: {id: system.id, name: `From ${system.name}`}, row: {id: measurementId, norms}, sources, author};
+  return {
+    group: {id: system.id, name: t('findings.blum.borrowedGroup', {name: system.name})},
+    row: {id: measurementId, norms},
+    sources,
+    author,
+  };
 }
 
-function resolveEntry({measurementId, systemId, mean, sd}, getSystem) {
+function resolveEntry({measurementId, systemId, mean, sd}, {getSystem, t}) {
   if (sd !== undefined) {
-    return {group: OWN_GROUP, row: {id: measurementId, norm: {mean, sd, source: TYPED_SOURCE_ID}}};
+    return {
+      group: {id: OWN_GROUP_ID, name: t('findings.blum.ownGroup')},
+      row: {id: measurementId, norm: {mean, sd, source: TYPED_SOURCE_ID}},
+    };
   }
   const system = getSystem(systemId);
   const variants = listBorrowableNorms(system, measurementId);
   return variants.length > 0
-    ? borrowRow(measurementId, system, variants)
-    : {group: UNCOMPARED_GROUP, row: {id: measurementId, note: 'No norm is chosen for this measurement.'}};
+    ? borrowRow(measurementId, system, variants, t)
+    : {
+        group: {id: 'uncompared', name: t('findings.blum.uncomparedGroup')},
+        row: {id: measurementId, note: t('findings.blum.noNorm')},
+      };
 }
 
 function collectGroups(entries) {
@@ -58,6 +68,7 @@ const isOutsideNorm = ({flag}) => flag === 'above' || flag === 'below';
 
 /** Returns a title that counts the rows `measurementIds` outside their norms, or null when none has a value. */
 function countFindings(values, facts, {measurementIds}) {
+  const {t} = facts;
   const rows = measurementIds.filter(facts.isAvailable).map(facts.getRow);
   if (rows.length === 0) {
     return null;
@@ -65,24 +76,28 @@ function countFindings(values, facts, {measurementIds}) {
   const comparedCount = rows.filter(({flag}) => flag !== 'none').length;
   const outsideCount = rows.filter(isOutsideNorm).length;
   if (comparedCount === 0) {
-    return 'No flagged values';
+    return t('findings.blum.noFlags');
   }
   if (comparedCount === 1) {
-    return outsideCount === 0 ? 'Within the norm' : 'Outside the norm';
+    return outsideCount === 0 ? t('findings.blum.within') : t('findings.blum.outside');
   }
-  return outsideCount === 0 ? 'All within the norm' : `${outsideCount} of ${comparedCount} outside the norm`;
+  return outsideCount === 0
+    ? t('findings.blum.allWithin')
+    : t('findings.blum.someOutside', {outsideCount, comparedCount});
 }
 
 /** Returns the meaning of the one input row, credited to the `author` of its norm, or null unless it is outside it. */
-function explainFinding(values, facts, {author}) {
+function explainFinding(values, {getRow, t}, {author}) {
   const [measurementId] = Object.keys(values);
-  const row = facts.getRow(measurementId);
+  const row = getRow(measurementId);
   if (!isOutsideNorm(row)) {
     return null;
   }
   const {name, valueText, flag, norm, meaning} = row;
-  const credit = [author ?? norm.sourceText, norm.isIndicative && 'indicative'].filter(Boolean).join('; ');
-  return `${name} is ${valueText}, ${flag} its norm of ${norm.text} (${credit}). ${meaning}`;
+  const credit = [author ?? norm.sourceText, norm.isIndicative && t('findings.blum.indicative')]
+    .filter(Boolean)
+    .join('; ');
+  return t(`findings.blum.${flag}`, {name, value: valueText, norm: norm.text, credit, meaning});
 }
 
 const deriveCount = (id, rows) => ({
@@ -98,12 +113,12 @@ const deriveFinding = ({row, author}) => ({
   parameters: {author},
 });
 
-function buildGroupCriterion({id, name, rows}) {
+function buildGroupCriterion({id, name, rows}, t) {
   return {
     id: `${id}Findings`,
     topic: name,
     evidence: rows.map((row) => row.id),
-    unavailableText: 'None of these measurements has a value yet.',
+    unavailableText: t('findings.blum.noValues'),
     rules: [{title: `{${id}Count}`}],
   };
 }
@@ -112,12 +127,12 @@ function buildGroupCriterion({id, name, rows}) {
  * Returns the system module of `selection`, a list of `{measurementId}` with either the `systemId` whose norm it
  * borrows, a typed `mean` and `sd`, or neither. `template` is the `{definition, reference}` that every selection shares.
  */
-export function buildSelectionModule(selection, template, getSystem) {
+export function buildSelectionModule(selection, template, {getSystem, t}) {
   const {definition, reference} = template;
-  const entries = selection.map((entry) => resolveEntry(entry, getSystem));
+  const entries = selection.map((entry) => resolveEntry(entry, {getSystem, t}));
   const groups = collectGroups(entries);
   const rows = groups.flatMap((group) => group.rows);
-  const hasTypedNorm = groups.some(({id}) => id === OWN_GROUP.id);
+  const hasTypedNorm = groups.some(({id}) => id === OWN_GROUP_ID);
   const sources = Object.assign({}, hasTypedNorm && reference.sources, ...entries.map((entry) => entry.sources));
   const paragraphs = [...definition.authorAnalysis.paragraphs, ...rows.map(({id}) => [`{${id}Finding}`])];
   return {
@@ -130,7 +145,7 @@ export function buildSelectionModule(selection, template, getSystem) {
         ...groups.map((group) => deriveCount(`${group.id}Count`, group.rows)),
         ...entries.map(deriveFinding),
       ],
-      criteria: groups.map(buildGroupCriterion),
+      criteria: groups.map((group) => buildGroupCriterion(group, t)),
       authorAnalysis: {...definition.authorAnalysis, paragraphs},
     },
     reference: {...reference, sources},

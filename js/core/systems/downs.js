@@ -18,7 +18,7 @@ function getSide(outsideScales) {
 }
 
 /** Compares each row of `ranges` with the range that Downs observed. The `position` of an n/a row is null. */
-export function compareWithRanges(_values, {getRow, getValue}, {ranges}) {
+export function compareWithRanges(_values, {getRow, getValue, t}, {ranges}) {
   const scales = ranges.map((range) => {
     const row = getRow(range.id);
     const value = getValue(range.id);
@@ -30,15 +30,18 @@ export function compareWithRanges(_values, {getRow, getValue}, {ranges}) {
     scales,
     side: getSide(outsideScales),
     outsideCount: outsideScales.length,
-    outsideNames: joinNames(outsideScales.map(({row}) => lowerFirstWord(row.name))),
+    outsideNames: joinNames(
+      outsideScales.map(({row}) => lowerFirstWord(row.name)),
+      t,
+    ),
   };
 }
 
-export function buildPolygon({skeletalPolygon, dentalPolygon}) {
+export function buildPolygon({skeletalPolygon, dentalPolygon}, {t}) {
   return {
     sections: [
-      {name: 'Skeletal', scales: skeletalPolygon.scales},
-      {name: 'Dental', scales: dentalPolygon.scales},
+      {name: t('findings.downs.skeletal'), scales: skeletalPolygon.scales},
+      {name: t('findings.downs.dental'), scales: dentalPolygon.scales},
     ],
   };
 }

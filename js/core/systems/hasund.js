@@ -22,17 +22,18 @@ function getFlag(residual, tolerance) {
   return residual > 0 ? 'above' : 'below';
 }
 
-function describeOutliers({above, below}) {
-  const describeSide = (names, adjective) =>
-    names.length === 0 ? '' : `${joinNames(names)} ${names.length === 1 ? 'is' : 'are'} too ${adjective}`;
-  return [describeSide(above, 'large'), describeSide(below, 'small')].filter(Boolean).join(', while ');
+function describeOutliers({above, below}, t) {
+  const describeSide = (names, key) => names.length > 0 && t(key, {count: names.length, names: joinNames(names, t)});
+  const tooLarge = describeSide(above, 'findings.hasund.tooLarge');
+  const tooSmall = describeSide(below, 'findings.hasund.tooSmall');
+  return tooLarge && tooSmall ? t('findings.hasund.bothSides', {tooLarge, tooSmall}) : tooLarge || tooSmall || '';
 }
 
 /**
  * Fits the harmony line to the `columns` that are not the difference of two others. Returns its `level`, each column's
  * harmonious value under its id, its flag under `<id>Flag`, and the angles outside the frame as `outliers`.
  */
-export function fitHarmonyLine(values, {getDefinition}, {columns}) {
+export function fitHarmonyLine(values, {getDefinition, t}, {columns}) {
   const level = fitLevel(
     values,
     columns.filter((column) => !column.isDependent),
@@ -46,7 +47,7 @@ export function fitHarmonyLine(values, {getDefinition}, {columns}) {
     namesByFlag[flag].push(getDefinition(id).shortName);
   }
   harmony.outlierCount = columns.length - namesByFlag.normal.length;
-  harmony.outliers = describeOutliers(namesByFlag);
+  harmony.outliers = describeOutliers(namesByFlag, t);
   return harmony;
 }
 

@@ -40,7 +40,7 @@ export function fitMandibleToCorrectedMidface(values, facts) {
     range && {
       midfacialLength,
       excess: measureExcess(values.mandibularLength, range),
-      rangeText: formatNorm(range, 'mm', facts.decimalSeparator),
+      rangeText: formatNorm(range, 'mm', facts),
     }
   );
 }

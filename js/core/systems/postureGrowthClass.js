@@ -1,3 +1,4 @@
+import {lowerFirstWord} from '../conclusions/lowerFirstWord';
 import {removeFloatError} from '../norms/rounding';
 
 const CONCAVITY_LIMIT_PERCENT = 7;
@@ -8,13 +9,7 @@ const TRAPEZOID_TAPER_LIMIT = 0.95;
 const CONCAVITY_LIMITS_PERCENT = [5, CONCAVITY_LIMIT_PERCENT, 9];
 const SHAPE_LIMIT_OFFSETS = [-0.03, 0, 0.03];
 
-const PHASES = ['Prepubertal', 'Circumpubertal', 'Postpubertal'];
-const BODY_DESCRIPTIONS = {
-  trapezoid: 'The body is a trapezoid.',
-  horizontal: 'The body is wider than it is tall.',
-  square: 'The body is square.',
-  vertical: 'The body is taller than it is wide.',
-};
+const PHASES = ['prepubertal', 'circumpubertal', 'postpubertal'];
 
 function classifyShape(shapeRatio, limitOffset = 0) {
   const adjustedRatio = removeFloatError(shapeRatio - limitOffset);
@@ -37,18 +32,26 @@ function findStageNumber(values, concavityLimit, shapeLimitOffset) {
   return {horizontal: 4, square: 5, vertical: 6}[tallestShape];
 }
 
-function describePhase(firstStageNumber, lastStageNumber) {
-  const [firstPhase, lastPhase] = [firstStageNumber, lastStageNumber].map(
-    (number) => PHASES[Math.ceil(number / 2) - 1],
+function describePhase(firstStageNumber, lastStageNumber, t) {
+  const [firstPhase, lastPhase] = [firstStageNumber, lastStageNumber].map((number) =>
+    t(`findings.maturation.phases.${PHASES[Math.ceil(number / 2) - 1]}`),
   );
-  return firstPhase === lastPhase ? firstPhase : `${firstPhase} to ${lastPhase.toLowerCase()}`;
+  return firstPhase === lastPhase
+    ? firstPhase
+    : t('findings.maturation.phaseRange', {first: firstPhase, last: lowerFirstWord(lastPhase)});
 }
 
 /** Returns the cervical maturation stage, with the range of stages that slightly different limits would give. */
-export function stageMaturation(values) {
+export function stageMaturation(values, {t}) {
   const stageNumber = findStageNumber(values, CONCAVITY_LIMIT_PERCENT, 0);
   if (stageNumber === null) {
-    return {stage: 'unusual', stageText: 'No stage', stageNumbers: [], phase: '', isBorderline: false};
+    return {
+      stage: 'unusual',
+      stageText: t('findings.maturation.noStage'),
+      stageNumbers: [],
+      phase: '',
+      isBorderline: false,
+    };
   }
   const candidates = CONCAVITY_LIMITS_PERCENT.flatMap((limit) =>
     SHAPE_LIMIT_OFFSETS.map((offset) => findStageNumber(values, limit, offset) ?? stageNumber),
@@ -59,7 +62,7 @@ export function stageMaturation(values) {
     stage: `CS${stageNumber}`,
     stageText: first === last ? `CS${first}` : `CS${first}–CS${last}`,
     stageNumbers: Array.from({length: last - first + 1}, (_, index) => first + index),
-    phase: describePhase(first, last),
+    phase: describePhase(first, last, t),
     isBorderline: first !== last,
   };
 }
@@ -70,25 +73,26 @@ function classifyBody(shapeRatio, taperRatio) {
 }
 
 /** Describes the lower border of `vertebraId` and, for C3 and C4, the shape of its body. */
-export function describeVertebra(values, facts, {vertebraId}) {
+export function describeVertebra(values, {formatFact, t}, {vertebraId}) {
   const prefix = vertebraId.toLowerCase();
   const concavity = values[`${prefix}Concavity`];
   const shapeRatio = values[`${prefix}ShapeRatio`] ?? null;
   const taperRatio = values[`${prefix}TaperRatio`] ?? null;
   const isConcave = concavity >= CONCAVITY_LIMIT_PERCENT;
   const shape = shapeRatio === null ? null : classifyBody(shapeRatio, taperRatio);
-  const borderName = isConcave ? 'Concave' : 'Flat';
+  const borderType = isConcave ? 'concave' : 'flat';
+  const borderName = t(`findings.maturation.borderNames.${borderType}`);
   return {
     id: vertebraId,
     isConcave,
     concavity,
-    concavityText: facts.formatFact(`${prefix}Concavity`),
+    concavityText: formatFact(`${prefix}Concavity`),
     shape,
     shapeRatio,
     taperRatio,
-    border: `The lower border is ${borderName.toLowerCase()}.`,
-    body: BODY_DESCRIPTIONS[shape] ?? null,
-    description: shape === null ? borderName : `${borderName}, ${shape}`,
+    border: t(`findings.maturation.borders.${borderType}`),
+    body: shape && t(`findings.maturation.bodies.${shape}`),
+    description: shape === null ? borderName : t(`findings.maturation.forms.${shape}`, {borderName}),
   };
 }
 

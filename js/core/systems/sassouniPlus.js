@@ -5,10 +5,10 @@ import {measureDistance} from '../geometry/vectors';
 
 // In the order of listPlanes. The numeral is Sassouni's type when that plane misses O.
 const PLANE_TYPES = [
-  {numeral: 'I', planeName: 'cranial base'},
-  {numeral: 'II', planeName: 'palatal'},
-  {numeral: 'III', planeName: 'occlusal'},
-  {numeral: 'IV', planeName: 'mandibular'},
+  {numeral: 'I', planeId: 'cranialBase'},
+  {numeral: 'II', planeId: 'palatal'},
+  {numeral: 'III', planeId: 'occlusal'},
+  {numeral: 'IV', planeId: 'mandibular'},
 ];
 const BOTTOM_LINE_IDS = [
   'skeletalClass',
@@ -43,7 +43,7 @@ function findOutlyingIndex(planes, baseline) {
  * Returns how the four planes meet. When they converge behind the face, `span` is their spread at O and `distance` is
  * from O to ANS, both in mm; `type`, `planeName` and `side` name the plane that misses the others most.
  */
-export function classifyPlanes(values, {anatomy, tracedCase: {points, mmPerPx}}) {
+export function classifyPlanes(values, {anatomy, tracedCase: {points, mmPerPx}, t}) {
   const planes = listPlanes(points, anatomy.getLines());
   const [, palatalPlane] = planes;
   const {center, curvature, slopeErrors} = fitConvergence(planes, palatalPlane);
@@ -53,14 +53,14 @@ export function classifyPlanes(values, {anatomy, tracedCase: {points, mmPerPx}})
   const index = findOutlyingIndex(planes, palatalPlane);
   // A plane that descends more steeply than its fitted line passes above O. Menton gives the sign of "down".
   const isAbove = slopeErrors[index] * measureSignedDistance(points.Me, palatalPlane) > 0;
-  const {numeral, planeName} = PLANE_TYPES[index];
+  const {numeral, planeId} = PLANE_TYPES[index];
   return {
     isConvergent: true,
     span: ((Math.max(...slopeErrors) - Math.min(...slopeErrors)) / curvature) * mmPerPx,
     distance: measureDistance(center, points.ANS) * mmPerPx,
     type: `${numeral} ${isAbove ? 'A' : 'B'}`,
-    planeName,
-    side: isAbove ? 'above' : 'below',
+    planeName: t(`findings.sassouni.planes.${planeId}`),
+    side: isAbove ? t('findings.sassouni.above') : t('findings.sassouni.below'),
   };
 }
 

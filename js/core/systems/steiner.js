@@ -13,14 +13,14 @@ export function calculateCompromise({anb}) {
   return {u1Distance: 4 - excess, u1Angle: 22 - excess, l1Distance: 4 + excess / 4, l1Angle: 25 + excess};
 }
 
-function buildChevron(id, label, values, {decimalSeparator, getValue}) {
+function buildChevron(id, values, {decimalSeparator, getValue, t}) {
   const describeQuantity = (value, unit) =>
     value === null || (unit === 'mm' && !getValue('isCalibrated'))
       ? null
       : {value, text: formatQuantity(roundForUnit(value, unit), unit, {decimalSeparator, trimsZeros: id === 'ideal'})};
   return {
     id,
-    label,
+    label: t(`findings.steiner.${id}`),
     anb: describeQuantity(values.anb, '°'),
     u1Distance: describeQuantity(values.u1Distance, 'mm'),
     u1Angle: describeQuantity(values.u1Angle, '°'),
@@ -43,7 +43,7 @@ export function buildChevrons({anb, u1ToNaAngle, l1ToNbAngle}, facts) {
     l1Distance: getValue('l1ToNbDistance'),
     l1Angle: l1ToNbAngle,
   };
-  const chevrons = [buildChevron('ideal', 'Ideal', ideal, facts), buildChevron('patient', 'Patient', patient, facts)];
+  const chevrons = [buildChevron('ideal', ideal, facts), buildChevron('patient', patient, facts)];
   if (facts.isAvailable('compromise')) {
     const compromise = {
       anb,
@@ -53,7 +53,7 @@ export function buildChevrons({anb, u1ToNaAngle, l1ToNbAngle}, facts) {
       l1Distance: getValue('compromise.l1Distance'),
       l1Angle: getValue('compromise.l1Angle'),
     };
-    chevrons.push(buildChevron('compromise', 'Compromise', compromise, facts));
+    chevrons.push(buildChevron('compromise', compromise, facts));
   }
   return {chevrons};
 }

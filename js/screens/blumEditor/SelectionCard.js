@@ -23,7 +23,7 @@ function describeNorm(row, {choices, unit, decimalSeparator, t}) {
     return choice ? describeChoice(choice, t) : t('systems.blum.noNorm');
   }
   return isDraftRowValid(row)
-    ? `${formatNorm(toSelectionEntry(row), unit, decimalSeparator)} · ${t('systems.blum.typedNorm')}`
+    ? `${formatNorm(toSelectionEntry(row), unit, {decimalSeparator, t})} · ${t('systems.blum.typedNorm')}`
     : t('systems.blum.errors.invalidRow');
 }
 

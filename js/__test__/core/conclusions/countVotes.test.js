@@ -1,7 +1,9 @@
 import {countVotes} from '../../../core/conclusions/countVotes';
+import {i18n} from '../../../i18n/i18n';
 
 function countFlags(vote, flags) {
-  return countVotes({quorum: 1, ...vote}, (id) => ({measurementId: id, shortName: id, flag: flags[id] ?? 'n/a'}));
+  const getRow = (id) => ({measurementId: id, shortName: id, flag: flags[id] ?? 'n/a'});
+  return countVotes({quorum: 1, ...vote}, {getRow, t: i18n.t});
 }
 
 const FAMILIES = [{members: ['a', 'b', 'c']}, {members: ['d']}];

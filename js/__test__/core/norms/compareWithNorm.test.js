@@ -1,4 +1,5 @@
 import {formatNorm} from '../../../core/norms/formatNorm';
+import {i18n} from '../../../i18n/i18n';
 import {analyzeValues, buildTestSystem} from '../../support/analyzeValues';
 
 const analyzeAngle = (norm, value) => analyzeValues(buildTestSystem([{id: 'sna', norm}]), {sna: value}).rowsById.sna;
@@ -65,5 +66,5 @@ it.each([
   [{min: -8, max: -6}, '−8 to −6°'],
   [{mean: 27}, '27°'],
 ])('formats %j as %s', (figures, expectedText) => {
-  expect(formatNorm(figures, '°', '.')).toBe(expectedText);
+  expect(formatNorm(figures, '°', {decimalSeparator: '.', t: i18n.t})).toBe(expectedText);
 });

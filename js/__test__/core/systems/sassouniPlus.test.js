@@ -4,6 +4,7 @@ import {sampleArc} from '../../../core/diagram/signatures/archialConstruction';
 import {fitConvergence} from '../../../core/geometry/convergence';
 import {measureDistance} from '../../../core/geometry/vectors';
 import {classifyPlanes, listPlanes} from '../../../core/systems/sassouniPlus';
+import {i18n} from '../../../i18n/i18n';
 import {CLASS_I_CASE} from '../../fixtures/syntheticCases';
 import {analyzeValues} from '../../support/analyzeValues';
 
@@ -23,7 +24,7 @@ function createPlanes(rearOffsets, facing = 1) {
 
 function classifyOffsets(rearOffsets, facing) {
   const {points, lines} = createPlanes(rearOffsets, facing);
-  return classifyPlanes({}, {tracedCase: {points, mmPerPx: 1}, anatomy: {getLines: () => lines}});
+  return classifyPlanes({}, {tracedCase: {points, mmPerPx: 1}, anatomy: {getLines: () => lines}, t: i18n.t});
 }
 
 function fitOffsets(rearOffsets) {

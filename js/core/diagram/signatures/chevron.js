@@ -50,7 +50,7 @@ function buildChevron(chevron, {left, width, palette}) {
 function describeChevron({label, anb, u1Distance, u1Angle, l1Distance, l1Angle, pogToNb}, t) {
   const describeQuantities = (key, quantities) => {
     const texts = quantities.filter(Boolean).map((quantity) => quantity.text);
-    return texts.length > 0 ? [t(`figures.chevron.${key}`, {values: joinNames(texts)})] : [];
+    return texts.length > 0 ? [t(`figures.chevron.${key}`, {values: joinNames(texts, t)})] : [];
   };
   const parts = [
     ...describeQuantities('anb', [anb]),
