@@ -19,7 +19,8 @@ export function explainUnavailable(rows, orderedLandmarkCodes, t) {
     if (affectedRows.length > 0) {
       const affectedCodes = affectedRows.flatMap((row) => row.unavailable.landmarkCodes ?? []);
       const landmarkCodes = orderedLandmarkCodes.filter((code) => affectedCodes.includes(code));
-      const text = t(`analysis.unavailable.${reason}`, {points: describePoints(landmarkCodes, t)});
+      const values = landmarkCodes.length > 0 ? {points: describePoints(landmarkCodes, t)} : undefined;
+      const text = t(`analysis.unavailable.${reason}`, values);
       return {unavailable: {reason, landmarkCodes}, text};
     }
   }
