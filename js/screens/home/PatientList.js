@@ -61,7 +61,7 @@ export function PatientList({patients, isSearching, hasMatchingSamples, width, h
       renderItem={renderPatient}
       numColumns={hasTwoColumns ? 2 : 1}
       columnWrapperStyle={hasTwoColumns ? styles.columns : undefined}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[pageStyle, styles.content]}
