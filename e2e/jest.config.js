@@ -7,6 +7,7 @@ module.exports = {
   globalTeardown: '<rootDir>/e2e/support/globalTeardown.js',
   setupFilesAfterEnv: ['<rootDir>/e2e/support/setUpBrowserTests.js'],
   maxWorkers: 2,
+  maxConcurrency: 2,
   testTimeout: 180000,
   transform: {'\\.js$': ['babel-jest', nodeBabelOptions]},
 };

@@ -11,7 +11,7 @@ function chooseDevice({name, devices = DEVICE_NAMES}) {
 }
 
 // Every scene is audited here on one device, to bound the run time. `npm run screenshots` audits each on all of them.
-it.each(DEVICE_NAMES)(
+it.concurrent.each(DEVICE_NAMES)(
   'finds no overflow, small target, unnamed control, unresolved text or console error on %s',
   async (device) => {
     const scenes = loadScenes(device).filter((scene) => chooseDevice(scene) === device);
