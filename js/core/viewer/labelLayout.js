@@ -7,6 +7,8 @@ const LABEL_FONT_SIZE = 12;
 const LABEL_PADDING = 12;
 const RING_SIZE = 16;
 const CLEAR_CENTER_SIZE = 64;
+// The bottom right corner of the viewer, which the scale bar covers.
+const SCALE_BAR_AREA = {width: 110, height: 48};
 const DEFAULT_GAPS = [10, 18];
 const DIRECTIONS = [
   [1, 0],
@@ -89,7 +91,13 @@ export function layOutMarkerLabels(markers, view, viewport, keepsCenterClear) {
       };
     });
   const isCenterClear = keepsCenterClear && !markers.some(({variant}) => variant === 'active');
-  const obstacles = isCenterClear ? [createBox(getCenter(viewport), CLEAR_CENTER_SIZE, CLEAR_CENTER_SIZE)] : [];
+  const scaleBarBox = {
+    ...SCALE_BAR_AREA,
+    x: viewport.width - SCALE_BAR_AREA.width,
+    y: viewport.height - SCALE_BAR_AREA.height,
+  };
+  const centerBox = createBox(getCenter(viewport), CLEAR_CENTER_SIZE, CLEAR_CENTER_SIZE);
+  const obstacles = isCenterClear ? [scaleBarBox, centerBox] : [scaleBarBox];
   const ringCenters = visibleMarkers.map(({anchor}) => anchor);
   return Object.fromEntries(
     placeLabels(labels, {viewport, ringCenters, obstacles}).map(({id, anchor, box}) => [

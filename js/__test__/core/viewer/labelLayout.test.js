@@ -36,3 +36,9 @@ test('a label moves aside from the centre, where the next landmark is expected',
   const [box] = listLabelBoxes([{id: 'B', label: 'B', x: 10, y: 65}], true);
   expect(box.x + box.width).toBeLessThan(340);
 });
+
+it('keeps a label off the scale bar in the bottom right corner', () => {
+  const marker = {id: 'SoftPog', label: 'SoftPog', x: 200, y: 270};
+  const {SoftPog: box} = layOutMarkerLabels([marker], {scale: 1, x: 0, y: 0}, {width: 320, height: 300}, false);
+  expect(box.left).toBeLessThan(0);
+});
