@@ -35,7 +35,7 @@ export const MarkerRing = memo(function MarkerRing({variant = 'placed', x = 0, y
 const CASING = '0 0 0 1px rgba(0, 0, 0, 0.6), inset 0 0 0 1px rgba(0, 0, 0, 0.6)';
 
 const styles = StyleSheet.create({
-  ring: {...createCircleStyle(6), borderWidth: 1.5, boxShadow: CASING},
+  ring: {...createCircleStyle(6), borderWidth: 2, boxShadow: CASING},
   activeRing: {...createCircleStyle(8), borderWidth: 2, boxShadow: CASING},
   halo: {...createCircleStyle(22), borderWidth: 14, borderColor: `${colors.highlight}38`},
 });
