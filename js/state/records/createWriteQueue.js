@@ -20,7 +20,7 @@ export function createWriteQueue() {
     }
   }
 
-  function enqueue({write, rollBack}) {
+  function enqueueWrite({write, rollBack}) {
     return new Promise((resolve, reject) => {
       pendingWrites.push({write, rollBack, resolve, reject});
       if (pendingWrites.length === 1) {
@@ -29,5 +29,5 @@ export function createWriteQueue() {
     });
   }
 
-  return {enqueue};
+  return {enqueueWrite};
 }

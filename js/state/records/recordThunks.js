@@ -51,7 +51,7 @@ function commitRecords(records, write) {
     }));
     const rollBack = () => dispatch(createSetRecordsAction(previousRecords, fileSystem));
     // Queued first, so that a write made by a store subscriber in response to this change is stored after it.
-    const pendingWrite = writeQueue.enqueue({write, rollBack});
+    const pendingWrite = writeQueue.enqueueWrite({write, rollBack});
     dispatch(createSetRecordsAction(records, fileSystem));
     try {
       await pendingWrite;
