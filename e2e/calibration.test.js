@@ -22,9 +22,9 @@ test('acceptance check 3: a 10 mm ruler over 100 pixels of a PNG gives 0.1 mm pe
   const page = await openApp({scenario: {isUnlocked: true}});
   await addPatient(page, await createStripedImage(1200, 1500));
   const {finger, locate} = await createViewerInput(page);
-  await finger.tap(await locate({x: 500, y: 400}));
+  await finger.tapPoint(await locate({x: 500, y: 400}));
   await waitForText(page, 'Mark a second tick');
-  await finger.tap(await locate({x: 600, y: 400}));
+  await finger.tapPoint(await locate({x: 600, y: 400}));
   await waitForText(page, 'Use a longer span');
   await leaveWith(page, 'Save');
 

@@ -24,7 +24,7 @@ beforeAll(async () => {
   const input = await createViewerInput(page);
   for (const [index, code] of getSystem('tweed').requiredLandmarkCodes.entries()) {
     await waitForText(page, `Point ${index + 1} of`);
-    await input.finger.tap(await input.locate(referencePoints[code]));
+    await input.finger.tapPoint(await input.locate(referencePoints[code]));
   }
   await pressControl(page, 'Results');
   await pressControl(page, 'Export PDF');

@@ -104,7 +104,7 @@ it('compares a tracing with the reference, point by point and value by value', a
   expect(await waitForText(page, /off target$/)).toBe('1 off target');
 
   const input = await createViewerInput(page);
-  await input.finger.tap(await input.locate(offsetReference('adam', 'Go')));
+  await input.finger.tapPoint(await input.locate(offsetReference('adam', 'Go')));
   await getControl(page, 'Move this point').waitFor();
   expect(await readText(page, 'attempt-Go')).toMatch(/mm high[^]*8\.0\smm/);
 

@@ -25,7 +25,7 @@ it('acceptance check 4: a Steiner tracing made by taps shows SNA, SNB and ANB wi
   const input = await createViewerInput(page);
   for (const code of STEINER.requiredLandmarkCodes) {
     await waitForPrompt(page, code);
-    await input.finger.tap(await input.locate(REFERENCE_POINTS[code]));
+    await input.finger.tapPoint(await input.locate(REFERENCE_POINTS[code]));
   }
   await pressControl(page, 'Results');
 
@@ -58,7 +58,7 @@ it('leads from an n/a row to its missing point, and shows the value once it is p
   await pressControl(page, 'Place the point: SNA');
   await waitForPrompt(page, 'A');
   const input = await createViewerInput(page);
-  await input.finger.tap(await input.locate(REFERENCE_POINTS.A));
+  await input.finger.tapPoint(await input.locate(REFERENCE_POINTS.A));
   await pressControl(page, 'Results');
   expect(await readRow(page, 'sna')).toContain('Normal');
 });
@@ -117,7 +117,7 @@ describe('selection', () => {
     const page = await openSteiner();
     const input = await createViewerInput(page);
     const {x, y, width, height} = await getDrawingLabel(page, /^ANB/).boundingBox();
-    await input.finger.tap({x: x + width / 2, y: y + height / 2});
+    await input.finger.tapPoint({x: x + width / 2, y: y + height / 2});
     await page.getByTestId('selection-anb').waitFor();
     expect(await getControl(page, /^ANB,/).getAttribute('aria-selected')).toBe('true');
   });

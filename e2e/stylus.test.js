@@ -16,9 +16,9 @@ const readInputMode = (page) => page.evaluate(() => window.preview.readRecords()
 
 test('acceptance check 6: a finger drag pans and a stylus touch places a point', async () => {
   const {page, finger, stylus, center, view, readView, toImage} = await openTablet('auto');
-  await stylus.tap(center);
+  await stylus.tapPoint(center);
   await waitForText(page, 'Stylus places points');
-  await finger.drag(center, offsetPoint(center, -60, 40));
+  await finger.dragContact(center, offsetPoint(center, -60, 40));
 
   const pannedView = await readView();
   const points = await readStoredPoints(page);
@@ -30,21 +30,21 @@ test('acceptance check 6: a finger drag pans and a stylus touch places a point',
 test('the stylus refines the point under the loupe and commits it on lifting', async () => {
   const {page, stylus, center, toImage} = await openTablet('stylus');
   const end = offsetPoint(center, 14, -9);
-  await stylus.down(center);
-  await stylus.move(end);
+  await stylus.startContact(center);
+  await stylus.moveContact(end);
   await readLoupeBox(page);
   expect(await readStoredPoints(page)).toEqual({});
-  await stylus.up(end);
+  await stylus.endContact(end);
   expect(measureDistance((await readStoredPoints(page)).S, toImage(end))).toBeLessThan(1);
 });
 
 test('a palm that lands after the stylus shifts neither the point nor the image', async () => {
   const {page, finger, stylus, center, palm, view, readView, toImage} = await openTablet('stylus');
-  await stylus.down(center);
-  await finger.slide(palm, offsetPoint(palm, 40, 30));
-  await stylus.up(center);
-  await finger.move(offsetPoint(palm, 90, 30));
-  await finger.up();
+  await stylus.startContact(center);
+  await finger.slideContact(palm, offsetPoint(palm, 40, 30));
+  await stylus.endContact(center);
+  await finger.moveContact(offsetPoint(palm, 90, 30));
+  await finger.endContact();
 
   const points = await readStoredPoints(page);
   expect(Object.keys(points)).toEqual(['S']);
@@ -54,41 +54,41 @@ test('a palm that lands after the stylus shifts neither the point nor the image'
 
 test('with the palm down first, nothing is placed and the image stays still until the palm lifts', async () => {
   const {page, finger, stylus, center, palm, view, readView} = await openTablet('stylus');
-  await finger.down(palm);
+  await finger.startContact(palm);
   await page.waitForTimeout(2 * HOLD_DURATION_MS);
-  await stylus.drag(center, offsetPoint(center, -40, -40));
-  await finger.up();
+  await stylus.dragContact(center, offsetPoint(center, -40, -40));
+  await finger.endContact();
   expect(await readStoredPoints(page)).toEqual({});
   expect(await readView()).toEqual(view);
 
-  await stylus.tap(center);
+  await stylus.tapPoint(center);
   await waitForPrompt(page, 'N');
 });
 
 test('an interrupted gesture places nothing, and the next one works', async () => {
   const {page, finger, stylus, center, palm} = await openTablet('stylus');
-  await stylus.down(center);
-  await finger.down(palm);
-  await finger.cancel();
-  await stylus.up(center);
+  await stylus.startContact(center);
+  await finger.startContact(palm);
+  await finger.cancelContact();
+  await stylus.endContact(center);
   expect(await readStoredPoints(page)).toEqual({});
 
-  await stylus.tap(center);
+  await stylus.tapPoint(center);
   await waitForPrompt(page, 'N');
 });
 
 test('a hovering stylus previews the position in the loupe and places nothing', async () => {
   const {page, stylus, center} = await openTablet('stylus');
-  await stylus.hover(center);
-  await stylus.hover(offsetPoint(center, 5, 5));
+  await stylus.hoverAtPoint(center);
+  await stylus.hoverAtPoint(offsetPoint(center, 5, 5));
   await readLoupeBox(page);
   expect(await readStoredPoints(page)).toEqual({});
 });
 
 test('a hovering stylus does not turn stylus mode on', async () => {
   const {page, finger, stylus, center} = await openTablet('auto');
-  await stylus.hover(center);
-  await finger.tap(center);
+  await stylus.hoverAtPoint(center);
+  await finger.tapPoint(center);
   await waitForPrompt(page, 'N');
   expect(await readInputMode(page)).toBe('auto');
 });
@@ -96,24 +96,24 @@ test('a hovering stylus does not turn stylus mode on', async () => {
 test('a hover that is reported as a mouse does not turn stylus mode off', async () => {
   const {page, finger, center} = await openTablet('stylus');
   await page.mouse.move(center.x, center.y, {steps: 3});
-  await finger.tap(center);
+  await finger.tapPoint(center);
   expect(await readStoredPoints(page)).toEqual({});
 });
 
 test('a finger places nothing in stylus mode until the switch restores it', async () => {
   const {page, finger, center} = await openTablet('stylus');
-  await finger.tap(center);
+  await finger.tapPoint(center);
   expect(await readStoredPoints(page)).toEqual({});
   await pressControl(page, 'Use finger');
   await waitForText(page, 'Finger places points');
-  await finger.tap(center);
+  await finger.tapPoint(center);
   await waitForPrompt(page, 'N');
 });
 
 test('the choice of finger placement outlasts a stylus contact and a restart', async () => {
   const {page, stylus, center} = await openTablet('stylus');
   await pressControl(page, 'Use finger');
-  await stylus.tap(center);
+  await stylus.tapPoint(center);
   await waitForPrompt(page, 'N');
   await restartApp(page);
   expect(await readInputMode(page)).toBe('finger');

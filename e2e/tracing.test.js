@@ -21,7 +21,7 @@ test.each([
     const {finger, locate} = await openTracing(page, {patientId, pointCount: 0});
     for (const code of requiredLandmarkCodes) {
       await waitForPrompt(page, code);
-      await finger.tap(await locate(sample.referencePoints[code]));
+      await finger.tapPoint(await locate(sample.referencePoints[code]));
     }
     await waitForText(page, 'Tracing complete');
 
@@ -41,7 +41,7 @@ test('the guided view shows at least 6 points per mm on a phone', async () => {
 test('a value appears as soon as its points exist, with a haptic for the placement', async () => {
   const page = await openApp();
   const {finger, locate} = await openTracing(page, {pointCount: 2});
-  await finger.tap(await locate(referencePoints.A));
+  await finger.tapPoint(await locate(referencePoints.A));
   await waitForText(page, 'SNA');
   expect(await page.getByTestId('liveValues').innerText()).toMatch(/^SNA\s+\d\d\.\d°/);
   expect(await page.evaluate(() => window.preview.calls.haptics)).toEqual(['placement']);
@@ -50,7 +50,7 @@ test('a value appears as soon as its points exist, with a haptic for the placeme
 test('undo and redo treat one drag as one step', async () => {
   const page = await openApp();
   const {finger, center} = await openTracing(page, {pointCount: 3}, {params: {landmarkCode: 'A'}});
-  await finger.drag(center, offsetPoint(center, 40, 20));
+  await finger.dragContact(center, offsetPoint(center, 40, 20));
   const movedPoint = (await readStoredPoints(page)).A;
   expect(movedPoint).not.toEqual(referencePoints.A);
   await pressControl(page, 'Undo');
@@ -110,7 +110,7 @@ test('an implausible point is named, and the notice opens its prompt', async () 
 test('a point that cannot be saved is reported and prompted again', async () => {
   const page = await openApp();
   const {finger, center} = await openTracing(page, {pointCount: 2}, {switches: {isStorageFull: true}});
-  await finger.tap(center);
+  await finger.tapPoint(center);
   await waitForText(page, 'was not saved');
   await waitForPrompt(page, 'A');
   expect(Object.keys(await readStoredPoints(page))).toEqual(['S', 'N']);
@@ -123,7 +123,7 @@ test('after a revocation the tracing can be viewed but not changed', async () =>
     {patientId: 'p1', pointCount: 2},
     {patients: [OWN_PATIENT], isRevoked: true},
   );
-  await finger.tap(center);
+  await finger.tapPoint(center);
   expect(Object.keys(await readStoredPoints(page, page.scenarioIds.p1))).toEqual(['S', 'N']);
   expect([await getVisibleText(page, 'View only').count(), await getControl(page, 'Not visible').count()]).toEqual([
     1, 0,

@@ -10,9 +10,9 @@ const {referencePoints, mmPerPx} = getSample('adam');
 /** Places sella 2 screen points off and then nasion, both on the whole image, with `tool`. */
 async function placeFirstPoints(page, tool) {
   const input = await openTracing(page, {pointCount: 0});
-  await input[tool].tap(offsetPoint(await input.locate(referencePoints.S), 2, 0));
+  await input[tool].tapPoint(offsetPoint(await input.locate(referencePoints.S), 2, 0));
   await waitForPrompt(page, 'N');
-  await input[tool].tap(await input.locate(referencePoints.N));
+  await input[tool].tapPoint(await input.locate(referencePoints.N));
   await waitForPrompt(page, 'A');
   return input;
 }
@@ -24,7 +24,7 @@ test('a point that was tapped on the whole image can be corrected at the guided 
   await waitForPrompt(page, 'S');
   expect((await readView()).scale / mmPerPx).toBeGreaterThanOrEqual(6);
 
-  await finger.tap(await locate(referencePoints.S));
+  await finger.tapPoint(await locate(referencePoints.S));
   expect(measureDistance((await readStoredPoints(page)).S, referencePoints.S)).toBeLessThan(1);
   await getControl(page, /^Nasion: check it up close/).waitFor();
 });

@@ -32,9 +32,9 @@ test('the stored point is within one image pixel of the contact at every zoom', 
   for (const [index, code] of ['S', 'N', 'A', 'U1T'].entries()) {
     const contact = offsetPoint(center, -70.5 + 31 * index, 43.25);
     const view = await readView();
-    await finger.tap(contact);
+    await finger.tapPoint(contact);
     expect(measureDistance((await readStoredPoints(page))[code], toImagePoint(contact, view))).toBeLessThan(1);
-    await finger.pinch(center, 50, 200);
+    await finger.pinchContacts(center, 50, 200);
   }
   expect((await readView()).scale).toBeCloseTo(8);
   expect(Object.keys(await readStoredPoints(page))).toHaveLength(4);
@@ -43,12 +43,12 @@ test('the stored point is within one image pixel of the contact at every zoom', 
 test('a rotation keeps the view, and points are as exact afterwards', async () => {
   const page = await openApp();
   const {finger, center, readView, readCenter} = await openTracing(page, {pointCount: 0}, UNGUIDED);
-  await finger.pinch(offsetPoint(center, 30, -40), 60, 180);
+  await finger.pinchContacts(offsetPoint(center, 30, -40), 60, 180);
   const centeredPoint = toImagePoint(center, await readView());
 
   await page.setViewportSize({width: DEVICES.phone.height, height: DEVICES.phone.width});
   await page.waitForTimeout(300);
-  await finger.tap(await readCenter());
+  await finger.tapPoint(await readCenter());
   expect(measureDistance((await readStoredPoints(page)).S, centeredPoint)).toBeLessThan(1);
 });
 
@@ -56,10 +56,10 @@ test('a marker grabbed 15 points off centre moves without a jump, and the loupe 
   const page = await openApp();
   const {finger, locate, view} = await openTracing(page, {pointCount: 2}, UNGUIDED);
   const start = offsetPoint(await locate(referencePoints.S), 15, 0);
-  await finger.slide(start, offsetPoint(start, 20, 30));
+  await finger.slideContact(start, offsetPoint(start, 20, 30));
   const loupeCenter = getBoxCenter(await readLoupeBox(page));
   const {x, y, width} = await page.getByTestId('loupeImage').boundingBox();
-  await finger.up();
+  await finger.endContact();
 
   const {S} = await readStoredPoints(page);
   expect(measureDistance(S, offsetPoint(referencePoints.S, 20 / view.scale, 30 / view.scale))).toBeLessThan(1);
@@ -72,7 +72,7 @@ test.each([false, true])(
     const page = await openApp();
     const {finger, center, readViewerBox} = await openTracing(page, {pointCount: 2}, {settings: {isLeftHanded}});
     const box = await readViewerBox();
-    await finger.down(center);
+    await finger.startContact(center);
     expect(getBoxCenter(await readLoupeBox(page)).x > center.x).toBe(isLeftHanded);
 
     for (const [xSign, ySign] of [
@@ -82,7 +82,7 @@ test.each([false, true])(
       [-1, 1],
     ]) {
       const corner = offsetPoint(center, xSign * (box.width / 2 - 2), ySign * (box.height / 2 - 2));
-      await finger.move(corner);
+      await finger.moveContact(corner);
       const loupe = await readLoupeBox(page);
       const loupeCenter = getBoxCenter(loupe);
       expect(Math.abs(loupeCenter.x - center.x)).toBeLessThan((box.width - loupe.width) / 2);
@@ -97,10 +97,10 @@ test('one-pixel stripes of a 2,400-pixel image stay resolved when zoomed and in 
   await addPatient(page, await createStripedImage(2400, 2400));
   const {finger, readCenter, readView} = await createViewerInput(page);
   const center = await readCenter();
-  await finger.pinch(center, 40, 240);
-  await finger.pinch(center, 40, 240);
+  await finger.pinchContacts(center, 40, 240);
+  await finger.pinchContacts(center, 40, 240);
   await readView();
-  await finger.down(center);
+  await finger.startContact(center);
   const loupeCenter = getBoxCenter(await readLoupeBox(page));
 
   for (const point of [offsetPoint(center, 40, 60), offsetPoint(loupeCenter, 10, 20)]) {
@@ -113,11 +113,11 @@ test('invert applies to the image and to the loupe', async () => {
   const page = await openApp();
   const {finger, center} = await openTracing(page, {pointCount: 2});
   const readLevels = async () => {
-    await finger.down(center);
+    await finger.startContact(center);
     const loupeCenter = getBoxCenter(await readLoupeBox(page));
     const [imageLevel] = await readGrayLevels(page, offsetPoint(center, -60, 90));
     const [loupeLevel] = await readGrayLevels(page, offsetPoint(loupeCenter, 10, 20));
-    await finger.cancel();
+    await finger.cancelContact();
     return [imageLevel, loupeLevel];
   };
   const levels = await readLevels();

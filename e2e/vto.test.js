@@ -85,7 +85,7 @@ describe.each([
     const input = await createViewerInput(page);
     const start = await locateHandle(page, input, 'Translation');
     const end = offsetPoint(start, forwardSign * 30, 0);
-    await input[tool].drag(start, end);
+    await input[tool].dragContact(start, end);
     await waitForText(page, 'Advanced');
     const handle = await locateHandle(page, input, 'Translation');
     expect(Math.hypot(handle.x - end.x, handle.y - end.y)).toBeLessThan(1);
@@ -96,7 +96,7 @@ describe.each([
     const input = await createViewerInput(page);
     await pressControl(page, 'Upper incisor', 'tab');
     const start = await locateHandle(page, input, 'Rotation');
-    await input[tool].drag(start, offsetPoint(start, -forwardSign * 20, 0));
+    await input[tool].dragContact(start, offsetPoint(start, -forwardSign * 20, 0));
     await waitForText(page, 'Proclined');
     const {before, after} = await readRow(page, 'u1ToNaAngle');
     expect(after - before).toBeCloseTo(await readField(page, 'rotDeg'), 0);
@@ -108,7 +108,7 @@ it('moves the shapes and the values before the finger lifts', async () => {
   const input = await createViewerInput(page);
   const start = await locateHandle(page, input, 'Translation');
   const originalBox = await readShapeBox(page, 'mandible');
-  await input.finger.slide(start, offsetPoint(start, 15, 0));
+  await input.finger.slideContact(start, offsetPoint(start, 15, 0));
   await waitForText(page, 'Advanced');
   await input.readView();
   const {before, after} = await readRow(page, 'snb');
@@ -120,7 +120,7 @@ it('selects and moves a tooth that is dragged by its outline', async () => {
   const page = await openVto({}, 'tablet');
   const input = await createViewerInput(page);
   const start = await input.locate(getSample('bianca').referencePoints.U1A);
-  await input.finger.drag(start, offsetPoint(start, -20, 0));
+  await input.finger.dragContact(start, offsetPoint(start, -20, 0));
   await waitForText(page, 'Retracted');
   expect(await getControl(page, 'Upper incisor', 'tab').getAttribute('aria-selected')).toBe('true');
 });
@@ -129,7 +129,7 @@ it('clamps a long drag with a message', async () => {
   const page = await openVto();
   const input = await createViewerInput(page);
   const start = await locateHandle(page, input, 'Translation');
-  await input.finger.drag(start, offsetPoint(start, 90, 0));
+  await input.finger.dragContact(start, offsetPoint(start, 90, 0));
   await waitForText(page, /Limited to 15\smm/);
   expect(await readField(page, 'dxMm')).toBe(15);
 });
@@ -140,7 +140,7 @@ it('keeps the moves while a missing pivot is placed, and then rotates about it',
   await typeValue(page, 'Forward', '3');
   await pressControl(page, 'Place point');
   await page.getByTestId('tracingScreen').waitFor();
-  await input.finger.tap(await input.locate(getSample('bianca').referencePoints.CoC));
+  await input.finger.tapPoint(await input.locate(getSample('bianca').referencePoints.CoC));
   await pressControl(page, 'Back');
   await pressControl(page, 'Decrease: Rotation');
   expect([await readField(page, 'dxMm'), await readField(page, 'rotDeg')]).toEqual([3, -1]);

@@ -14,20 +14,20 @@ function createCalibrationScenario(isCalibrated, scenario) {
 async function holdOnNextLandmark(page) {
   const input = await createViewerInput(page);
   const code = await readPromptCode(page);
-  await input.finger.down(await input.locate(referencePoints[code]));
+  await input.finger.startContact(await input.locate(referencePoints[code]));
   await page.waitForTimeout(500);
 }
 
 async function tapImageCenter(page) {
   const input = await createViewerInput(page);
-  await input.finger.tap(await input.readCenter());
+  await input.finger.tapPoint(await input.readCenter());
 }
 
 async function tapFirstPoints(page) {
   const input = await createViewerInput(page);
   for (const code of ['S', 'N']) {
     await waitForPrompt(page, code);
-    await input.finger.tap(await input.locate(referencePoints[code]));
+    await input.finger.tapPoint(await input.locate(referencePoints[code]));
   }
   await waitForText(page, 'check it up close');
   await input.readView();
@@ -35,9 +35,9 @@ async function tapFirstPoints(page) {
 
 async function markShortSpan(page) {
   const input = await createViewerInput(page);
-  await input.finger.tap(await input.locate(calibPoints[0]));
+  await input.finger.tapPoint(await input.locate(calibPoints[0]));
   await waitForText(page, 'Mark a second tick');
-  await input.finger.tap(await input.locate(offsetPoint(calibPoints[0], 0, 100)));
+  await input.finger.tapPoint(await input.locate(offsetPoint(calibPoints[0], 0, 100)));
 }
 
 async function invertImage(page) {

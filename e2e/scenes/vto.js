@@ -33,7 +33,7 @@ function pressInOrder(...names) {
 async function holdDrag(page) {
   const input = await createViewerInput(page);
   const start = await locateHandle(page, input, 'Translation');
-  await input.finger.slide(start, offsetPoint(start, 14, 8));
+  await input.finger.slideContact(start, offsetPoint(start, 14, 8));
 }
 
 async function enterInvalidValue(page) {

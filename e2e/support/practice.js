@@ -35,7 +35,7 @@ export function createComparisonScenario(offsetsMm, tracing, systemId = 'steiner
 export async function placePromptedLandmark(page, sampleId, {offsetMm, tool = 'finger'} = {}) {
   const input = await createViewerInput(page);
   const code = await page.getByTestId('promptCode').innerText();
-  await input[tool].tap(await input.locate(offsetReference(sampleId, code, offsetMm)));
+  await input[tool].tapPoint(await input.locate(offsetReference(sampleId, code, offsetMm)));
   await page.getByTestId(`marker-${code}`).waitFor({state: 'attached'});
 }
 

@@ -37,24 +37,29 @@ function listSteps(start, end) {
 function createFinger(session) {
   const sendEvent = (type, points) =>
     session.send('Input.dispatchTouchEvent', {type, touchPoints: points.map(({x, y}, id) => ({id, x, y}))});
-  const down = (...points) => sendEvent('touchStart', points);
-  const move = (...points) => sendEvent('touchMove', points);
-  const up = () => sendEvent('touchEnd', []);
-  const slide = (start, end) => Promise.all([down(start), ...listSteps(start, end).map((point) => move(point))]);
-  const pinch = (center, startSpan, endSpan) => {
+  const startContact = (...points) => sendEvent('touchStart', points);
+  const moveContact = (...points) => sendEvent('touchMove', points);
+  const endContact = () => sendEvent('touchEnd', []);
+  const slideContact = (start, end) =>
+    Promise.all([startContact(start), ...listSteps(start, end).map((point) => moveContact(point))]);
+  const pinchContacts = (center, startSpan, endSpan) => {
     const getContactPair = (span) => [offsetPoint(center, -span / 2, 0), offsetPoint(center, span / 2, 0)];
     const moves = listSteps({x: startSpan, y: 0}, {x: endSpan, y: 0}).map(({x}) => getContactPair(x));
-    return Promise.all([down(...getContactPair(startSpan)), ...moves.map((points) => move(...points)), up()]);
+    return Promise.all([
+      startContact(...getContactPair(startSpan)),
+      ...moves.map((points) => moveContact(...points)),
+      endContact(),
+    ]);
   };
   return {
-    down,
-    move,
-    up,
-    slide,
-    pinch,
-    cancel: () => sendEvent('touchCancel', []),
-    tap: (point) => Promise.all([down(point), up()]),
-    drag: (start, end) => Promise.all([slide(start, end), up()]),
+    startContact,
+    moveContact,
+    endContact,
+    slideContact,
+    pinchContacts,
+    cancelContact: () => sendEvent('touchCancel', []),
+    tapPoint: (point) => Promise.all([startContact(point), endContact()]),
+    dragContact: (start, end) => Promise.all([slideContact(start, end), endContact()]),
   };
 }
 
@@ -62,16 +67,17 @@ function createStylus(session) {
   const sendEvent = (type, {x, y}, options) =>
     session.send('Input.dispatchMouseEvent', {type, x, y, pointerType: 'pen', ...options});
   const contact = {button: 'left', buttons: 1, clickCount: 1, force: 0.5};
-  const down = (point) => sendEvent('mousePressed', point, contact);
-  const move = (point) => sendEvent('mouseMoved', point, contact);
-  const up = (point) => sendEvent('mouseReleased', point, {...contact, buttons: 0, force: 0});
+  const startContact = (point) => sendEvent('mousePressed', point, contact);
+  const moveContact = (point) => sendEvent('mouseMoved', point, contact);
+  const endContact = (point) => sendEvent('mouseReleased', point, {...contact, buttons: 0, force: 0});
   return {
-    down,
-    move,
-    up,
-    hover: (point) => sendEvent('mouseMoved', point),
-    tap: (point) => Promise.all([down(point), up(point)]),
-    drag: (start, end) => Promise.all([down(start), ...listSteps(start, end).map(move), up(end)]),
+    startContact,
+    moveContact,
+    endContact,
+    hoverAtPoint: (point) => sendEvent('mouseMoved', point),
+    tapPoint: (point) => Promise.all([startContact(point), endContact(point)]),
+    dragContact: (start, end) =>
+      Promise.all([startContact(start), ...listSteps(start, end).map(moveContact), endContact(end)]),
   };
 }
 

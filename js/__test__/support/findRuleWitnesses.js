@@ -89,7 +89,7 @@ function scoreCase(facts, ruleSet, rule) {
   if (findMatchingRule(ruleSet, facts) === rule) {
     return Infinity;
   }
-  return rule.condition.clauses.filter((clause) => clause.test(facts)).length;
+  return rule.condition.clauses.filter((clause) => clause.testCondition(facts)).length;
 }
 
 /** Searches by hill climbing with restarts. Equal scores are accepted, so that the search crosses plateaus. */

@@ -12,8 +12,9 @@ export function getNamedFunction(definition, functions) {
 
 function compileLinearEquation({constant = 0, ...coefficients}) {
   const inputs = Object.keys(coefficients);
-  const calculate = (values) => inputs.reduce((sum, factId) => sum + coefficients[factId] * values[factId], constant);
-  return {inputs, calculate};
+  const calculateValue = (values) =>
+    inputs.reduce((sum, factId) => sum + coefficients[factId] * values[factId], constant);
+  return {inputs, calculateValue};
 }
 
 /** Compiles a value that is calculated from other facts, by a `linear` equation or a named `function`. */
@@ -21,7 +22,7 @@ export function compileDerivedValue(definition, functions) {
   if (definition.linear) {
     return {...definition, ...compileLinearEquation(definition.linear)};
   }
-  return {inputs: [], ...definition, calculate: getNamedFunction(definition, functions)};
+  return {inputs: [], ...definition, calculateValue: getNamedFunction(definition, functions)};
 }
 
 /** Returns the values of `factIds` by id, or null when one is n/a. */
@@ -47,5 +48,5 @@ export function roundDerivedValue(value, {unit, fractionDigits = getFractionDigi
 /** Returns the value of a compiled derived value, or null when an input is n/a. */
 export function calculateDerivedValue(derived, facts) {
   const values = readInputs(derived.inputs, facts);
-  return values === null ? null : roundDerivedValue(derived.calculate(values, facts, derived.parameters), derived);
+  return values === null ? null : roundDerivedValue(derived.calculateValue(values, facts, derived.parameters), derived);
 }

@@ -10,7 +10,7 @@ function formatNumericFact(value, factId, facts, hasPlusSign = false) {
 
 function formatPlainFact(factId, facts) {
   if (facts.isCriterion(factId)) {
-    return facts.getDecidingRule(factId).title.fill(facts);
+    return facts.getDecidingRule(factId).title.fillTemplate(facts);
   }
   const value = facts.getValue(factId);
   return typeof value === 'number' ? formatNumericFact(value, factId, facts) : value;

@@ -70,8 +70,8 @@ export function buildConclusion(criterion, facts) {
     topic: criterion.topic,
     isAvailable: true,
     category: rule.definition.category ?? null,
-    title: rule.title.fill(facts),
-    text: writeParagraph(criterion.remarks, facts, rule.text.fill(facts)),
+    title: rule.title.fillTemplate(facts),
+    text: writeParagraph(criterion.remarks, facts, rule.text.fillTemplate(facts)),
     evidence: criterion.evidence.filter(facts.isAvailable).map((factId) => describeFact(factId, facts)),
     unavailable: null,
   };

@@ -14,41 +14,41 @@ function compileComparison(factId, operator, limit) {
   }
   const isFact = typeof limit === 'string';
   const constant = Array.isArray(limit) ? limit[0] / limit[1] : limit;
-  const test = (facts) => {
+  const testCondition = (facts) => {
     const value = facts.getValue(factId);
     const limitValue = isFact ? facts.getValue(limit) : constant;
     return value !== null && limitValue !== null && compare(value, limitValue);
   };
-  return {factIds: isFact ? [factId, limit] : [factId], test};
+  return {factIds: isFact ? [factId, limit] : [factId], testCondition};
 }
 
 function compileClauses(key, expectation) {
   if (key === 'any') {
     const alternatives = expectation.map(compileCondition);
-    const test = (facts) => alternatives.some((alternative) => alternative.test(facts));
-    return [{factIds: alternatives.flatMap((alternative) => alternative.factIds), test}];
+    const testCondition = (facts) => alternatives.some((alternative) => alternative.testCondition(facts));
+    return [{factIds: alternatives.flatMap((alternative) => alternative.factIds), testCondition}];
   }
   if (typeof expectation === 'object' && !Array.isArray(expectation)) {
     return Object.entries(expectation).map(([operator, limit]) => compileComparison(key, operator, limit));
   }
-  const test = Array.isArray(expectation)
+  const testCondition = Array.isArray(expectation)
     ? (facts) => expectation.includes(facts.getState(key))
     : (facts) => facts.getState(key) === expectation;
-  return [{factIds: [key], test}];
+  return [{factIds: [key], testCondition}];
 }
 
 const joinTests = (firstTest, secondTest) => (facts) => firstTest(facts) && secondTest(facts);
 
 /**
- * Compiles a condition such as `{"anb": {"gt": 4}, "snb": "below"}` into `{factIds, clauses, test}`. Every entry must
- * hold; `any` lists alternatives. A comparison with an n/a value is false.
+ * Compiles a condition such as `{"anb": {"gt": 4}, "snb": "below"}` into `{factIds, clauses, testCondition}`.
+ * Every entry must hold; `any` lists alternatives. A comparison with an n/a value is false.
  */
 export function compileCondition(definition = {}) {
   const clauses = Object.entries(definition).flatMap(([key, expectation]) => compileClauses(key, expectation));
-  const [firstTest = () => true, ...otherTests] = clauses.map((clause) => clause.test);
+  const [firstTest = () => true, ...otherTests] = clauses.map((clause) => clause.testCondition);
   return {
     factIds: clauses.flatMap((clause) => clause.factIds),
     clauses,
-    test: otherTests.reduce(joinTests, firstTest),
+    testCondition: otherTests.reduce(joinTests, firstTest),
   };
 }

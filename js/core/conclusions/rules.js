@@ -28,7 +28,7 @@ export function findMatchingRule({rules, requiredFactIds}, facts) {
   }
   for (let index = 0; index < rules.length; index += 1) {
     const rule = rules[index];
-    if (rule.condition.test(facts) && rule.optionalQuotedFactIds.every(facts.isAvailable)) {
+    if (rule.condition.testCondition(facts) && rule.optionalQuotedFactIds.every(facts.isAvailable)) {
       return rule;
     }
   }
@@ -43,7 +43,7 @@ export function compilePassage(definition) {
 
 /** Returns the text of `passage`, or '' when an input is n/a or no rule matches. */
 export function writePassage(passage, facts) {
-  return findMatchingRule(passage, facts)?.text.fill(facts) ?? '';
+  return findMatchingRule(passage, facts)?.text.fillTemplate(facts) ?? '';
 }
 
 /** Returns `openingText` followed by the texts of the `passages` that apply. */

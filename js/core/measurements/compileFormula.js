@@ -1,5 +1,5 @@
-// Compiles a JSON formula to a tree of nodes. `node.evaluate(frame)` returns the node's value, or null when an input is
-// missing or degenerate.
+// Compiles a JSON formula to a tree of nodes. `node.evaluateFormula(frame)` returns the node's value,
+// or null when an input is missing or degenerate.
 //
 // An operation has `getInputs(formula)`, which lists its sub-formulas, and `compute(inputValues, formula, frame)`,
 // which is called only with non-null values. A node inherits each `needs…` flag from its inputs unless its operation
@@ -12,7 +12,7 @@ const OPERATIONS = {...CONSTRUCTION_OPERATIONS, ...VALUE_OPERATIONS};
 
 const mergeLists = (lists) => [...new Set(lists.flat())];
 
-function createNode({type, yields = 'number', name = null, inputs, evaluate, ...overrides}) {
+function createNode({type, yields = 'number', name = null, inputs, evaluateFormula, ...overrides}) {
   const resolveFlag = (flag) => overrides[flag] ?? inputs.some((input) => input[flag]);
   const resolveList = (key) => overrides[key] ?? mergeLists(inputs.map((input) => input[key]));
   return {
@@ -20,7 +20,7 @@ function createNode({type, yields = 'number', name = null, inputs, evaluate, ...
     yields,
     name,
     inputs,
-    evaluate,
+    evaluateFormula,
     landmarkCodes: resolveList('landmarkCodes'),
     typedValueNames: resolveList('typedValueNames'),
     needsCalibration: resolveFlag('needsCalibration'),
@@ -30,27 +30,34 @@ function createNode({type, yields = 'number', name = null, inputs, evaluate, ...
 }
 
 function compileLandmark(code) {
-  const evaluate = (frame) => readLandmark(code, frame);
-  return createNode({type: 'landmark', yields: 'point', name: code, inputs: [], evaluate, landmarkCodes: [code]});
+  const evaluateFormula = (frame) => readLandmark(code, frame);
+  return createNode({
+    type: 'landmark',
+    yields: 'point',
+    name: code,
+    inputs: [],
+    evaluateFormula,
+    landmarkCodes: [code],
+  });
 }
 
 /** Wraps `input` so that it is computed once per frame, however many formulas refer to `name`. */
 function compileNamed(name, input) {
-  const evaluate = (frame) => {
+  const evaluateFormula = (frame) => {
     let value = frame.valuesByName.get(name);
     if (value === undefined) {
-      value = input.evaluate(frame);
+      value = input.evaluateFormula(frame);
       frame.valuesByName.set(name, value);
     }
     return value;
   };
-  return createNode({type: 'named', yields: input.yields, name, inputs: [input], evaluate});
+  return createNode({type: 'named', yields: input.yields, name, inputs: [input], evaluateFormula});
 }
 
 /** Wraps `input` so that a simulated case evaluates it on the points before the moves. */
 function compileOriginal(input) {
-  const evaluate = (frame) => input.evaluate(frame.original ?? frame);
-  return createNode({type: 'original', yields: input.yields, inputs: [input], evaluate});
+  const evaluateFormula = (frame) => input.evaluateFormula(frame.original ?? frame);
+  return createNode({type: 'original', yields: input.yields, inputs: [input], evaluateFormula});
 }
 
 function compileOperation(formula, compile) {
@@ -60,10 +67,10 @@ function compileOperation(formula, compile) {
   }
   const {getInputs, compute, ...traits} = operation;
   const inputs = getInputs(formula).map(compile);
-  const evaluate = (frame) => {
+  const evaluateFormula = (frame) => {
     const values = new Array(inputs.length);
     for (let index = 0; index < inputs.length; index++) {
-      values[index] = inputs[index].evaluate(frame);
+      values[index] = inputs[index].evaluateFormula(frame);
       if (values[index] === null) {
         return null;
       }
@@ -71,7 +78,7 @@ function compileOperation(formula, compile) {
     return compute(values, formula, frame);
   };
   const typedValueNames = formula.type === 'typedValue' ? [formula.name] : undefined;
-  return createNode({...traits, type: formula.type, inputs, evaluate, typedValueNames});
+  return createNode({...traits, type: formula.type, inputs, evaluateFormula, typedValueNames});
 }
 
 /**

@@ -80,7 +80,7 @@ export function createMeasurementEngine({definitions, constructions, meanShape})
     const frame = getFrame(tracedCase);
     const entries = constructions
       .filter(({code}) => compile(code).yields === yields)
-      .map(({code}) => [code, compile(code).evaluate(frame)])
+      .map(({code}) => [code, compile(code).evaluateFormula(frame)])
       .filter(([, value]) => value !== null);
     return Object.fromEntries(entries.map(([code, value]) => [code, toImage(value, frame)]));
   }

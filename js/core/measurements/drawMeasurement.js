@@ -31,10 +31,10 @@ const DRAW_FUNCTIONS = {
 
 /** Returns the parts that `node` and its inputs draw. Of a point's construction, only the points are drawn. */
 function collectParts(node, frame, isInConstruction) {
-  const value = node.evaluate(frame);
+  const value = node.evaluateFormula(frame);
   const isPoint = node.yields === 'point';
   const inputFrame = node.type === 'original' ? (frame.original ?? frame) : frame;
-  const inputValues = node.inputs.map((input) => input.evaluate(inputFrame));
+  const inputValues = node.inputs.map((input) => input.evaluateFormula(inputFrame));
   const drawnInputs = node.type === 'minimum' ? [node.inputs[inputValues.indexOf(value)]] : node.inputs;
   const inputParts = drawnInputs.flatMap((input) => collectParts(input, inputFrame, isInConstruction || isPoint));
   if (isPoint && node.name) {
@@ -48,7 +48,7 @@ function collectParts(node, frame, isInConstruction) {
 export function isDrawable(node, frame) {
   return node.typedValueNames.length > 0
     ? node.inputs.every((input) => isDrawable(input, frame))
-    : node.evaluate(frame) !== null;
+    : node.evaluateFormula(frame) !== null;
 }
 
 function removeDuplicates(items, getKey) {

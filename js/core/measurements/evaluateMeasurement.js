@@ -9,14 +9,14 @@ export function evaluateMeasurement(node, frame) {
     (node.needsCalibration && !frame.isCalibrated) ||
     (node.needsFacing && !frame.isFacingKnown) ||
     (node.needsNaturalHeadPosition && !frame.isNaturalHeadPosition);
-  const value = isBlocked ? null : node.evaluate(frame);
+  const value = isBlocked ? null : node.evaluateFormula(frame);
   // Adding zero turns −0 into 0.
   return Number.isFinite(value) ? value + 0 : null;
 }
 
 function hasMissingTypedValue(node, frame) {
   return node.type === 'typedValue'
-    ? node.evaluate(frame) === null
+    ? node.evaluateFormula(frame) === null
     : node.inputs.some((input) => hasMissingTypedValue(input, frame));
 }
 

@@ -9,7 +9,7 @@ function appliesTo(variant, patient, facts) {
     (variant.sex === undefined || variant.sex === patient.sex) &&
     (variant.fromAge === undefined || patient.ageYears >= variant.fromAge) &&
     (variant.belowAge === undefined || patient.ageYears < variant.belowAge) &&
-    (variant.condition === null || variant.condition.test(facts))
+    (variant.condition === null || variant.condition.testCondition(facts))
   );
 }
 

@@ -41,13 +41,13 @@ export function EntryCard({title, leading, hint, error, submitLabel, isBusy, onS
                 autoFocus
                 selectTextOnFocus
                 disableFullscreenUI
-                submitBehavior="submit"
+                submitBehavior="submitForm"
                 onSubmitEditing={onSubmit}
                 style={styles.field}
                 {...TEXT_PROPS}
                 {...fieldProps}
               />
-              <PillButton label={submitLabel} isBusy={isBusy} onPress={onSubmit} style={styles.submit} />
+              <PillButton label={submitLabel} isBusy={isBusy} onPress={onSubmit} style={styles.submitForm} />
             </View>
             {Boolean(error || hint) && (
               <AppText
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
   title: {flex: 1},
   field: {flex: 1, minWidth: 0},
-  submit: {minWidth: 64},
+  submitForm: {minWidth: 64},
   message: {marginTop: spacing.small},
 });

@@ -7,7 +7,7 @@ import {useSubmission} from './useSubmission';
 export function NameDialog({title, hint, initialName, onSubmit, onClose}) {
   const {t} = useTranslation();
   const [name, setName] = useState(initialName);
-  const {submit, isBusy, errorText} = useSubmission(() => onSubmit(name), onClose);
+  const {submitForm, isBusy, errorText} = useSubmission(() => onSubmit(name), onClose);
   return (
     <EntryCard
       {...{title, hint, isBusy, onClose}}
@@ -17,7 +17,7 @@ export function NameDialog({title, hint, initialName, onSubmit, onClose}) {
       returnKeyType="done"
       value={name}
       onChangeText={setName}
-      onSubmit={submit}
+      onSubmit={submitForm}
     />
   );
 }

@@ -44,7 +44,7 @@ function DeleteDialog({patientId, scenario, onClose}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const removeScenario = () => dispatch(deleteScenario({patientId, scenarioId: scenario.id})).unwrap();
-  const {submit, isBusy, errorText} = useSubmission(removeScenario, onClose);
+  const {submitForm, isBusy, errorText} = useSubmission(removeScenario, onClose);
   return (
     <ConfirmDialog
       isVisible
@@ -53,7 +53,7 @@ function DeleteDialog({patientId, scenario, onClose}) {
       message={t('vto.scenarios.deleteMessage', {name: scenario.name})}
       confirmLabel={t('common.delete')}
       isBusy={isBusy}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onCancel={onClose}>
       {Boolean(errorText) && <Banner variant="error" message={errorText} />}
     </ConfirmDialog>

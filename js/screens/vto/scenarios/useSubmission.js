@@ -1,13 +1,13 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-/** Returns `submit`, which awaits `write`, one call at a time, and then calls `onSuccess` or sets `errorText`. */
+/** Returns `submitForm`, which awaits `write`, one call at a time, and then calls `onSuccess` or sets `errorText`. */
 export function useSubmission(write, onSuccess) {
   const {t} = useTranslation();
   const isPending = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
   const [errorCode, setErrorCode] = useState(null);
-  const submit = async () => {
+  const submitForm = async () => {
     if (isPending.current) {
       return;
     }
@@ -22,5 +22,5 @@ export function useSubmission(write, onSuccess) {
     isPending.current = false;
     setIsBusy(false);
   };
-  return {submit, isBusy, errorText: errorCode && t(`errors.${errorCode}`)};
+  return {submitForm, isBusy, errorText: errorCode && t(`errors.${errorCode}`)};
 }
