@@ -1,4 +1,4 @@
-import {EPSILON, computeCrossProduct, computeDotProduct, measureLength} from './vectors';
+import {EPSILON, computeCrossProduct, computeDotProduct} from './vectors';
 
 export function toDegrees(radians) {
   return (radians * 180) / Math.PI;
@@ -18,10 +18,10 @@ export function measureHeading(vector) {
  * Returns null when either has zero length.
  */
 export function measureSignedAngle(from, to) {
-  if (measureLength(from) < EPSILON || measureLength(to) < EPSILON) {
-    return null;
-  }
-  return toDegrees(Math.atan2(computeCrossProduct(from, to), computeDotProduct(from, to)));
+  const crossProduct = computeCrossProduct(from, to);
+  const dotProduct = computeDotProduct(from, to);
+  const squaredLengthProduct = crossProduct * crossProduct + dotProduct * dotProduct;
+  return squaredLengthProduct < EPSILON ? null : toDegrees(Math.atan2(crossProduct, dotProduct));
 }
 
 /** Returns the angle between two vectors in degrees, 0 to 180, or null when either has zero length. */

@@ -16,6 +16,12 @@ export function readLandmark(code, frame) {
   return isUsable ? toAnatomicalPoint(point, frame) : null;
 }
 
+/** Returns the constructed point `code` as a simulation has moved it, in anatomical coordinates, or null. */
+export function readCarriedPoint(code, frame) {
+  const point = frame.carriedPoints[code];
+  return point ? toAnatomicalPoint(point, frame) : null;
+}
+
 /**
  * Returns the frame in which the formulas of `tracedCase` are evaluated. An uncalibrated case gets an estimated scale,
  * which serves its ratios and drawings. For a simulated case, `original` is the frame of the points before the moves,
@@ -28,6 +34,7 @@ export function createAnatomicalFrame(tracedCase, meanShape) {
   const scale = isCalibrated ? mmPerPx : estimatedMmPerPx;
   const frame = {
     imagePoints: points,
+    carriedPoints,
     notVisibleCodes: tracedCase.notVisibleCodes ?? [],
     typedValues: tracedCase.typedValues ?? {},
     isNaturalHeadPosition: Boolean(tracedCase.isNaturalHeadPosition),
@@ -35,14 +42,10 @@ export function createAnatomicalFrame(tracedCase, meanShape) {
     isFacingKnown: facingSign !== 0,
     scaleX: facingSign < 0 ? -scale : scale,
     scaleY: -scale,
-    valuesByName: new Map(),
     original: null,
   };
   if (originalPoints) {
-    frame.original = {...frame, imagePoints: originalPoints, valuesByName: new Map()};
-  }
-  for (const code in carriedPoints) {
-    frame.valuesByName.set(code, toAnatomicalPoint(carriedPoints[code], frame));
+    frame.original = {...frame, imagePoints: originalPoints, carriedPoints: {}};
   }
   return frame;
 }

@@ -1,10 +1,10 @@
 // Compiles a JSON formula to a tree of nodes. `node.evaluateFormula(frame)` returns the node's value,
 // or null when an input is missing or degenerate.
 //
-// An operation has `getInputs(formula)`, which lists its sub-formulas, and `compute(inputValues, formula, frame)`,
-// which is called only with non-null values. A node inherits each `needs…` flag from its inputs unless its operation
-// sets it.
-import {readLandmark} from './anatomicalFrame';
+// An operation has `getInputs(formula)`, which lists its sub-formulas, and `compute(...inputValues)`, which is called
+// only with non-null values. One that reads other fields of its formula has `createCompute(formula)` instead. A node
+// inherits each `needs…` flag from its inputs unless its operation sets it.
+import {readCarriedPoint, readLandmark} from './anatomicalFrame';
 import {CONSTRUCTION_OPERATIONS} from './constructionOperations';
 import {VALUE_OPERATIONS} from './valueOperations';
 
@@ -29,28 +29,42 @@ function createNode({type, yields = 'number', name = null, inputs, evaluateFormu
   };
 }
 
+/** Caches the result of `evaluate` for the latest frame, because the formulas of a case share their named inputs. */
+function memoizeLatestFrame(evaluate) {
+  let latestFrame = null;
+  let latestValue = null;
+  return (frame) => {
+    if (frame !== latestFrame) {
+      latestValue = evaluate(frame);
+      latestFrame = frame;
+    }
+    return latestValue;
+  };
+}
+
 function compileLandmark(code) {
-  const evaluateFormula = (frame) => readLandmark(code, frame);
   return createNode({
     type: 'landmark',
     yields: 'point',
     name: code,
     inputs: [],
-    evaluateFormula,
+    evaluateFormula: memoizeLatestFrame((frame) => readLandmark(code, frame)),
     landmarkCodes: [code],
   });
 }
 
-/** Wraps `input` so that it is computed once per frame, however many formulas refer to `name`. */
+function compileTypedValue({name, defaultValue = null}) {
+  const evaluateFormula = ({typedValues}) => (Number.isFinite(typedValues[name]) ? typedValues[name] : defaultValue);
+  return createNode({type: 'typedValue', inputs: [], evaluateFormula, typedValueNames: [name]});
+}
+
+/** Wraps `input`, the formula of `name`. A point that a simulated case carries replaces its construction. */
 function compileNamed(name, input) {
-  const evaluateFormula = (frame) => {
-    let value = frame.valuesByName.get(name);
-    if (value === undefined) {
-      value = input.evaluateFormula(frame);
-      frame.valuesByName.set(name, value);
-    }
-    return value;
-  };
+  const evaluateFormula = memoizeLatestFrame(
+    input.yields === 'point'
+      ? (frame) => readCarriedPoint(name, frame) ?? input.evaluateFormula(frame)
+      : input.evaluateFormula,
+  );
   return createNode({type: 'named', yields: input.yields, name, inputs: [input], evaluateFormula});
 }
 
@@ -60,25 +74,31 @@ function compileOriginal(input) {
   return createNode({type: 'original', yields: input.yields, inputs: [input], evaluateFormula});
 }
 
+/** Most operations have two inputs. Passing them without an array is much faster in an interpreter such as Hermes. */
+function createPairEvaluator(compute, [{evaluateFormula: evaluateFirst}, {evaluateFormula: evaluateSecond}]) {
+  return (frame) => {
+    const first = evaluateFirst(frame);
+    const second = evaluateSecond(frame);
+    return first === null || second === null ? null : compute(first, second);
+  };
+}
+
+function createListEvaluator(compute, inputs) {
+  return (frame) => {
+    const values = inputs.map((input) => input.evaluateFormula(frame));
+    return values.includes(null) ? null : compute(...values);
+  };
+}
+
 function compileOperation(formula, compile) {
   const operation = OPERATIONS[formula.type];
   if (!operation) {
     throw new Error(`Unknown formula type "${formula.type}"`);
   }
-  const {getInputs, compute, ...traits} = operation;
+  const {getInputs, createCompute, compute = createCompute(formula), ...traits} = operation;
   const inputs = getInputs(formula).map(compile);
-  const evaluateFormula = (frame) => {
-    const values = new Array(inputs.length);
-    for (let index = 0; index < inputs.length; index++) {
-      values[index] = inputs[index].evaluateFormula(frame);
-      if (values[index] === null) {
-        return null;
-      }
-    }
-    return compute(values, formula, frame);
-  };
-  const typedValueNames = formula.type === 'typedValue' ? [formula.name] : undefined;
-  return createNode({...traits, type: formula.type, inputs, evaluateFormula, typedValueNames});
+  const createEvaluator = inputs.length === 2 ? createPairEvaluator : createListEvaluator;
+  return createNode({...traits, type: formula.type, inputs, evaluateFormula: createEvaluator(compute, inputs)});
 }
 
 /**
@@ -105,6 +125,9 @@ export function createFormulaCompiler(formulasByName) {
     }
     if (Array.isArray(formula)) {
       return compileOperation({type: 'line', points: formula}, compileFormula);
+    }
+    if (formula.type === 'typedValue') {
+      return compileTypedValue(formula);
     }
     return formula.type === 'original'
       ? compileOriginal(compileFormula(formula.of))

@@ -20,7 +20,7 @@ function createShortLine(start, direction) {
 }
 
 /** Returns the line with the mean direction of two lines, starting midway between their starts. */
-function createMeanLine([first, second]) {
+function createMeanLine(first, second) {
   const firstDirection = normalizeVector(getDirection(first));
   const secondDirection = normalizeVector(getDirection(second));
   if (firstDirection === null || secondDirection === null) {
@@ -31,7 +31,7 @@ function createMeanLine([first, second]) {
 }
 
 /** Returns the centre of the rectangle that is aligned with `axis` and has one of the four points on each side. */
-function findRectangleCenter([front, back, top, bottom, axis]) {
+function findRectangleCenter(front, back, top, bottom, axis) {
   return projectOntoLine(findMidpoint(front, back), createLine(findMidpoint(top, bottom), getDirection(axis)));
 }
 
@@ -39,17 +39,17 @@ export const CONSTRUCTION_OPERATIONS = {
   midpoint: {
     yields: 'point',
     getInputs: ({points}) => points,
-    compute: ([first, second]) => findMidpoint(first, second),
+    compute: findMidpoint,
   },
   intersection: {
     yields: 'point',
     getInputs: ({first, second}) => [first, second],
-    compute: ([first, second]) => intersectLines(first, second),
+    compute: intersectLines,
   },
   foot: {
     yields: 'point',
     getInputs: ({point, line}) => [point, line],
-    compute: ([point, line]) => projectOntoLine(point, line),
+    compute: projectOntoLine,
   },
   rectangleCenter: {
     yields: 'point',
@@ -59,28 +59,28 @@ export const CONSTRUCTION_OPERATIONS = {
   convergenceCenter: {
     yields: 'point',
     getInputs: ({convergence}) => [convergence],
-    compute: ([convergence]) => convergence.center,
+    compute: (convergence) => convergence.center,
   },
   convergence: {
     yields: 'convergence',
     getInputs: ({baseline, lines}) => [baseline, ...lines],
-    compute: (lines) => fitConvergence(lines, lines[0]),
+    compute: (baseline, ...lines) => fitConvergence([baseline, ...lines], baseline),
   },
   line: {
     yields: 'line',
     getInputs: ({points}) => points,
-    compute: ([start, end]) => ({start, end}),
+    compute: (start, end) => ({start, end}),
   },
   parallel: {
     yields: 'line',
     getInputs: ({through, to}) => [through, to],
-    compute: ([point, line]) => createLine(point, getDirection(line)),
+    compute: (point, line) => createLine(point, getDirection(line)),
   },
   perpendicular: {
     yields: 'line',
     needsFacing: true,
     getInputs: ({through, to}) => [through, to],
-    compute: ([point, line]) => createShortLine(point, rotateQuarterTurn(getDirection(line))),
+    compute: (point, line) => createShortLine(point, rotateQuarterTurn(getDirection(line))),
   },
   meanLine: {
     yields: 'line',
@@ -92,6 +92,6 @@ export const CONSTRUCTION_OPERATIONS = {
     needsFacing: true,
     needsNaturalHeadPosition: true,
     getInputs: ({through}) => [through],
-    compute: ([point], {direction}) => createShortLine(point, IMAGE_AXES[direction]),
+    createCompute: (formula) => (point) => createShortLine(point, IMAGE_AXES[formula.direction]),
   },
 };

@@ -63,8 +63,8 @@ export function createMeasurementEngine({definitions, constructions, meanShape})
   function measureCase(tracedCase, ids = allIds) {
     const frame = getFrame(tracedCase);
     const values = {};
-    for (const id of ids) {
-      values[id] = evaluateMeasurement(compileMeasurement(id), frame);
+    for (let index = 0; index < ids.length; index += 1) {
+      values[ids[index]] = evaluateMeasurement(compileMeasurement(ids[index]), frame);
     }
     return values;
   }

@@ -8,38 +8,51 @@ const MIN_AREA_RATIO = 0.5;
 
 /** Returns the centred sums of products of the mean shape's coordinates (u, v) and the image's (x, y). */
 function computeScatter(points, meanShape) {
-  const sum = {u: 0, v: 0, x: 0, y: 0, uu: 0, uv: 0, vv: 0, ux: 0, uy: 0, vx: 0, vy: 0, squares: 0};
+  // An interpreter adds to local variables much faster than to the fields of an object.
   let count = 0;
+  let sumU = 0;
+  let sumV = 0;
+  let sumX = 0;
+  let sumY = 0;
+  let sumUU = 0;
+  let sumUV = 0;
+  let sumVV = 0;
+  let sumUX = 0;
+  let sumUY = 0;
+  let sumVX = 0;
+  let sumVY = 0;
+  let sumImageSquares = 0;
   for (const code in points) {
     const meanPoint = meanShape[code];
-    if (meanPoint && points[code]) {
+    const point = points[code];
+    if (meanPoint && point) {
       const {x: u, y: v} = meanPoint;
-      const {x, y} = points[code];
+      const {x, y} = point;
       count += 1;
-      sum.u += u;
-      sum.v += v;
-      sum.x += x;
-      sum.y += y;
-      sum.uu += u * u;
-      sum.uv += u * v;
-      sum.vv += v * v;
-      sum.ux += u * x;
-      sum.uy += u * y;
-      sum.vx += v * x;
-      sum.vy += v * y;
-      sum.squares += x * x + y * y;
+      sumU += u;
+      sumV += v;
+      sumX += x;
+      sumY += y;
+      sumUU += u * u;
+      sumUV += u * v;
+      sumVV += v * v;
+      sumUX += u * x;
+      sumUY += u * y;
+      sumVX += v * x;
+      sumVY += v * y;
+      sumImageSquares += x * x + y * y;
     }
   }
   const centerSum = (productSum, firstSum, secondSum) => (count < 2 ? 0 : productSum - (firstSum * secondSum) / count);
   return {
-    uu: centerSum(sum.uu, sum.u, sum.u),
-    uv: centerSum(sum.uv, sum.u, sum.v),
-    vv: centerSum(sum.vv, sum.v, sum.v),
-    ux: centerSum(sum.ux, sum.u, sum.x),
-    uy: centerSum(sum.uy, sum.u, sum.y),
-    vx: centerSum(sum.vx, sum.v, sum.x),
-    vy: centerSum(sum.vy, sum.v, sum.y),
-    imageTotal: centerSum(sum.squares, sum.x, sum.x) + centerSum(0, sum.y, sum.y),
+    uu: centerSum(sumUU, sumU, sumU),
+    uv: centerSum(sumUV, sumU, sumV),
+    vv: centerSum(sumVV, sumV, sumV),
+    ux: centerSum(sumUX, sumU, sumX),
+    uy: centerSum(sumUY, sumU, sumY),
+    vx: centerSum(sumVX, sumV, sumX),
+    vy: centerSum(sumVY, sumV, sumY),
+    imageTotal: centerSum(sumImageSquares, sumX, sumX) + centerSum(0, sumY, sumY),
   };
 }
 

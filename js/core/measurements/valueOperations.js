@@ -12,30 +12,30 @@ function defineAngleOperation(measureVectorAngle, needsFacing) {
   return {
     needsFacing,
     getInputs: ({from, to}) => [from, to],
-    compute: ([from, to]) => measureVectorAngle(getDirection(from), getDirection(to)),
+    compute: (from, to) => measureVectorAngle(getDirection(from), getDirection(to)),
   };
 }
 
-function measureSeparation([first, second]) {
+function measureSeparation(first, second) {
   const distance = measureDistance(first, second);
   return distance < EPSILON ? null : distance;
 }
 
-function measurePointToLine([point, line], {positiveSide}) {
-  const distance = measureSignedDistance(point, line);
-  return distance === null ? null : distance * SIDE_SIGNS[positiveSide];
+function createPointToLine({positiveSide}) {
+  const sign = SIDE_SIGNS[positiveSide];
+  return (point, line) => {
+    const distance = measureSignedDistance(point, line);
+    return distance === null ? null : distance * sign;
+  };
 }
 
-function computeWeightedSum(terms, {weights, constant = 0}) {
-  return terms.reduce((total, term, index) => total + term * (weights?.[index] ?? 1), constant);
+function createWeightedSum({weights, constant = 0}) {
+  return (...terms) => terms.reduce((total, term, index) => total + term * (weights?.[index] ?? 1), constant);
 }
 
-function computeRatio([numerator, denominator], {factor = 1, minDenominator = -Infinity}) {
-  return Math.abs(denominator) < EPSILON || denominator < minDenominator ? null : (factor * numerator) / denominator;
-}
-
-function readTypedValue(inputs, {name, defaultValue = null}, frame) {
-  return Number.isFinite(frame.typedValues[name]) ? frame.typedValues[name] : defaultValue;
+function createRatio({factor = 1, minDenominator = -Infinity}) {
+  return (numerator, denominator) =>
+    Math.abs(denominator) < EPSILON || denominator < minDenominator ? null : (factor * numerator) / denominator;
 }
 
 export const VALUE_OPERATIONS = {
@@ -51,43 +51,39 @@ export const VALUE_OPERATIONS = {
     needsCalibration: true,
     needsFacing: true,
     getInputs: ({point, line}) => [point, line],
-    compute: measurePointToLine,
+    createCompute: createPointToLine,
   },
   projection: {
     needsCalibration: true,
     getInputs: ({from, to, axis}) => [from, to, axis],
-    compute: ([from, to, axis]) => measureProjection(subtractVectors(to, from), getDirection(axis)),
+    compute: (from, to, axis) => measureProjection(subtractVectors(to, from), getDirection(axis)),
   },
   circumradius: {
     needsCalibration: true,
     getInputs: ({points}) => points,
-    compute: ([first, second, third]) => findCircumcircle(first, second, third)?.radius ?? null,
+    compute: (first, second, third) => findCircumcircle(first, second, third)?.radius ?? null,
   },
   arcOffset: {
     needsCalibration: true,
     getInputs: ({point, arcThrough, convergence}) => [point, arcThrough, convergence],
-    compute: ([point, arcPoint, convergence]) => measureArcOffset(point, arcPoint, convergence),
+    compute: measureArcOffset,
   },
   sum: {
     getInputs: ({terms}) => terms,
-    compute: computeWeightedSum,
+    createCompute: createWeightedSum,
   },
   difference: {
     getInputs: ({terms}) => terms,
-    compute: ([minuend, subtrahend]) => minuend - subtrahend,
+    compute: (minuend, subtrahend) => minuend - subtrahend,
   },
   ratio: {
     // The scale cancels, so a ratio of two lengths needs no calibration.
     needsCalibration: false,
     getInputs: ({numerator, denominator}) => [numerator, denominator],
-    compute: computeRatio,
+    createCompute: createRatio,
   },
   minimum: {
     getInputs: ({terms}) => terms,
-    compute: (terms) => Math.min(...terms),
-  },
-  typedValue: {
-    getInputs: () => [],
-    compute: readTypedValue,
+    compute: Math.min,
   },
 };
