@@ -21,11 +21,14 @@ function measureError(toAtlas, {source, target}) {
   return measureDistance(applySimilarity(toAtlas, target), source);
 }
 
-/** An outlier costs 1, however far off it is, so that a few misplaced points cannot pull the alignment. */
-function computeCost(toAtlas, pairs) {
+/**
+ * An outlier costs 1, however far off it is, so that a few misplaced points cannot pull the alignment. The sum stops
+ * once it reaches `maxCost`.
+ */
+function computeCost(toAtlas, pairs, maxCost) {
   let cost = (INVERTED_COST * (1 - toAtlas.cosine / getSimilarityScale(toAtlas))) / 2;
-  for (const pair of pairs) {
-    cost += Math.min(1, measureError(toAtlas, pair) / INLIER_LIMIT_MM) ** 2;
+  for (let index = 0; index < pairs.length && cost < maxCost; index++) {
+    cost += Math.min(1, measureError(toAtlas, pairs[index]) / INLIER_LIMIT_MM) ** 2;
   }
   return cost;
 }
@@ -43,7 +46,18 @@ function listCandidates(atlas, codes, points, isMirrored) {
     .flatMap((first, index) => seeds.slice(index + 1).map((second) => fitSimilarity([first, second])))
     .filter(Boolean)
     .map(invertSimilarity)
-    .map((toAtlas) => ({isMirrored, pairs, toAtlas, cost: computeCost(toAtlas, scoredPairs)}));
+    .map((toAtlas) => ({isMirrored, pairs, scoredPairs, toAtlas}));
+}
+
+function findBestCandidate(candidates) {
+  let best = {cost: Infinity};
+  for (const candidate of candidates) {
+    const cost = computeCost(candidate.toAtlas, candidate.scoredPairs, best.cost);
+    if (cost < best.cost) {
+      best = {...candidate, cost};
+    }
+  }
+  return best;
 }
 
 /**
@@ -59,7 +73,7 @@ export function alignTracing(atlas, points) {
   if (candidates.length === 0) {
     return null;
   }
-  const best = candidates.reduce((lowest, candidate) => (candidate.cost < lowest.cost ? candidate : lowest));
+  const best = findBestCandidate(candidates);
   const {isMirrored} = best;
   const toImage = fitSimilarity(best.pairs.filter((pair) => measureError(best.toAtlas, pair) < INLIER_LIMIT_MM));
   const toAtlas = invertSimilarity(toImage);

@@ -11,9 +11,9 @@ function measureArcLengths(nodes) {
 
 /** Returns `{arcLength, offset}` for each node with an offset. A closed outline repeats the last and the first. */
 function listKeys({nodes, isClosed}, arcLengths, offsets) {
-  const keys = nodes.flatMap(({code}, index) =>
-    code && offsets[code] ? [{arcLength: arcLengths[index], offset: offsets[code]}] : [],
-  );
+  const keys = nodes
+    .map(({code}, index) => code && offsets[code] && {arcLength: arcLengths[index], offset: offsets[code]})
+    .filter(Boolean);
   if (!isClosed || keys.length === 0) {
     return keys;
   }

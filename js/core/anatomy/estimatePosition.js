@@ -26,8 +26,9 @@ function getNeighbors(atlas, anchor) {
       .filter((code) => atlas.anchors[code] !== anchor)
       .map((code) => {
         const source = atlas.anchors[code];
-        const squaredDistance = (source.x - anchor.x) ** 2 + (source.y - anchor.y) ** 2;
-        return {code, source, weight: getGroupWeight(anchor, source) / (squaredDistance + SOFTENING_MM ** 2)};
+        const x = source.x - anchor.x;
+        const y = source.y - anchor.y;
+        return {code, source, weight: getGroupWeight(anchor, source) / (x * x + y * y + SOFTENING_MM * SOFTENING_MM)};
       });
     neighbors.sort((first, second) => second.weight - first.weight);
     neighborsByAnchor.set(anchor, neighbors);
@@ -41,12 +42,12 @@ function getNeighbors(atlas, anchor) {
  */
 function fitLocalSimilarity(atlas, anchor, positions) {
   const pairs = [];
-  for (const {code, source, weight} of getNeighbors(atlas, anchor)) {
-    if (positions[code]) {
-      pairs.push({source, target: positions[code], weight});
-    }
-    if (pairs.length === NEIGHBOR_COUNT) {
-      break;
+  const neighbors = getNeighbors(atlas, anchor);
+  for (let index = 0; index < neighbors.length && pairs.length < NEIGHBOR_COUNT; index++) {
+    const neighbor = neighbors[index];
+    const target = positions[neighbor.code];
+    if (target) {
+      pairs.push({source: neighbor.source, target, weight: neighbor.weight});
     }
   }
   return pairs.length > 0 ? fitSimilarity(pairs, STIFFNESS_RADIUS_MM) : IDENTITY;

@@ -1,3 +1,4 @@
+import {measureDistance} from '../geometry/vectors';
 import {estimatePosition} from './estimatePosition';
 import {isSelfCrossing} from './isSelfCrossing';
 import {pinOutline} from './pinOutline';
@@ -9,6 +10,8 @@ const FINE_WARP_RADII_MM = [20, 10, 6, 4, 3];
 const BONE_STIFFNESS_RADIUS_MM = 15;
 const TOOTH_STIFFNESS_RADIUS_MM = 1;
 const ESTIMATED_TOOTH_WEIGHT = 0.03;
+// Pinning by less than this cannot make the sides of a structure cross, so the costly test for it is skipped.
+const MAX_SAFE_PIN_MM = 0.25;
 
 function isAnyPlaced(structure, placed) {
   return structure.landmarkCodes.some((code) => placed[code]);
@@ -36,6 +39,12 @@ function getTargets(atlas, structure, placed, getPosition) {
   return Object.fromEntries(codes.map((code) => [code, getPosition(code)]));
 }
 
+function isNearTargets({nodes}, targets) {
+  return nodes.every(
+    (node) => !node.code || !targets[node.code] || measureDistance(node, targets[node.code]) < MAX_SAFE_PIN_MM,
+  );
+}
+
 /**
  * Returns `structure` bent through `targets`. Pinning moves the two sides of a thin part separately; where that makes
  * them cross, a finer warp carries them together. Targets that still make it cross contradict each other, and the
@@ -47,7 +56,7 @@ function fitStructure(atlas, structure, targets, toothSimilarity) {
   const warpStructure = (radii) => ({...structure, nodes: warpNodes(structure.nodes, similarity, controls, radii)});
   const smooth = warpStructure(structure.isTooth ? [] : BONE_WARP_RADII_MM);
   const pinned = pinOutline(smooth, targets, atlas.slidingCodes);
-  if (controls.length < 2 || !isSelfCrossing(pinned)) {
+  if (isNearTargets(smooth, targets) || !isSelfCrossing(pinned)) {
     return pinned;
   }
   const finelyPinned = pinOutline(warpStructure(FINE_WARP_RADII_MM), targets, atlas.slidingCodes);

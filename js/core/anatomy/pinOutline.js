@@ -1,7 +1,7 @@
 import {clampNumber} from '../geometry/scalars';
 import {EPSILON, measureDistance, subtractVectors} from '../geometry/vectors';
 import {displaceOutline} from './displaceOutline';
-import {evaluateCurve, getCurves} from './spline';
+import {evaluateCurve, getCurve} from './spline';
 
 // A free node this close to an inserted one, as a share of their chord, would put a kink in the outline.
 const MERGE_FRACTION = 0.4;
@@ -17,7 +17,9 @@ function findNearestChord({nodes, isClosed}, target) {
     const x = target.x - start.x;
     const y = target.y - start.y;
     const fraction = clampNumber((x * chordX + y * chordY) / (chordX * chordX + chordY * chordY + EPSILON), 0, 1);
-    const squaredDistance = (x - fraction * chordX) ** 2 + (y - fraction * chordY) ** 2;
+    const gapX = x - fraction * chordX;
+    const gapY = y - fraction * chordY;
+    const squaredDistance = gapX * gapX + gapY * gapY;
     if (squaredDistance < nearest.squaredDistance) {
       nearest = {squaredDistance, index, fraction};
     }
@@ -28,7 +30,7 @@ function findNearestChord({nodes, isClosed}, target) {
 /** Returns `structure` with a node for `code` where its outline passes closest to `target`. */
 function insertNode(structure, code, target) {
   const {index, fraction} = findNearestChord(structure, target);
-  const curve = getCurves(structure)[index];
+  const curve = getCurve(structure, index);
   const inserted = {...evaluateCurve(curve, fraction), isCorner: false, code};
   const mergeDistance = MERGE_FRACTION * measureDistance(curve.start, curve.end);
   const isMerged = (node) =>

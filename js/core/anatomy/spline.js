@@ -1,15 +1,22 @@
 // A structure's outline is a cubic spline through its `nodes`, `{x, y, isCorner}`, and may be closed.
 import {EPSILON, measureDistance} from '../geometry/vectors';
 
-/** Returns the unit tangent at `node` of the circle through three nodes, or null where the outline has no tangent. */
-function findTangent(previous, node, next) {
+/** Returns the unit tangent of the circle through node `index` and its neighbours, or null at a corner or an end. */
+function findTangent({nodes, isClosed}, index) {
+  const node = nodes[index];
+  const previous = nodes[isClosed ? (index + nodes.length - 1) % nodes.length : index - 1];
+  const next = nodes[isClosed ? (index + 1) % nodes.length : index + 1];
   if (!previous || !next || node.isCorner) {
     return null;
   }
-  const incomingWeight = (next.x - node.x) ** 2 + (next.y - node.y) ** 2;
-  const outgoingWeight = (node.x - previous.x) ** 2 + (node.y - previous.y) ** 2;
-  const x = (node.x - previous.x) * incomingWeight + (next.x - node.x) * outgoingWeight;
-  const y = (node.y - previous.y) * incomingWeight + (next.y - node.y) * outgoingWeight;
+  const incomingX = node.x - previous.x;
+  const incomingY = node.y - previous.y;
+  const outgoingX = next.x - node.x;
+  const outgoingY = next.y - node.y;
+  const incomingWeight = outgoingX * outgoingX + outgoingY * outgoingY;
+  const outgoingWeight = incomingX * incomingX + incomingY * incomingY;
+  const x = incomingX * incomingWeight + outgoingX * outgoingWeight;
+  const y = incomingY * incomingWeight + outgoingY * outgoingWeight;
   const length = Math.sqrt(x * x + y * y);
   return length < EPSILON ? null : {x: x / length, y: y / length};
 }
@@ -18,17 +25,27 @@ function findControlPoint(node, tangent, offset) {
   return tangent ? {x: node.x + tangent.x * offset, y: node.y + tangent.y * offset} : node;
 }
 
-/** Returns the outline as Bézier curves `{start, startControl, endControl, end}`; curve i starts at node i. */
-export function getCurves({nodes, isClosed}) {
-  const getNode = (index) => nodes[isClosed ? (index + nodes.length) % nodes.length : index];
-  const tangents = nodes.map((node, index) => findTangent(getNode(index - 1), node, getNode(index + 1)));
+function createCurve(start, startTangent, end, endTangent) {
+  // A third of the chord keeps a curve from looping, however unevenly the nodes are spaced.
+  const offset = measureDistance(start, end) / 3;
+  const startControl = findControlPoint(start, startTangent, offset);
+  return {start, startControl, endControl: findControlPoint(end, endTangent, -offset), end};
+}
+
+/** Returns the Bézier curve `{start, startControl, endControl, end}` of `structure` that starts at node `index`. */
+export function getCurve(structure, index) {
+  const {nodes} = structure;
+  const endIndex = (index + 1) % nodes.length;
+  return createCurve(nodes[index], findTangent(structure, index), nodes[endIndex], findTangent(structure, endIndex));
+}
+
+/** Returns every curve of `structure`, in the order of its nodes. */
+export function getCurves(structure) {
+  const {nodes, isClosed} = structure;
+  const tangents = nodes.map((node, index) => findTangent(structure, index));
   return (isClosed ? nodes : nodes.slice(0, -1)).map((start, index) => {
     const endIndex = (index + 1) % nodes.length;
-    const end = nodes[endIndex];
-    // A third of the chord keeps a curve from looping, however unevenly the nodes are spaced.
-    const offset = measureDistance(start, end) / 3;
-    const startControl = findControlPoint(start, tangents[index], offset);
-    return {start, startControl, endControl: findControlPoint(end, tangents[endIndex], -offset), end};
+    return createCurve(start, tangents[index], nodes[endIndex], tangents[endIndex]);
   });
 }
 
@@ -50,6 +67,12 @@ export function evaluateCurve({start, startControl, endControl, end}, fraction) 
 /** Returns the outline as a polyline with `stepCount` steps per curve. A closed one repeats its first point. */
 export function sampleOutline(structure, stepCount = 8) {
   const curves = getCurves(structure);
-  const fractions = Array.from({length: stepCount}, (_, index) => (index + 1) / stepCount);
-  return [curves[0].start, ...curves.flatMap((curve) => fractions.map((fraction) => evaluateCurve(curve, fraction)))];
+  const samples = [curves[0].start];
+  for (const curve of curves) {
+    for (let step = 1; step < stepCount; step++) {
+      samples.push(evaluateCurve(curve, step / stepCount));
+    }
+    samples.push(curve.end);
+  }
+  return samples;
 }

@@ -17,38 +17,57 @@ const RING_CLEARANCE = 4;
 const STROKE_SAMPLE_SPACING = 12;
 const MAX_SAMPLES_PER_STROKE = 60;
 const MIN_LEADER_LENGTH = 6;
+const STROKE_BOX_SIZE = 4;
 
 function sampleStroke(length, getPoint) {
   const stepCount = clampNumber(Math.ceil(length / STROKE_SAMPLE_SPACING), 1, MAX_SAMPLES_PER_STROKE);
-  return Array.from({length: stepCount + 1}, (unused, index) => createBox(getPoint(index / stepCount), 4, 4));
-}
-
-/** Returns small boxes along the lines and arcs of `drawing`. */
-function sampleStrokes({lines, arcs}) {
-  return [
-    ...lines.flatMap(({start, end}) =>
-      sampleStroke(measureDistance(start, end), (fraction) => interpolatePoints(start, end, fraction)),
-    ),
-    ...arcs.flatMap((arc) =>
-      sampleStroke(arc.radius * toRadians(Math.abs(arc.sweepAngle)), (fraction) => findArcPoint(arc, fraction)),
-    ),
-  ];
-}
-
-/** Returns the label of `request` with the first of `texts` that has room among `occupiedBoxes`, or null. */
-function fitLabel(request, texts, occupiedBoxes, {viewport, textScale}) {
-  const {fontSize, height, padding, gaps} = LABEL_KINDS[request.kind];
-  const anchor = clampPoint(request.anchor, viewport, 0);
-  for (const text of texts) {
-    const size = {width: (estimateTextWidth(text, fontSize) + 2 * padding) * textScale, height: height * textScale};
-    const reach = createBox(anchor, 2 * (gaps.at(-1) + size.width), 2 * (gaps.at(-1) + size.height));
-    const obstacles = occupiedBoxes.filter((box) => doBoxesOverlap(box, reach));
-    const [placedLabel] = placeLabels([{...size, gaps, anchor}], {viewport, obstacles});
-    if (placedLabel) {
-      return {...request, ...placedLabel.box, text, fontSize: fontSize * textScale};
-    }
+  const boxes = [];
+  for (let step = 0; step <= stepCount; step++) {
+    boxes.push(createBox(getPoint(step / stepCount), STROKE_BOX_SIZE, STROKE_BOX_SIZE));
   }
-  return null;
+  return boxes;
+}
+
+/** Returns small boxes along the lines and arcs of `drawings`. A plane that several of them share is sampled once. */
+function sampleStrokes(drawings) {
+  const lines = drawings.flatMap((drawing) => drawing.lines);
+  const distinctLines = new Map(lines.map((line) => [buildPolylineData([line.start, line.end]), line]));
+  const lineBoxes = [...distinctLines.values()].map(({start, end}) =>
+    sampleStroke(measureDistance(start, end), (fraction) => interpolatePoints(start, end, fraction)),
+  );
+  const arcBoxes = drawings
+    .flatMap((drawing) => drawing.arcs)
+    .map((arc) =>
+      sampleStroke(arc.radius * toRadians(Math.abs(arc.sweepAngle)), (fraction) => findArcPoint(arc, fraction)),
+    );
+  return [...lineBoxes, ...arcBoxes].flat();
+}
+
+function measureLabel(kind, text, textScale) {
+  const {fontSize, height, padding} = LABEL_KINDS[kind];
+  return {width: (estimateTextWidth(text, fontSize) + 2 * padding) * textScale, height: height * textScale};
+}
+
+/** Returns the label of `request` where it is clear of `occupiedBoxes` and, if possible, of the other boxes; or null. */
+function fitLabel(request, {occupiedBoxes, lineBoxes, outlineBoxes}, {viewport, textScale}) {
+  const {kind, text, shortText, mayCover = 'anything'} = request;
+  const {fontSize, gaps} = LABEL_KINDS[kind];
+  const anchor = clampPoint(request.anchor, viewport, 0);
+  const {width, height} = measureLabel(kind, text, textScale);
+  const reach = createBox(anchor, 2 * (gaps.at(-1) + width), 2 * (gaps.at(-1) + height));
+  const [occupied, lines, outline] = [occupiedBoxes, lineBoxes, outlineBoxes].map((boxes) =>
+    boxes.filter((box) => doBoxesOverlap(box, reach)),
+  );
+  const placeText = (labelText, obstacles) => {
+    const [placed] = placeLabels([{...measureLabel(kind, labelText, textScale), gaps, anchor}], {viewport, obstacles});
+    return placed ? {...request, ...placed.box, text: labelText, fontSize: fontSize * textScale} : null;
+  };
+  const everyBox = [...occupied, ...lines, ...outline];
+  const clearLabel = placeText(text, everyBox) ?? (shortText ? placeText(shortText, everyBox) : null);
+  if (clearLabel || mayCover === 'nothing') {
+    return clearLabel;
+  }
+  return placeText(shortText ?? text, mayCover === 'lines' ? [...occupied, ...outline] : occupied);
 }
 
 /**
@@ -60,16 +79,10 @@ function fitLabel(request, texts, occupiedBoxes, {viewport, textScale}) {
 export function placeTracingLabels(requests, {viewport, rings, drawings, outlinePoints, obstacles, textScale}) {
   const occupiedBoxes = [...obstacles, ...rings.map((ring) => createBox(ring, 2 * RING_CLEARANCE, 2 * RING_CLEARANCE))];
   const outlineBoxes = outlinePoints.map((point) => createBox(point, 2, 2));
-  const strokeBoxes = [...drawings.flatMap(sampleStrokes), ...outlineBoxes];
-  const protectedBoxes = {nothing: strokeBoxes, lines: outlineBoxes, anything: []};
-  const frame = {viewport, textScale};
+  const lineBoxes = sampleStrokes(drawings);
   const labels = [];
   for (const request of requests.filter(({kind, anchor}) => kind === 'selected' || containsPoint(viewport, anchor))) {
-    const {text, shortText, mayCover = 'anything'} = request;
-    const texts = shortText ? [text, shortText] : [text];
-    const label =
-      fitLabel(request, texts, [...occupiedBoxes, ...strokeBoxes], frame) ??
-      fitLabel(request, texts.slice(-1), [...occupiedBoxes, ...protectedBoxes[mayCover]], frame);
+    const label = fitLabel(request, {occupiedBoxes, lineBoxes, outlineBoxes}, {viewport, textScale});
     if (label) {
       occupiedBoxes.push(label);
       labels.push(label);
