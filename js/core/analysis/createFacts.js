@@ -1,4 +1,4 @@
-import {countVotes} from '../conclusions/countVotes';
+import {countVotes, listBlockingMemberIds, listMemberIds} from '../conclusions/countVotes';
 import {findMatchingRule} from '../conclusions/rules';
 import {memoizeById} from '../measurements/memoizeById';
 import {ADULT_AGE_YEARS} from '../norms/compileNorms';
@@ -15,7 +15,7 @@ const parseFactId = memoizeById((factId) => {
 const INPUT_READERS = {
   measurement: () => [],
   derived: (derived) => derived.inputs,
-  vote: (vote) => vote.families.flatMap((family) => family.members),
+  vote: listMemberIds,
   criterion: (criterion) => criterion.requiredFactIds,
 };
 
@@ -46,6 +46,7 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
 
   const getValue = memoizeById(calculateValue, roundMeasuredValues(system.rows, measured.values));
   const getRow = memoizeById(calculateRow);
+  const getBlockingRows = memoizeById(findBlockingRows);
 
   function getDefinition(factId) {
     const fact = system.factsById.get(factId);
@@ -87,14 +88,17 @@ export function createFacts(system, tracedCase, measured, {decimalSeparator = '.
   }
 
   /** Returns the n/a rows that make `factId` n/a. */
-  function getBlockingRows(factId) {
+  function findBlockingRows(factId) {
     const {rootId} = parseFactId(factId);
-    if (facts.isAvailable(factId) || !system.factsById.has(rootId)) {
+    const fact = system.factsById.get(rootId);
+    if (!fact || getValue(factId) !== null) {
       return [];
     }
-    return facts.isMeasurement(rootId)
-      ? [getRow(rootId)]
-      : getInputFactIds(system.factsById.get(rootId)).flatMap(getBlockingRows);
+    if (fact.kind === 'measurement') {
+      return [getRow(rootId)];
+    }
+    const inputIds = fact.kind === 'vote' ? listBlockingMemberIds(fact.definition, getRow) : getInputFactIds(fact);
+    return [].concat(...inputIds.map(getBlockingRows));
   }
 
   const facts = {

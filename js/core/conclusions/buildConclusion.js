@@ -9,7 +9,7 @@ export function compileCriterion(definition) {
     id: definition.id,
     topic: definition.topic,
     vote: definition.vote ?? null,
-    unavailableText: definition.unavailableText ?? '',
+    degenerateText: definition.degenerateText ?? null,
     rules,
     requiredFactIds,
     evidence: definition.evidence ?? [],
@@ -46,16 +46,19 @@ function describeVote(voteId, facts) {
 }
 
 function buildUnavailableConclusion(criterion, facts) {
-  const explanation = explainUnavailable(facts.getBlockingRows(criterion.id), facts.landmarkCodes, facts.t);
+  const blockingRows = facts.getBlockingRows(criterion.id);
+  // A criterion that needs any one of its rows names none of them as an input, so its evidence gives the reason.
+  const rows = blockingRows.length > 0 ? blockingRows : criterion.evidence.flatMap(facts.getBlockingRows);
+  const {unavailable = null, text = ''} = explainUnavailable(rows, facts.landmarkCodes, facts.t) ?? {};
   return {
     id: criterion.id,
     topic: criterion.topic,
     isAvailable: false,
     category: null,
     title: facts.t('analysis.notEnoughData'),
-    text: explanation?.text ?? criterion.unavailableText,
+    text: unavailable?.reason === 'degenerate' ? (criterion.degenerateText ?? text) : text,
     evidence: [],
-    unavailable: explanation?.unavailable ?? null,
+    unavailable,
   };
 }
 

@@ -5,6 +5,24 @@ export const VOTE_SIDES = ['high', 'neutral', 'low'];
 const SIDES_BY_FLAG = {above: 'high', normal: 'neutral', below: 'low'};
 const INVERTED_SIDES_BY_FLAG = {above: 'low', normal: 'neutral', below: 'high'};
 
+// Neither more points nor a calibration gives such a row a value.
+const PERMANENT_REASONS = ['notVisible', 'headPosition'];
+
+function hasQuorum({families, quorum}, canVote) {
+  const hasVoter = (family) => family.members.some(canVote);
+  return (
+    families.filter(hasVoter).length >= quorum && families.every((family) => !family.isRequired || hasVoter(family))
+  );
+}
+
+export const listMemberIds = (vote) => vote.families.flatMap((family) => family.members);
+
+/** Returns the members that explain an n/a `vote`, without the permanently n/a ones if the rest can reach a quorum. */
+export function listBlockingMemberIds(vote, getRow) {
+  const isObtainable = (id) => !PERMANENT_REASONS.includes(getRow(id).unavailable?.reason);
+  return hasQuorum(vote, isObtainable) ? listMemberIds(vote).filter(isObtainable) : listMemberIds(vote);
+}
+
 function castBallots(family, invertedIds, getRow) {
   const rows = family.members.map(getRow).filter((row) => row.flag in SIDES_BY_FLAG);
   return rows.map((row) => ({
@@ -20,13 +38,13 @@ function castBallots(family, invertedIds, getRow) {
  * Returns null with fewer than `quorum` families or without a required one. Otherwise returns `ballots`, each
  * member's side under its id, and `highShare`, `highCount` and `highNames`, and the same for `neutral` and `low`.
  */
-export function countVotes({families, quorum, inverted = []}, {getRow, t}) {
-  const ballotsByFamily = families.map((family) => castBallots(family, inverted, getRow));
-  const votingFamilies = ballotsByFamily.filter((ballots) => ballots.length > 0);
-  const lacksRequiredFamily = families.some((family, index) => family.isRequired && !ballotsByFamily[index].length);
-  if (votingFamilies.length < quorum || lacksRequiredFamily) {
+export function countVotes(vote, {getRow, t}) {
+  if (!hasQuorum(vote, (id) => getRow(id).flag in SIDES_BY_FLAG)) {
     return null;
   }
+  const {families, inverted = []} = vote;
+  const ballotsByFamily = families.map((family) => castBallots(family, inverted, getRow));
+  const votingFamilies = ballotsByFamily.filter((ballots) => ballots.length > 0);
   // Weights are integers over a common denominator, so a share of exactly 1/3 equals the limit 1 / 3.
   const denominator = votingFamilies.reduce((product, ballots) => product * ballots.length, 1);
   const sumWeights = (ballots) =>

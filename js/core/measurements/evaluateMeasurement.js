@@ -26,10 +26,11 @@ export function findUnavailableReason(node, frame, notSimulatedCodes = []) {
     return null;
   }
   const isMissing = (code) => readLandmark(code, frame) === null;
+  const missingCodes = node.landmarkCodes.filter(isMissing);
   const landmarkReasons = [
-    {reason: 'notSimulated', landmarkCodes: node.landmarkCodes.filter((code) => notSimulatedCodes.includes(code))},
-    {reason: 'notVisible', landmarkCodes: node.landmarkCodes.filter((code) => frame.notVisibleCodes.includes(code))},
-    {reason: 'missing', landmarkCodes: node.landmarkCodes.filter(isMissing)},
+    {reason: 'notSimulated', landmarkCodes: missingCodes.filter((code) => notSimulatedCodes.includes(code))},
+    {reason: 'notVisible', landmarkCodes: missingCodes.filter((code) => frame.notVisibleCodes.includes(code))},
+    {reason: 'missing', landmarkCodes: missingCodes},
     {
       reason: 'missing',
       landmarkCodes: node.needsFacing && !frame.isFacingKnown ? FACING_LANDMARK_CODES.filter(isMissing) : [],

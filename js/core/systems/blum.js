@@ -113,12 +113,11 @@ const deriveFinding = ({row, author}) => ({
   parameters: {author},
 });
 
-function buildGroupCriterion({id, name, rows}, t) {
+function buildGroupCriterion({id, name, rows}) {
   return {
     id: `${id}Findings`,
     topic: name,
     evidence: rows.map((row) => row.id),
-    unavailableText: t('findings.blum.noValues'),
     rules: [{title: `{${id}Count}`}],
   };
 }
@@ -145,7 +144,7 @@ export function buildSelectionModule(selection, template, {getSystem, t}) {
         ...groups.map((group) => deriveCount(`${group.id}Count`, group.rows)),
         ...entries.map(deriveFinding),
       ],
-      criteria: groups.map((group) => buildGroupCriterion(group, t)),
+      criteria: groups.map(buildGroupCriterion),
       authorAnalysis: {...definition.authorAnalysis, paragraphs},
     },
     reference: {...reference, sources},

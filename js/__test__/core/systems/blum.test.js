@@ -68,3 +68,8 @@ it('analyses a case without a faulty text for every norm on offer', () => {
 it('finds a measurement by its short name typed with a hyphen', () => {
   expect(searchSelectableMeasurements(' u1-SN ').map(({id}) => id)).toContain('u1ToSn');
 });
+
+it('names calibration as the reason when a group has only lengths', () => {
+  const {conclusionsById} = analyzeCase(blum, {...CLASS_II_CASE, mmPerPx: null});
+  expect(conclusionsById.rickettsFindings.text).toBe('Needs a calibrated image.');
+});

@@ -111,6 +111,14 @@ describe('growth pattern', () => {
     const values = {yAxisAngle: 60, gonialAngleGoMe: 130, basalPlaneAngleGoMe: 27, lowerFaceHeightRatio: 55};
     expect(getConclusions(values).growthPattern.isAvailable).toBe(false);
   });
+
+  it.each([
+    ['Po', 'Needs point Go.'],
+    ['Me', 'Needs point Me, marked as not visible on this image.'],
+  ])('without Go and with %s not visible, says "%s"', (hiddenCode, expectedText) => {
+    const tracedCase = {...omitLandmarks(CLASS_I_CASE, ['Go', hiddenCode]), notVisibleCodes: [hiddenCode]};
+    expect(analyzeCase(system, tracedCase).conclusionsById.growthPattern.text).toBe(expectedText);
+  });
 });
 
 describe('posture and airway', () => {

@@ -1,4 +1,6 @@
+import {analyzeCase} from '../../../catalog/analysis';
 import {getSystem} from '../../../catalog/systems';
+import {CLASS_I_CASE, shiftLandmark} from '../../fixtures/syntheticCases';
 import {analyzeValues} from '../../support/analyzeValues';
 
 const sato = getSystem('sato');
@@ -57,3 +59,11 @@ it('suggests posterior crowding when all three signs agree', () => {
 it('does not judge posterior crowding in a child', () => {
   expect(getCategory('posteriorDiscrepancy', CROWDED_MOLARS, {ageYears: 10})).toBe('growing');
 });
+
+it.each(['occlusalPlane', 'adaptation'])(
+  'explains that %s is n/a because the jaws are nearly parallel',
+  (criterionId) => {
+    const {conclusionsById} = analyzeCase(sato, shiftLandmark(CLASS_I_CASE, 'GoInf', {upMm: -26}));
+    expect(conclusionsById[criterionId].text).toContain('at least 5° between the palatal and mandibular planes');
+  },
+);
