@@ -36,3 +36,8 @@ it('gives no extraction tendency without calibration', () => {
   const {extraction} = analyzeCase(system, {...CLASS_II_CASE, mmPerPx: null}).conclusionsById;
   expect(extraction.unavailable.reason).toBe('uncalibrated');
 });
+
+it('does not attribute a low ODI to the mandible, which APDI cannot tell from the maxilla', () => {
+  const {growthPattern} = analyzeValues(system, {odi: 65, apdi: 91, fma: 24}).conclusionsById;
+  expect(growthPattern.text).toContain('it is the Class III relation that lowers ODI');
+});

@@ -115,3 +115,13 @@ it('says why the author’s analysis is empty without a calibration', () => {
   const {paragraphs} = analyzeCase(system, {...CLASS_II_CASE, mmPerPx: null}).authorAnalysis;
   expect(paragraphs).toEqual(['Not enough data. Needs a calibrated image.']);
 });
+
+it('puts a Class III down to the maxilla when the mandible nearly fits the corrected midface', () => {
+  const values = {midfacialLength: 74, mandibularLength: 99.9, aToNasionPerpendicular: -6};
+  expect(analyzeChanges(values).authorAnalysis.paragraphs[0]).toContain('lies mainly in the maxilla');
+});
+
+it('calls a small mandible long only in relation to a smaller midface', () => {
+  const {rowsById} = analyzeChanges({midfacialLength: 74, mandibularLength: 99.9});
+  expect(rowsById.mandibularLength.meaning).toBe('The mandible is long for this midface.');
+});

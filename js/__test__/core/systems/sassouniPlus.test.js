@@ -93,3 +93,11 @@ it.each([
   const {profile} = analyzeValues(sassouniPlus, {ansToAnteriorArc, pogToAnteriorArc}).conclusionsById;
   expect(profile.category).toBe(expectedCategory);
 });
+
+it.each([
+  [10, true],
+  [30, false],
+])('at age %d expects menton to descend with growth: %s', (ageYears, expectsGrowth) => {
+  const {skeletalVertical} = analyzeValues(sassouniPlus, {anteriorVerticalBalance: 5}, {ageYears}).conclusionsById;
+  expect(skeletalVertical.text.includes('with growth')).toBe(expectsGrowth);
+});

@@ -54,3 +54,10 @@ it('withholds only the conclusions that need a missing point', () => {
     {id: 'growthPattern', title: 'Not enough data', text: 'Needs point Go.'},
   ]);
 });
+
+it.each([
+  [12, 'through growth or surgery'],
+  [30, 'in an adult means surgery'],
+])('says at age %d that a jaw relation beyond the table changes "%s"', (ageYears, expectedText) => {
+  expect(analyzeValues(steiner, {anb: 10}, {ageYears}).authorAnalysis.paragraphs[0]).toContain(expectedText);
+});
