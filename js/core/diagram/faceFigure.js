@@ -57,17 +57,7 @@ function buildFaceShapes(
     ...buildPlaneShapes(drawings, lineStyle),
     ...buildArcShapes(drawings, {...styles, line: lineStyle}),
     ...buildRingShapes(rings, styles),
-    ...buildLabelShapes(
-      placeTracingLabels(requests, {
-        viewport,
-        rings,
-        drawings: avoidedDrawings,
-        outlinePoints: [],
-        obstacles: [],
-        textScale: 1,
-      }),
-      palette,
-    ),
+    ...buildLabelShapes(placeTracingLabels(requests, {viewport, rings, drawings: avoidedDrawings}), palette),
   ];
 }
 

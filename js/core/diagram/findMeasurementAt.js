@@ -1,6 +1,5 @@
-import {projectOntoLine} from '../geometry/lines';
 import {measureDistance} from '../geometry/vectors';
-import {findNearestEnd, measureGap} from '../measurements/segments';
+import {measureDistanceToSegment} from './measureDistanceToSegment';
 import {findArcPoint} from './shapes';
 
 const LABEL_HIT_MARGIN = 6;
@@ -11,11 +10,6 @@ function isInLabel({x, y}, label) {
   const isWithin = (value, start, size) =>
     value >= start - LABEL_HIT_MARGIN && value <= start + size + LABEL_HIT_MARGIN;
   return isWithin(x, label.x, label.width) && isWithin(y, label.y, label.height);
-}
-
-function measureDistanceToSegment(point, segment) {
-  const foot = projectOntoLine(point, segment) ?? segment.start;
-  return measureDistance(point, measureGap(foot, segment) > 0 ? findNearestEnd(foot, segment) : foot);
 }
 
 function measureDistanceToDrawing(point, {lines, arcs}) {

@@ -76,7 +76,10 @@ function fitLabel(request, {occupiedBoxes, lineBoxes, outlineBoxes}, {viewport, 
  * it covers what `mayCover` allows, with its shorter text: "nothing", "lines" (the strokes of `drawings`) or "anything"
  * (the `outlinePoints` too). A label whose anchor is out of view is left out, unless it is the selected value.
  */
-export function placeTracingLabels(requests, {viewport, rings, drawings, outlinePoints, obstacles, textScale}) {
+export function placeTracingLabels(
+  requests,
+  {viewport, rings, drawings, outlinePoints = [], obstacles = [], textScale = 1},
+) {
   const occupiedBoxes = [...obstacles, ...rings.map((ring) => createBox(ring, 2 * RING_CLEARANCE, 2 * RING_CLEARANCE))];
   const outlineBoxes = outlinePoints.map((point) => createBox(point, 2, 2));
   const lineBoxes = sampleStrokes(drawings);

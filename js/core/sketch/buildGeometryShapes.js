@@ -1,3 +1,4 @@
+import {measureDistanceToSegment} from '../diagram/measureDistanceToSegment';
 import {
   buildArcData,
   buildCircleData,
@@ -8,6 +9,8 @@ import {
 } from '../diagram/shapes';
 
 const POINT_RADIUS = 2.4;
+const HELPER_POINT_RADIUS = 1.3;
+const ON_LINE_TOLERANCE_MM = 0.1;
 const MIN_ANGLE_RADIUS = 11;
 const FILL_OPACITY = 0.24;
 
@@ -29,6 +32,11 @@ export function buildGeometryShapes({lines = [], arcs = [], points = [], polygon
   const polygonData = polygons.map((corners) => buildPolygonData(corners.map(toView)));
   const solidLineData = lines.filter(({kind}) => kind !== 'extension').map(getLineData);
   const dashedLineData = lines.filter(({kind}) => kind === 'extension').map(getLineData);
+  // A landmark off every line only helps to construct the drawing, so it is a dot and not a ring.
+  const isHelper = (point) =>
+    lines.length > 0 && lines.every((line) => measureDistanceToSegment(point, line) > ON_LINE_TOLERANCE_MM);
+  const helperPoints = points.filter(isHelper);
+  const ringedPoints = points.filter((point) => !helperPoints.includes(point));
 
   return [
     ...mergePaths(polygonData, fill),
@@ -36,7 +44,11 @@ export function buildGeometryShapes({lines = [], arcs = [], points = [], polygon
     ...mergePaths(dashedLineData, {...stroke, strokeWidth: 1.1, strokeDasharray: '2 2.5'}),
     ...mergePaths([...polygonData, ...solidLineData, ...curves.map(buildArcData)], stroke),
     ...mergePaths(
-      points.map((point) => buildCircleData(toView(point), POINT_RADIUS)),
+      helperPoints.map((point) => buildCircleData(toView(point), HELPER_POINT_RADIUS)),
+      {fill: palette.primary, fillOpacity: 0.7},
+    ),
+    ...mergePaths(
+      ringedPoints.map((point) => buildCircleData(toView(point), POINT_RADIUS)),
       {...stroke, strokeWidth: 1.3, fill: palette.background},
     ),
   ];

@@ -4,9 +4,9 @@ import {getAtlasPoint, getConstructionSketch} from '../../catalog/sketches';
 import {AtlasSketch} from '../../components/anatomy/AtlasSketch';
 import {GuideSketch} from '../../components/anatomy/GuideSketch';
 import {ATLAS_CROPS, getCropAround} from '../../core/anatomy/sketchView';
-import {buildGeometryShapes} from '../../core/sketch/buildGeometryShapes';
-import {colors, lightPalette} from '../../theme/colors';
+import {colors} from '../../theme/colors';
 import {radii} from '../../theme/spacing';
+import {buildConstructionShapes} from './buildConstructionShapes';
 
 const FACE = ATLAS_CROPS.face;
 const FACE_CORNERS = [FACE, {x: FACE.x + FACE.width, y: FACE.y + FACE.height}];
@@ -16,18 +16,19 @@ function buildMarker(code, {toView}) {
   return {type: 'circle', cx: x, cy: y, r: 4.5, fill: colors.highlight, stroke: colors.textPrimary, strokeWidth: 1.2};
 }
 
-/** A close-up of a glossary `entry`: on its structure, or among the landmarks that it is constructed from. */
+/** A close-up of a glossary `entry`: on its structure, or with the lines that construct it. */
 export const PointSketch = memo(function PointSketch({entry: {code, isConstructed}, ...canvasProps}) {
   if (!isConstructed) {
     return <GuideSketch code={code} {...canvasProps} />;
   }
-  const {geometry, crop, landmarkCodes} = getConstructionSketch(code);
+  const {crop, landmarkCodes} = getConstructionSketch(code);
+  const {width, height = width} = canvasProps;
   return (
     <AtlasSketch
       {...canvasProps}
       crop={crop}
       landmarkCodes={landmarkCodes}
-      buildShapes={(view) => [...buildGeometryShapes(geometry, view, lightPalette), buildMarker(code, view)]}
+      buildShapes={(view) => [...buildConstructionShapes(code, view, {width, height}), buildMarker(code, view)]}
       style={styles.tile}
     />
   );

@@ -1,6 +1,7 @@
 import {formatNumber} from '../../format/formatNumber';
 import {createLine, getDirection, projectOntoLine} from '../../geometry/lines';
 import {interpolatePoints, rotateQuarterTurn} from '../../geometry/vectors';
+import {findRectangleCorners} from '../../sketch/listConstructionLines';
 import {buildFaceFigure, findOutlinePoints} from '../faceFigure';
 import {getTracingStyles} from '../tracingStyles';
 import {buildImageLines} from './figureParts';
@@ -9,22 +10,16 @@ import {buildVertChart} from './vertChart';
 const MARKER_CODES = ['Xi', 'Pt', 'DC', 'Pm', 'Ba', 'N', 'Po', 'Or'];
 const FRAME_CODES = ['N', 'Prn', 'SoftPog', 'Me'];
 
-/** Returns the corners of the rectangle through R1 to R4 whose sides are square to Frankfort. */
-function findRamusRectangle({R1, R2, R3, R4}, frankfortDirection) {
-  const findCorner = (sidePoint, levelPoint) => projectOntoLine(sidePoint, createLine(levelPoint, frankfortDirection));
-  return [findCorner(R1, R3), findCorner(R2, R3), findCorner(R2, R4), findCorner(R1, R4)];
-}
-
 /** Draws the parts of the tracing that no main measurement draws: PTV, the Xi rectangle and the occlusal plane. */
 function buildOverlay({anatomy}, {toView, palette}) {
   const points = anatomy.getPoints();
-  const {Po, Or, Pt, Xi, OcM, OcP, Pog} = points;
+  const {Po, Or, Pt, Xi, OcM, OcP, Pog, R1, R2, R3, R4} = points;
   const styles = getTracingStyles(palette);
-  const frankfortDirection = getDirection({start: Po, end: Or});
-  const verticalFoot = projectOntoLine(Xi, createLine(Pt, rotateQuarterTurn(frankfortDirection)));
+  const frankfort = {start: Po, end: Or};
+  const verticalFoot = projectOntoLine(Xi, createLine(Pt, rotateQuarterTurn(getDirection(frankfort))));
   const occlusalEnds = OcM && OcP ? [Xi, Pog].map((point) => projectOntoLine(point, {start: OcM, end: OcP})) : [null];
   const lines = [[interpolatePoints(Pt, verticalFoot, -0.3), interpolatePoints(Pt, verticalFoot, 1.2)], occlusalEnds];
-  const corners = findRamusRectangle(points, frankfortDirection);
+  const corners = findRectangleCorners({front: R1, back: R2, top: R3, bottom: R4}, frankfort);
   const polylines = [...lines.filter((ends) => ends.every(Boolean)), [...corners, corners[0]]];
   return buildImageLines(polylines, toView, styles.extension);
 }
