@@ -11,10 +11,11 @@ const FIGURES = [
   {systemId: 'sato', type: 'dentureFrame', patientId: 'bianca'},
   {systemId: 'slavicek', type: 'axisOrbitalView', patientId: 'bianca'},
   {systemId: 'tweed', type: 'tweedTriangle', patientId: 'bianca'},
+  {systemId: 'tweed', name: 'tweed-low-fma', type: 'tweedTriangle', patientId: 'gustav'},
 ];
 
-export const scenes = FIGURES.map(({systemId, type, patientId}) => ({
-  name: `signature-${systemId}`,
+export const scenes = FIGURES.map(({systemId, name = systemId, type, patientId}) => ({
+  name: `signature-${name}`,
   scenario: createResultsScenario({systemId, patientId, isFullyTraced: true}),
   prepare: async (page) => {
     await openTab(page, 'Conclusions');

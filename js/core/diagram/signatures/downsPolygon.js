@@ -5,7 +5,7 @@ import {buildLegend, buildLines, centerColumn} from './figureParts';
 
 const MAX_WIDTH = 560;
 const LABEL_WIDTH = 66;
-const ROW_HEIGHT = 43;
+const ROW_HEIGHT = 47;
 const HEADING_HEIGHT = 26;
 // The half-width of a scale in its own unit. It holds every observed range with room to spare.
 const HALF_SPANS = {'°': 22, mm: 11};

@@ -5,7 +5,7 @@ import {constructArchialLines} from './archialConstruction';
 import {buildImageLines} from './figureParts';
 import {buildValueList} from './valueList';
 
-const MARKER_CODES = ['N', 'ANS', 'Pog', 'B', 'Sp', 'Go', 'Te', 'Me'];
+const MARKER_CODES = ['N', 'ANS', 'A', 'Pog', 'B', 'Sp', 'Go', 'Te', 'Me'];
 const PLANE_NUMERALS = ['I', 'II', 'III', 'IV'];
 const PLANE_TAG_FRACTION = 0.36;
 

@@ -1,10 +1,10 @@
 import {findPointOnCircle, toRadians} from '../../geometry/angles';
-import {intersectLines} from '../../geometry/lines';
 import {clampNumber} from '../../geometry/scalars';
 import {addScaledVector, interpolatePoints, rotateQuarterTurn} from '../../geometry/vectors';
 import {buildPolygonData, createText, formatPoint} from '../shapes';
 import {buildLegend, buildLines, buildValueTiles, centerColumn, DASHES, describeRows} from './figureParts';
-import {buildAngleSectors, buildPolygonTint} from './polygonParts';
+import {buildAngleSectors} from './polygonParts';
+import {buildOverlay, listCorners} from './tweedOverlay';
 
 const MAX_WIDTH = 480;
 const MARGINS = {top: 20, side: 4, bottom: 26};
@@ -13,8 +13,6 @@ const DEPTH_PER_WIDTH = {min: 0.3, max: 0.5};
 const DRAWN_FMA = {min: 1, max: 70};
 const DRAWN_FMIA = {min: 30, max: 110};
 const TOOTH_LENGTH_PER_DEPTH = 0.56;
-// Below this FMA the back corner is too far away to be drawn on the tracing.
-const MIN_OVERLAY_FMA = 5;
 
 const getCotangent = (degrees) => 1 / Math.tan(toRadians(degrees));
 
@@ -108,22 +106,6 @@ function buildFigure({fma, fmia, impa, uprighting, targetText}, {width, palette,
     description: t('figures.tweedTriangle.description', {rows: describeRows(rows, t), target: targetText}),
     caption: t('figures.tweedTriangle.caption'),
   };
-}
-
-/** Returns the triangle's corners in image pixels, or none when its back corner is too far away. */
-function listCorners({points: {Po, Or, GoInf, Me, L1A, L1T}, fma}) {
-  const lines = [
-    {start: Po, end: Or},
-    {start: GoInf, end: Me},
-    {start: L1A, end: L1T},
-  ];
-  const corners = lines.map((line, index) => intersectLines(line, lines[(index + 1) % lines.length]));
-  return fma.value < MIN_OVERLAY_FMA || corners.includes(null) ? [] : corners;
-}
-
-function buildOverlay(signature, {toView, palette}) {
-  const corners = listCorners(signature);
-  return corners.length === 0 ? [] : [buildPolygonTint(corners.map(toView), palette)];
 }
 
 export const tweedTriangle = {buildFigure, buildOverlay, listCorners};
