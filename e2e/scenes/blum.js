@@ -20,6 +20,12 @@ async function leaveWithEdit(page) {
   await pressControl(page, 'Back');
 }
 
+async function saveEdit(page) {
+  await pressControl(page, /^Remove SNA/);
+  await pressControl(page, 'Save');
+  await page.getByRole('alert').waitFor();
+}
+
 export const scenes = [
   {name: 'blum-editor', scenario: editor},
   {name: 'blum-editor-norms', scenario: editor, prepare: (page) => pressControl(page, /^SNA/)},
@@ -32,5 +38,6 @@ export const scenes = [
     scenario: singleRow,
     prepare: (page) => pressControl(page, 'Reset to the default selection'),
   },
+  {name: 'blum-editor-save-failed', scenario: {...editor, switches: {isStorageFull: true}}, prepare: saveEdit},
   {name: 'blum-editor-discard', scenario: editor, prepare: leaveWithEdit},
 ];

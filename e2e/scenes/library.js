@@ -7,6 +7,7 @@ export const scenes = [
   {name: 'library-systems', scenario: showRoute('library')},
   {name: 'library-glossary', scenario: showRoute('glossary')},
   {name: 'library-glossary-no-match', scenario: showRoute('glossary'), prepare: (page) => fillSearch(page, 'xyz')},
+  {name: 'library-glossary-matches', scenario: showRoute('glossary'), prepare: (page) => fillSearch(page, 'gnathion')},
   {name: 'library-landmark', scenario: showRoute('landmark', {code: 'Me'})},
   {name: 'library-constructed-point', scenario: showRoute('landmark', {code: 'Xi'})},
   {name: 'reference-for-patient', scenario: showRoute('systemReference', {systemId: 'steiner', patientId: 'adam'})},

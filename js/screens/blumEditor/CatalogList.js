@@ -6,17 +6,20 @@ import {EmptyState} from '../../components/EmptyState';
 import {usePageStyle} from '../../components/ScrollContent';
 import {SearchField} from '../../components/SearchField';
 import {ToggleRow} from '../../components/ToggleRow';
+import {localizeDecimals} from '../../core/format/formatNumber';
+import {useFormat} from '../../hooks/useFormat';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 
 const CatalogRow = memo(function CatalogRow({measurement, isSelected, onToggle}) {
   const {id, name, shortName, definition} = measurement;
+  const {decimalSeparator} = useFormat();
   return (
     <ToggleRow
       role="checkbox"
       testID={`catalogRow-${id}`}
       title={name === shortName ? name : `${name} (${shortName})`}
-      subtitle={definition}
+      subtitle={localizeDecimals(definition, decimalSeparator)}
       isOn={isSelected}
       onChange={() => onToggle(id)}
       style={styles.row}

@@ -64,9 +64,14 @@ export function NormChoices({row, measurement, choices, showsErrors, onChange}) 
   );
   return (
     <View style={styles.panel}>
-      <AppText variant="small" color="textSecondary" style={styles.definition}>
-        {[definition, choices.length > 0 && t('systems.blum.adultNormHint')].filter(Boolean).join(' ')}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="small">{definition}</AppText>
+        {choices.length > 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {t('systems.blum.adultNormHint')}
+          </AppText>
+        )}
+      </View>
       <View role="radiogroup" aria-label={t('systems.blum.normFor', {name: measurement.name})}>
         {choices.map((choice) => renderOption(choice.system.id, describeChoice(choice, t), choice.norm.sourceText))}
         {renderOption(NO_NORM, t('systems.blum.noNorm'), t('systems.blum.noNormHint'))}
@@ -81,7 +86,7 @@ export function NormChoices({row, measurement, choices, showsErrors, onChange}) 
 
 const styles = StyleSheet.create({
   panel: {borderTopWidth: 1, borderColor: colors.divider},
-  definition: {paddingHorizontal: spacing.medium, paddingTop: spacing.medium},
+  texts: {gap: spacing.tiny, padding: spacing.medium, paddingBottom: spacing.tiny},
   fields: {gap: spacing.small, padding: spacing.medium, paddingTop: 0},
   row: {flexDirection: 'row'},
   column: {flex: 1},

@@ -48,7 +48,7 @@ export const SelectionCard = memo(function SelectionCard({row, isExpanded, shows
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
           aria-expanded={isExpanded}
           onPress={() => onExpand(isExpanded ? null : measurementId)}
-          style={styles.summary}
+          style={[styles.summary, hasLargeText && styles.sketchlessSummary]}
         />
         <IconButton
           icon="minus-circle-outline"
@@ -74,4 +74,5 @@ export const SelectionCard = memo(function SelectionCard({row, isExpanded, shows
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', paddingRight: spacing.tiny},
   summary: {flex: 1, paddingVertical: spacing.small, paddingLeft: spacing.small, paddingRight: spacing.tiny},
+  sketchlessSummary: {paddingLeft: spacing.medium},
 });

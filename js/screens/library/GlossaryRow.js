@@ -3,11 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
+import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 import {PointSketch} from './PointSketch';
 
 export const GlossaryRow = memo(function GlossaryRow({entry, isSelected, onOpen}) {
+  const {hasLargeText} = useLayout();
   return (
     <Card
       aria-label={`${entry.name}, ${entry.code}`}
@@ -22,7 +24,7 @@ export const GlossaryRow = memo(function GlossaryRow({entry, isSelected, onOpen}
           </AppText>
           <Badge label={entry.code} color="onSelectedContainer" backgroundColor="outerBand" />
         </View>
-        <AppText variant="small" color="textSecondary" numberOfLines={2}>
+        <AppText variant="small" color="textSecondary" numberOfLines={hasLargeText ? 4 : 2}>
           {entry.description}
         </AppText>
       </View>

@@ -27,6 +27,12 @@ function buildSections(query, constructedTitle) {
   }));
 }
 
+/** Returns `chosenCode`, or the first match when a search has removed that entry from the list. */
+function findSelectedCode(sections, chosenCode) {
+  const codes = sections.flatMap(({data}) => data.map(({code}) => code));
+  return codes.length === 0 || codes.includes(chosenCode) ? chosenCode : codes[0];
+}
+
 const getEntryKey = ({code}) => code;
 const renderHeading = ({section: {name}}) => (name ? <SectionHeading title={name} /> : <View style={styles.gap} />);
 
@@ -36,15 +42,16 @@ export function GlossaryScreen({navigation}) {
   const {isTablet, margin} = useLayout();
   const pageStyle = usePageStyle();
   const [typedQuery, setTypedQuery] = useState('');
-  const [selectedCode, setSelectedCode] = useState(GLOSSARY_ENTRIES[0].code);
+  const [chosenCode, setChosenCode] = useState(GLOSSARY_ENTRIES[0].code);
   const query = useDeferredValue(typedQuery.trim());
   const sections = useMemo(() => buildSections(query, t('library.glossary.constructed')), [query, t]);
+  const selectedCode = findSelectedCode(sections, chosenCode);
   const openLandmark = useCallback((code) => navigation.navigate('landmark', {code}), [navigation]);
   const renderEntry = ({item}) => (
     <GlossaryRow
       entry={item}
       isSelected={isTablet && item.code === selectedCode}
-      onOpen={isTablet ? setSelectedCode : openLandmark}
+      onOpen={isTablet ? setChosenCode : openLandmark}
     />
   );
 

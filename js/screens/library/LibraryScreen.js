@@ -15,6 +15,8 @@ import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
 
+// The first system has a row of its own, so that the twelve authors fill every row of the grid.
+const [FEATURED_SYSTEM, ...AUTHOR_SYSTEMS] = SYSTEMS;
 const MAX_PAGE_WIDTH = 1200;
 const MIN_CARD_WIDTH = 340;
 
@@ -54,7 +56,8 @@ export function LibraryScreen({navigation}) {
           />
         </Card>
         <SectionHeading title={t('library.analyses')} />
-        <TileGrid columnCount={columnCount}>{SYSTEMS.map(renderSystem)}</TileGrid>
+        <View style={styles.featured}>{renderSystem(FEATURED_SYSTEM)}</View>
+        <TileGrid columnCount={columnCount}>{AUTHOR_SYSTEMS.map(renderSystem)}</TileGrid>
       </ScrollContent>
     </Screen>
   );
@@ -63,6 +66,7 @@ export function LibraryScreen({navigation}) {
 const styles = StyleSheet.create({
   glossaryCard: {borderRadius: radii.panel, backgroundColor: colors.primaryContainer},
   glossarySketch: {backgroundColor: colors.background},
+  featured: {marginBottom: spacing.small},
   card: {flexGrow: 1},
   row: {flexGrow: 1, padding: spacing.small},
   sketch: {padding: spacing.tiny, borderRadius: radii.thumbnail, backgroundColor: colors.surfaceVariant},

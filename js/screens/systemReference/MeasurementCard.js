@@ -38,10 +38,11 @@ function MeasurementDetails({measurement: {high, low, note, norms, landmarkCodes
 
 /** A measurement's drawing, definition and norms. Pressing it shows its meaning, sources and landmarks. */
 export const MeasurementCard = memo(function MeasurementCard({measurement}) {
-  const {isTablet, hasLargeText} = useLayout();
+  const {isTablet, isLandscape, hasLargeText} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const isStacked = hasLargeText && !isTablet;
-  const hasWideFigures = !isTablet && measurement.norms.filter(({scaledText}) => scaledText).length > 1;
+  const isNarrow = !isTablet && !isLandscape;
+  const hasWideFigures = isNarrow && measurement.norms.filter(({scaledText}) => scaledText).length > 1;
   return (
     <Card testID={`measurement-${measurement.measurementId}`} style={styles.card}>
       <Touchable

@@ -8,10 +8,10 @@ import {radii, spacing} from '../../theme/spacing';
 const TABLE_MIN_WIDTH = 240;
 
 /** Says whom a norm describes, and marks one that no source confirms. */
-function NormLabel({norm}) {
+function NormLabel({norm, color = 'textSecondary', weight}) {
   const {t} = useTranslation();
   return (
-    <AppText variant="caption" color="textSecondary">
+    <AppText variant="caption" color={color} weight={weight}>
       {norm.label}
       {norm.isIndicative && (
         <AppText variant="caption" weight={500} color="warning">{` · ${t('library.reference.indicative')}`}</AppText>
@@ -61,23 +61,38 @@ function TableRow({cells, isHeader}) {
       {cell}
     </AppText>
   );
-  return <View style={[styles.tableRow, !isHeader && styles.ruledRow]}>{cells.map(renderCell)}</View>;
+  return (
+    <View accessible style={[styles.tableRow, !isHeader && styles.ruledRow]}>
+      {cells.map(renderCell)}
+    </View>
+  );
 }
 
-/** The `norms` that vary with age or with another measurement. */
-export function NormTables({norms}) {
-  const {fontScale} = useLayout();
-  const tableNorms = norms.filter(({table}) => table);
-  const renderTable = (norm, index) => (
-    <View key={index} style={[styles.table, {flexBasis: TABLE_MIN_WIDTH * fontScale}]}>
-      <NormLabel norm={norm} />
+function NormTable({norm}) {
+  return (
+    <View style={styles.table}>
+      <NormLabel norm={norm} color="textPrimary" weight={600} />
       <TableRow cells={norm.table.columns} isHeader />
       {norm.table.rows.map((cells) => (
         <TableRow key={cells[0]} cells={cells} />
       ))}
     </View>
   );
-  return tableNorms.length > 0 && <View style={styles.tables}>{tableNorms.map(renderTable)}</View>;
+}
+
+/** The `norms` that vary with age or with another measurement. A wide card stacks the others beside the first. */
+export function NormTables({norms}) {
+  const {fontScale} = useLayout();
+  const tables = norms.filter(({table}) => table).map((norm, index) => <NormTable key={index} norm={norm} />);
+  const columnStyle = [styles.tableColumn, {flexBasis: TABLE_MIN_WIDTH * fontScale}];
+  return (
+    tables.length > 0 && (
+      <View style={styles.tables}>
+        <View style={columnStyle}>{tables[0]}</View>
+        {tables.length > 1 && <View style={columnStyle}>{tables.slice(1)}</View>}
+      </View>
+    )
+  );
 }
 
 /** The conditions of `norms`. A note that all of them share is shown once, and any other with its label. */
@@ -94,7 +109,13 @@ export function NormNotes({norms}) {
 }
 
 const styles = StyleSheet.create({
-  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.large, rowGap: spacing.tiny, marginTop: 2},
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.large,
+    rowGap: spacing.tiny,
+    marginTop: spacing.tiny,
+  },
   figure: {maxWidth: '100%'},
   tables: {
     flexDirection: 'row',
@@ -104,14 +125,8 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingTop: 0,
   },
-  table: {
-    flexGrow: 1,
-    flexShrink: 1,
-    gap: 2,
-    padding: 10,
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.surfaceVariant,
-  },
+  tableColumn: {flexGrow: 1, flexShrink: 1, gap: spacing.small},
+  table: {gap: 2, padding: 10, borderRadius: radii.thumbnail, backgroundColor: colors.surfaceVariant},
   tableRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny},
   ruledRow: {paddingTop: 2, borderTopWidth: 1, borderColor: colors.divider},
   keyCell: {flex: 2},

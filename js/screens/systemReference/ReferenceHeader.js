@@ -23,7 +23,7 @@ export function ReferenceHeader({system, reference}) {
             {reference.name}
           </AppText>
           <AppText variant="small" color="textSecondary">
-            {`${origin} · ${t('library.points', {count: reference.pointCount})}`}
+            {t('library.reference.byline', {origin, count: reference.pointCount})}
           </AppText>
           {system.isProvisional && (
             <Badge label={t('patients.picker.provisional')} color="warning" backgroundColor="warningContainer" />

@@ -85,7 +85,7 @@ export function SystemReferenceScreen({route}) {
   const Document = isTablet && isLandscape ? TwoPaneDocument : TabbedDocument;
   return (
     <Screen testID="systemReferenceScreen">
-      <AppBar title={t('library.reference.title')} />
+      <AppBar title={t('library.reference.title')} subtitle={system.name} />
       <Document system={system} reference={reference} />
       {patientId && <StartBar patientId={patientId} systemId={systemId} />}
     </Screen>
