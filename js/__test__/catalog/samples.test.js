@@ -31,7 +31,7 @@ describe.each(SAMPLES)('sample $id', (sample) => {
   });
 
   it('has no suspect landmark', () => {
-    expect(findSuspectLandmarks(sample.referencePoints, sample.mmPerPx)).toEqual([]);
+    expect(findSuspectLandmarks(sample.referencePoints)).toEqual([]);
   });
 
   it('has a value for every measurement that needs no typed value', () => {

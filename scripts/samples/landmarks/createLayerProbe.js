@@ -23,5 +23,5 @@ export function createLayerProbe(anatomy, layerName) {
     return extreme;
   }
 
-  return {contour, locate: locatePoint, selectAround, selectBetween, findExtremeNear};
+  return {contour, locatePoint, selectAround, selectBetween, findExtremeNear};
 }

@@ -34,7 +34,7 @@ function deriveSymphysisLandmarks(anatomy) {
   const symphysis = createLayerProbe(anatomy, 'symphysis');
   const Pog = symphysis.findExtremeNear('Pog', ANTERIOR);
   const Me = findExtreme(symphysis.contour, INFERIOR);
-  const B = findDeepest(symphysis.selectAround('B'), symphysis.locate('lowerLabialCrest'), Pog);
+  const B = findDeepest(symphysis.selectAround('B'), symphysis.locatePoint('lowerLabialCrest'), Pog);
   const chinBisector = createLine(findMidpoint(Pog, Me), rotateQuarterTurn(subtractVectors(Me, Pog)));
   return {
     B,
@@ -43,7 +43,7 @@ function deriveSymphysisLandmarks(anatomy) {
     Gn: findLineCrossing(selectSection(symphysis.contour, Pog, Me), chinBisector),
     Me,
     RGn: symphysis.findExtremeNear('RGn', LOWER_POSTERIOR),
-    D: symphysis.locate('D'),
+    D: symphysis.locatePoint('D'),
   };
 }
 
@@ -70,7 +70,7 @@ function deriveRamusLandmarks(mandible, {Ba, N}) {
     R4: findLineCrossing(mandible.selectBetween('Go', 'Me'), createLine(R3, INFERIOR)),
     Co: mandible.findExtremeNear('Co', addVectors(POSTERIOR, SUPERIOR)),
     CoP: mandible.findExtremeNear('CoP', POSTERIOR),
-    CoC: mandible.locate('CoC'),
+    CoC: mandible.locatePoint('CoC'),
     DC: findMidpoint(
       findLineCrossing(mandible.selectBetween('CoP', 'R2'), basionNasion),
       findLineCrossing(mandible.selectBetween('R3', 'Co'), basionNasion),

@@ -15,7 +15,7 @@ function deriveSellaLandmarks(anatomy) {
   const sella = createLayerProbe(anatomy, 'sellaTurcica');
   const Si = findExtreme(sella.contour, INFERIOR);
   const Sp = findExtreme(sella.contour, POSTERIOR);
-  const entrance = findMidpoint(sella.locate('tuberculumSellae'), sella.locate('posteriorClinoid'));
+  const entrance = findMidpoint(sella.locatePoint('tuberculumSellae'), sella.locatePoint('posteriorClinoid'));
   const centerY = findMidpoint(entrance, Si).y;
   const anteriorWall = findExtreme(
     sella.contour.filter(({y}) => y >= centerY),
@@ -27,12 +27,12 @@ function deriveSellaLandmarks(anatomy) {
 
 function deriveMaxillaLandmarks(anatomy) {
   const maxilla = createLayerProbe(anatomy, 'maxilla');
-  const ANS = maxilla.locate('ANS');
+  const ANS = maxilla.locatePoint('ANS');
   return {
     ANS,
-    PNS: maxilla.locate('PNS'),
-    A: findDeepest(maxilla.selectBetween('ANS', 'upperLabialCrest'), ANS, maxilla.locate('upperLabialCrest')),
-    MxC: findInscribedCenter(maxilla.selectAround('MxC', 15), maxilla.locate('MxC')),
+    PNS: maxilla.locatePoint('PNS'),
+    A: findDeepest(maxilla.selectBetween('ANS', 'upperLabialCrest'), ANS, maxilla.locatePoint('upperLabialCrest')),
+    MxC: findInscribedCenter(maxilla.selectAround('MxC', 15), maxilla.locatePoint('MxC')),
     Tub: createLayerProbe(anatomy, 'tuberosity').findExtremeNear('Tub', POSTERIOR, 3.5),
   };
 }
@@ -47,8 +47,8 @@ export function deriveSkullLandmarks(anatomy) {
   return {
     ...deriveSellaLandmarks(anatomy),
     ...deriveMaxillaLandmarks(anatomy),
-    N: probeLayer('nasalBone').locate('N'),
-    SOr: roof.locate('SOr'),
+    N: probeLayer('nasalBone').locatePoint('N'),
+    SOr: roof.locatePoint('SOr'),
     RO: findExtreme(roof.contour, SUPERIOR),
     Te: findClosestApproach(planum.selectAround('Te'), probeLayer('keyRidge').selectAround('Te')),
     Cr: findClosestApproach(planum.selectAround('Cr'), probeLayer('greaterWing').selectAround('Cr')),
@@ -56,8 +56,8 @@ export function deriveSkullLandmarks(anatomy) {
     Po: findExtreme(anatomy.getContour('externalAuditoryMeatus'), SUPERIOR),
     Ba: clivus.findExtremeNear('Ba', INFERIOR),
     Ar: findClosestApproach(clivus.selectAround('Ar'), probeLayer('hemimandible').selectAround('Ar')),
-    Pt: fissure.locate('Pt'),
-    Ptm: fissure.locate('Ptm'),
+    Pt: fissure.locatePoint('Pt'),
+    Ptm: fissure.locatePoint('Ptm'),
     C0: probeLayer('calvaria').findExtremeNear('C0', INFERIOR, 12),
   };
 }

@@ -29,7 +29,7 @@ function deriveProfileLandmarks(anatomy, {Me}) {
     Cm: columella[Math.floor(columella.length / 2)],
     Sn,
     Ls,
-    Sto: findMidpoint(skin.locate('upperStomion'), skin.locate('lowerStomion')),
+    Sto: findMidpoint(skin.locatePoint('upperStomion'), skin.locatePoint('lowerStomion')),
     Li,
     SoftB: findDeepest(selectSection(skin.contour, Li, SoftPog), Li, SoftPog),
     SoftPog,
