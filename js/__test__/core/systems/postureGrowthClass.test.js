@@ -143,6 +143,15 @@ describe('posture and airway', () => {
   ])('reads an upper pharynx of 9 mm at age %d as %s', (ageYears, category) => {
     expect(getConclusions({upperPharynxWidth: 9, lowerPharynxWidth: 11}, {ageYears}).airway.category).toBe(category);
   });
+
+  it.each([
+    [4.6, 11, 'veryNarrow'],
+    [4.7, 11, 'narrow'],
+    [17, 13.9, 'usual'],
+    [17, 14, 'wideLower'],
+  ])('screens widths of %d and %d mm at true size as %s', (upperPharynxWidth, lowerPharynxWidth, category) => {
+    expect(getConclusions({upperPharynxWidth, lowerPharynxWidth}, {ageYears: 25}).airway.category).toBe(category);
+  });
 });
 
 it.each([
