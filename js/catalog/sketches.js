@@ -74,11 +74,10 @@ export function getMeasurementSketch(measurementId) {
   };
 }
 
-/** Returns `{geometry, crop, landmarkCodes}` for the constructed point `code` among the landmarks behind it. */
+/** Returns `{crop, landmarkCodes}` for the constructed point `code` among the landmarks behind it. */
 export function getConstructionSketch(code) {
   const {landmarkCodes} = getConstructedPoint(code);
-  const points = landmarkCodes.map(getAtlasPoint);
-  return {geometry: {points}, crop: getCropAround([...points, getAtlasPoint(code)]), landmarkCodes};
+  return {crop: getCropAround([...landmarkCodes, code].map(getAtlasPoint)), landmarkCodes};
 }
 
 /** Returns whether the measurement is drawn through the constructed point `code`, or on an arc around it. */

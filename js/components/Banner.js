@@ -1,11 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useLayout} from '../hooks/useLayout';
 import {radii, spacing} from '../theme/spacing';
 import {usePalette} from '../theme/ToneProvider';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
+// The action moves below the text when it would leave the text less than this width.
+const MIN_CONTENT_WIDTH = 220;
 const VARIANTS = {
   notice: {icon: 'information-outline', color: 'warning', background: 'warningContainer', border: 'warningContainer'},
   error: {icon: 'alert-circle-outline', color: 'error', background: 'errorContainer', border: 'error'},
@@ -30,6 +33,7 @@ export function Banner({
 }) {
   useAnnouncement(isAnnounced && [title, message].filter(Boolean).join('. '));
   const palette = usePalette();
+  const {fontScale} = useLayout();
   const roles = VARIANTS[variant];
   const textColor = variant === 'notice' ? roles.color : 'textPrimary';
   const colorStyle = {backgroundColor: palette[roles.background], borderColor: palette[roles.border]};
@@ -39,7 +43,7 @@ export function Banner({
       aria-live="polite"
       testID={testID}
       style={[styles.banner, colorStyle, style]}>
-      <View style={styles.content}>
+      <View style={[styles.content, {flexBasis: MIN_CONTENT_WIDTH * fontScale}]}>
         <Icon name={icon ?? roles.icon} size={20} color={roles.color} />
         <View style={styles.texts}>
           {Boolean(title) && (
@@ -78,7 +82,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 220,
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.medium,

@@ -1,11 +1,15 @@
-import {Children} from 'react';
+import {Children, cloneElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayout} from '../hooks/useLayout';
 import {READING_WIDTH, spacing} from '../theme/spacing';
 import {usePalette} from '../theme/ToneProvider';
 
-/** One or two pills of equal width above the bottom safe area. */
+function renderCell(pill) {
+  return <View style={styles.cell}>{cloneElement(pill, {style: styles.pill})}</View>;
+}
+
+/** One or two pills of equal size above the bottom safe area. */
 export function BottomBar({children}) {
   const palette = usePalette();
   const {margin} = useLayout();
@@ -13,7 +17,7 @@ export function BottomBar({children}) {
   return (
     <View style={[styles.bar, {backgroundColor: palette.surface, borderColor: palette.divider, paddingBottom}]}>
       <View style={[styles.row, {paddingHorizontal: margin}]}>
-        {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+        {Children.map(children, (child) => child && renderCell(child))}
       </View>
     </View>
   );
@@ -22,5 +26,6 @@ export function BottomBar({children}) {
 const styles = StyleSheet.create({
   bar: {borderTopWidth: 1},
   row: {flexDirection: 'row', alignSelf: 'center', gap: 10, width: '100%', maxWidth: READING_WIDTH, paddingTop: 10},
-  cell: {flex: 1, justifyContent: 'center'},
+  cell: {flex: 1},
+  pill: {flexGrow: 1},
 });

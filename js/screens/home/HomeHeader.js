@@ -23,7 +23,7 @@ export function HomeHeader({query, onChangeQuery}) {
     />
   );
   return (
-    <View style={[styles.header, isTablet && styles.tabletHeader, {paddingHorizontal: margin}]}>
+    <View style={[styles.header, isSingleRow && styles.singleRowHeader, {paddingHorizontal: margin}]}>
       <View style={styles.row}>
         <BrandMark size={isTablet ? 44 : 36} />
         <AppText
@@ -49,7 +49,7 @@ export function HomeHeader({query, onChangeQuery}) {
 
 const styles = StyleSheet.create({
   header: {gap: spacing.tiny, paddingBottom: spacing.tiny},
-  tabletHeader: {paddingTop: spacing.medium},
+  singleRowHeader: {paddingTop: spacing.small},
   row: {flexDirection: 'row', alignItems: 'center', minHeight: 52, marginRight: -spacing.small},
   title: {flex: 1, marginLeft: 10},
   inlineSearch: {width: 284, marginRight: spacing.small},

@@ -10,12 +10,18 @@ import {radii, spacing} from '../../theme/spacing';
 import {ReferenceButton} from './ReferenceButton';
 import {useTileStatus} from './useTileStatus';
 
-const SKETCH_SIZE = {phone: {width: 112, height: 108}, tablet: {width: 176, height: 148}};
+const MIN_PHONE_WIDTH = 360;
+const SKETCH_SIZE = {
+  smallPhone: {width: 84, height: 108},
+  phone: {width: 112, height: 108},
+  tablet: {width: 176, height: 148},
+};
 
 export function FeaturedTile({onChoose, onShowReference, ...statusOptions}) {
   const {t} = useTranslation();
-  const {isTablet, hasLargeText} = useLayout();
+  const {width, isTablet, hasLargeText} = useLayout();
   const {system, isTraced, pointsText, placedText, accessibleName} = useTileStatus(statusOptions);
+  const phoneClass = width < MIN_PHONE_WIDTH ? 'smallPhone' : 'phone';
   return (
     <View>
       <Card
@@ -24,7 +30,7 @@ export function FeaturedTile({onChoose, onShowReference, ...statusOptions}) {
         testID={`systemTile-${system.id}`}
         onPress={() => onChoose(system.id)}
         style={[styles.card, hasLargeText && !isTablet && styles.stackedCard]}>
-        <SystemSketch system={system} {...SKETCH_SIZE[isTablet ? 'tablet' : 'phone']} />
+        <SystemSketch system={system} {...SKETCH_SIZE[isTablet ? 'tablet' : phoneClass]} />
         <View style={styles.texts}>
           <AppText variant={isTablet ? 'title' : 'heading'} style={styles.name}>
             {system.name}
