@@ -2,16 +2,7 @@ import {useState} from 'react';
 import {Button, Dialog, Portal} from 'react-native-paper';
 
 /** Stands in for the platform's date picker with the browser's date input. */
-export function FakeDatePicker({
-  value,
-  minimumDate,
-  maximumDate,
-  title,
-  confirmLabel,
-  cancelLabel,
-  onConfirm,
-  onDismiss,
-}) {
+export function FakeDatePicker({value, maximumDate, title, confirmLabel, cancelLabel, onConfirm, onDismiss}) {
   const [selection, setSelection] = useState({date: value ?? '', isValid: Boolean(value)});
   const handleChange = ({target}) => setSelection({date: target.value, isValid: target.validity.valid});
 
@@ -26,8 +17,7 @@ export function FakeDatePicker({
             aria-label={title}
             data-testid="datePickerInput"
             value={selection.date}
-            min={minimumDate ?? undefined}
-            max={maximumDate ?? undefined}
+            max={maximumDate}
             onChange={handleChange}
             style={styles.input}
           />

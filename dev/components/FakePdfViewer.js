@@ -10,11 +10,10 @@ const getViewerStyle = (width) =>
   `<style>html{width:${Math.max(width, SHEET_WIDTH)}px;height:0;transform-origin:0 0;transform:scale(${Math.min(1, width / SHEET_WIDTH)})}body{background:none}.page{margin:20px 0;background:white}</style>`;
 
 /** Shows the HTML that the fake PDF generator stored at `uri`. */
-export function FakePdfViewer({uri, style, onLoad, onError}) {
+export function FakePdfViewer({uri, style, onError}) {
   const [html, setHtml] = useState('');
   const [size, onLayout] = useMeasuredSize();
-  const reportLoad = useEffectEvent(() => onLoad?.(1));
-  const reportError = useEffectEvent((error) => onError?.(error));
+  const reportError = useEffectEvent(onError);
 
   useEffect(() => {
     async function loadHtml() {
@@ -24,10 +23,7 @@ export function FakePdfViewer({uri, style, onLoad, onError}) {
       }
       setHtml(extractHtml(fileText));
     }
-    loadHtml().then(
-      () => reportLoad(),
-      (error) => reportError(error),
-    );
+    loadHtml().catch((error) => reportError(error));
   }, [uri]);
 
   return (

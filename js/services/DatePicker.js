@@ -3,13 +3,16 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import {BottomSheet} from '../components/BottomSheet';
 import {PillButton} from '../components/PillButton';
-import {fromCalendarDate, getToday, toCalendarDate} from '../core/patients/calendarDates';
+import {fromCalendarDate, toCalendarDate} from '../core/patients/calendarDates';
 
-function getPickerDates({value, minimumDate, maximumDate}) {
+// Given a maximum and no minimum, the library's Android dialog moves every earlier date to 1 January 1970.
+const MINIMUM_DATE = '1900-01-01';
+
+function getPickerDates({value, maximumDate}) {
   return {
-    value: fromCalendarDate(value ?? maximumDate ?? getToday()),
-    minimumDate: minimumDate ? fromCalendarDate(minimumDate) : undefined,
-    maximumDate: maximumDate ? fromCalendarDate(maximumDate) : undefined,
+    value: fromCalendarDate(value ?? maximumDate),
+    minimumDate: fromCalendarDate(MINIMUM_DATE),
+    maximumDate: fromCalendarDate(maximumDate),
   };
 }
 
@@ -50,7 +53,7 @@ function IosDatePicker(props) {
   );
 }
 
-/** The platform's date picker, open while it is mounted. All dates are YYYY-MM-DD, and `value` may be null. */
+/** The platform's date picker, open while it is mounted. `value` (or null) and `maximumDate` are YYYY-MM-DD. */
 export function DatePicker(props) {
   return Platform.OS === 'android' ? <AndroidDatePicker {...props} /> : <IosDatePicker {...props} />;
 }

@@ -1,13 +1,7 @@
 import Pdf from 'react-native-pdf';
 
-export function PdfViewer({uri, style, onLoad, onError}) {
-  return (
-    <Pdf
-      source={{uri}}
-      style={style}
-      fitPolicy={0}
-      onLoadComplete={(pageCount) => onLoad?.(pageCount)}
-      onError={onError}
-    />
-  );
+const FIT_POLICY_WIDTH = 0;
+
+export function PdfViewer({uri, style, onError}) {
+  return <Pdf source={{uri}} style={style} fitPolicy={FIT_POLICY_WIDTH} onError={onError} />;
 }

@@ -12,6 +12,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: {open: jest.fn()},
 }));
 
+const TODAY = '2026-06-15';
 const HALF_PAST_MIDNIGHT = new Date(2011, 2, 14, 0, 30);
 
 function Providers({children}) {
@@ -29,7 +30,7 @@ afterEach(() => {
 
 it('confirms the local day of the wheels on iOS', () => {
   const onConfirm = jest.fn();
-  render(<DatePicker value={null} title="Birth date" confirmLabel="Done" onConfirm={onConfirm} />, {
+  render(<DatePicker maximumDate={TODAY} value={null} title="Birth date" confirmLabel="Done" onConfirm={onConfirm} />, {
     wrapper: Providers,
   });
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, HALF_PAST_MIDNIGHT);
@@ -42,14 +43,19 @@ describe('on Android', () => {
 
   it('confirms the local day of the dialog', () => {
     const onConfirm = jest.fn();
-    render(<DatePicker value="2010-01-01" onConfirm={onConfirm} />);
+    render(<DatePicker maximumDate={TODAY} value="2010-01-01" onConfirm={onConfirm} />);
     DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, HALF_PAST_MIDNIGHT);
     expect(onConfirm).toHaveBeenCalledWith('2011-03-14');
   });
 
+  it('passes a minimum date, without which the dialog rejects a birth date before 1970', () => {
+    render(<DatePicker maximumDate={TODAY} value={null} onConfirm={jest.fn()} />);
+    expect(DateTimePickerAndroid.open.mock.lastCall[0].minimumDate.getFullYear()).toBe(1900);
+  });
+
   it('opens the dialog once although its callbacks change', () => {
-    render(<DatePicker value={null} onConfirm={jest.fn()} />);
-    screen.rerender(<DatePicker value={null} onConfirm={jest.fn()} />);
+    render(<DatePicker maximumDate={TODAY} value={null} onConfirm={jest.fn()} />);
+    screen.rerender(<DatePicker maximumDate={TODAY} value={null} onConfirm={jest.fn()} />);
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 });
