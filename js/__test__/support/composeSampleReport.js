@@ -20,7 +20,8 @@ const FORMAT = {
 
 /** Returns composeReport's document for the reference tracing of a sample, with `patientChanges` applied. */
 export function composeSampleReport(system, {sections = ALL_SECTIONS, regionCode = 'GB', patientChanges} = {}) {
-  const patient = {...getSample('bianca'), ...patientChanges};
+  const sample = getSample('bianca');
+  const patient = {...sample, calibrationDistanceMm: sample.calibLengthMm, ...patientChanges};
   const {referencePoints: points, mmPerPx, sex, birthDate, takenAt} = patient;
   const measurementCase = {
     points,

@@ -1,8 +1,8 @@
 import {countWrappedLines, estimateTextHeight, markup, renderMarkedText} from './markup';
 import {estimateTextWidth} from '../diagram/estimateTextWidth';
-import {BLOCK_GAP, BODY_TEXT, COLUMN_GAP, NOTE_TEXT, PANEL_INSET, ROW_INSET} from './reportStyles';
+import {BLOCK_GAP, BODY_TEXT, COLUMN_GAP, HEADING_GAP, NOTE_TEXT, PANEL_INSET, ROW_INSET} from './reportStyles';
 
-const HEADING_HEIGHT = 24;
+const HEADING_HEIGHT = 24 + HEADING_GAP;
 const CELL_PADDING = 8;
 const PANEL_PART_GAP = 6;
 const MARK_WIDTH = 13;
@@ -81,7 +81,7 @@ function createRowBlock(cells, className = '') {
   return {content: markup`<div class="row ${className}">${cells.map(renderCell)}</div>`, height};
 }
 
-/** Returns the blocks of a table whose heading is repeated on each page. */
+/** Returns the blocks of a table whose heading is repeated on each page. Directly below another table, the heading shows only its first cell. */
 export function createTableBlocks(headingCells, rows) {
   const heading = createRowBlock(headingCells, 'heading overline');
   return [

@@ -8,6 +8,7 @@ export const SUBTITLE_TEXT = {fontSize: 13.5, lineHeight: 17};
 export const NOTE_TEXT = {fontSize: 10, lineHeight: 14};
 export const BLOCK_GAP = 12;
 export const COLUMN_GAP = 16;
+export const HEADING_GAP = 10;
 export const PANEL_INSET = 14;
 export const ROW_INSET = 4;
 
@@ -52,8 +53,10 @@ footer{position:absolute;left:${PAGE_MARGIN}px;right:${PAGE_MARGIN}px;bottom:${P
 .tag.light{font-weight:400;background:${palette.background};color:${palette.textSecondary}}
 .row{display:flex;align-items:center;padding:${ROW_INSET}px 0 ${ROW_INSET - 1}px;border-bottom:1px solid ${palette.divider}}
 .row.heading{background:${palette.surfaceVariant};border-color:${palette.surfaceVariant}}
+.row+.row.heading .cell+.cell{visibility:hidden}
 .cell{flex:none;padding:0 8px}
 .end{text-align:right}
 h1{font-size:22px;line-height:28px;font-weight:700;letter-spacing:-.3px}
-h2{font-size:17px;line-height:24px;font-weight:700}`;
+h2{font-size:17px;line-height:24px;font-weight:700}
+.block+.block>h2{padding-top:${HEADING_GAP}px}`;
 }

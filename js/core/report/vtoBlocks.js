@@ -14,8 +14,8 @@ import {markup, renderMarkedText, renderSvg} from './markup';
 import {BODY_TEXT, COLUMN_GAP, TITLE_TEXT} from './reportStyles';
 
 const FIGURE_VIEWPORT = {width: 380, height: 360};
-const VALUE_WIDTH = 88;
-const FLAG_WIDTH = 104;
+const VALUE_WIDTH = 84;
+const FLAG_WIDTH = 96;
 const LEGEND_KEYS = ['before', 'after', 'profile'];
 
 function createLegendPart(key, {palette, t}) {
@@ -34,6 +34,7 @@ function buildOverviewBlock(report) {
       createNotePart(vto.subtitle, width),
       ...vto.moveTexts.map((text) => createTextPart(text, width)),
       ...vto.noteTexts.map((text) => createNotePart(text, width)),
+      SPACER_BLOCK,
       ...LEGEND_KEYS.map((key) => createLegendPart(key, report)),
     ],
     6,

@@ -6,13 +6,22 @@ import {getPaper} from '../../core/report/paper';
 import {lightPalette} from '../../theme/colors';
 import {describeScenario} from './describeScenario';
 
-function listPatientFields({patient, tracing, isReference}, {t, formatDate, describeIdentity}) {
+function describeScale({mmPerPx, calibrationDistanceMm}, {t, formatQuantity}) {
+  if (!mmPerPx) {
+    return t('reports.pdf.uncalibrated');
+  }
+  const distance = formatQuantity(calibrationDistanceMm, 'mm', {fractionDigits: 2, trimsZeros: true});
+  return t('reports.pdf.calibrated', {distance});
+}
+
+function listPatientFields({patient, tracing, isReference}, format) {
+  const {t, formatDate, describeIdentity} = format;
   const placedCount = isReference ? tracing.requiredCount : tracing.placedCount;
   return [
     {name: t('reports.pdf.identity'), value: describeIdentity(patient) || t('reports.pdf.unknown')},
     {name: t('reports.pdf.imageDate'), value: patient.takenAt ? formatDate(patient.takenAt) : t('reports.pdf.unknown')},
     {name: t('reports.pdf.points'), value: t('reports.pdf.placed', {placedCount, total: tracing.requiredCount})},
-    {name: t('reports.pdf.scale'), value: t(patient.mmPerPx ? 'reports.pdf.calibrated' : 'reports.pdf.uncalibrated')},
+    {name: t('reports.pdf.scale'), value: describeScale(patient, format)},
   ];
 }
 
@@ -43,7 +52,7 @@ export function composeReport({results, sections, scenario, figureUris, date, re
   const notices = listNotices({results, actions: {}, t, formatQuantity});
   const html = buildReportHtml({
     title,
-    subtitle: `${system.name} · ${formatDate(date, 'long')}`,
+    subtitle: t('reports.pdf.subtitle', {system: system.name, date: formatDate(date, 'long')}),
     sections,
     analysis,
     patient: {

@@ -3,8 +3,9 @@ import {describeMove, describeNote, describeSpaceChange, getComparisonRowName} f
 import {isAxisLost} from '../../core/vto/createSetup';
 import {areMovesEqual, isZeroMove} from '../../core/vto/moves';
 
-function describeRow(row, t) {
-  const name = getComparisonRowName(row, t);
+// A report is read without the app's glossary, so a measurement has its full name, as in the results table.
+function describeRow(row, analysis, t) {
+  const name = row.isOutcome ? getComparisonRowName(row, t) : analysis.rowsById[row.id].name;
   return {
     ...row,
     name: row.isEstimate ? t('reports.pdf.estimatedRow', {name}) : name,
@@ -16,7 +17,7 @@ function describeRow(row, t) {
  * Returns the report's account of a VTO `scenario` on `results`. `format` is useFormat's result with `t`. It has a
  * `caution` when the tracing no longer supports the saved moves, and nothing else when it supports none of them.
  */
-export function describeScenario(scenario, {system, measurementCase}, format) {
+export function describeScenario(scenario, {system, measurementCase, analysis}, format) {
   const {t, decimalSeparator} = format;
   const comparison = compareScenario(system, measurementCase, scenario, {decimalSeparator});
   const {placements, outline, setup} = comparison;
@@ -33,6 +34,6 @@ export function describeScenario(scenario, {system, measurementCase}, format) {
     subtitle: `${t('vto.subtitle')} · ${t(`vto.axes.${setup.axis.id}`)}`,
     moveTexts: moves.map((move) => describeMove(move, format)),
     noteTexts: comparison.notes.map((note) => describeNote(note, format)),
-    rows: comparison.rows.filter((row) => row.status !== 'unchanged').map((row) => describeRow(row, t)),
+    rows: comparison.rows.filter((row) => row.status !== 'unchanged').map((row) => describeRow(row, analysis, t)),
   };
 }

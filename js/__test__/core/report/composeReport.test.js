@@ -37,6 +37,10 @@ it.each([
   expect(reports.map(({html}) => html.replaceAll('\u00a0', ' ').includes(text))).toEqual([true, false]);
 });
 
+it('names the distance that the image was calibrated on', () => {
+  expect(composeSteinerReport({patientChanges: {calibrationDistanceMm: 12.5}}).html).toMatch(/Calibrated on 12\.5\smm/);
+});
+
 it('prints no measured length for an uncalibrated image', () => {
   const {html} = composeSteinerReport({...omitSection('vto'), patientChanges: {mmPerPx: null}});
   expect(html).toContain('uncalibrated');
@@ -53,6 +57,10 @@ it('lists the other findings in the summary, before the table', () => {
 });
 
 describe('a scenario', () => {
+  it('names its measurements in full', () => {
+    expect(composeSteinerReport({sections: {vto: true}}).html).toContain('Lower incisor to NB');
+  });
+
   it('has no caution while the tracing supports its moves', () => {
     expect(composeSteinerReport().html).not.toContain('have been removed');
   });
