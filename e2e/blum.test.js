@@ -36,7 +36,7 @@ it('applies an edited selection to the table and the tracing, also after a resta
 
   await restartApp(page);
   await pressControl(page, /^Bianca/);
-  expect(await waitForText(page, /\d+\/9 points/)).toMatch(/\/9 points/);
+  expect(await waitForText(page, /\d+\/9\spoints/)).toMatch(/\/9\spoints/);
   expect(await readSelection(page)).toEqual([
     {measurementId: 'sna', mean: 70.5, sd: 2},
     expect.objectContaining({measurementId: 'overjet'}),

@@ -8,7 +8,7 @@ import {getControl, getVisibleText, pressControl, waitForText} from './support/q
 const EDITOR_SCENARIO = {isUnlocked: true, routes: [{name: 'home'}, {name: 'patientEditor'}]};
 const UPRIGHT_RESULT = {...UPRIGHT_SIZE, marker: MARKER_CENTER};
 
-const getLabelField = (page) => getControl(page, /^Label/, 'textbox');
+const getLabelField = (page) => getControl(page, /^Patient label/, 'textbox');
 
 async function chooseFile(page, name, buffer) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, 'Files')]);

@@ -38,7 +38,7 @@ it('names the cause of a rejected file and keeps what was typed', async () => {
   await fillLabel(page, 'Omar');
   await chooseFile(page, {name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('These are notes.')});
   await waitForText(page, 'not a JPEG or PNG');
-  expect(await getControl(page, 'Label', 'textbox').inputValue()).toBe('Omar');
+  expect(await getControl(page, 'Patient label', 'textbox').inputValue()).toBe('Omar');
 });
 
 it('offers the files picker when access to photos is denied', async () => {
@@ -53,7 +53,7 @@ it('asks before it drops unsaved edits', async () => {
   await fillLabel(page, 'Changed');
   await pressControl(page, 'Back');
   await pressControl(page, 'Keep editing');
-  expect(await getControl(page, 'Label', 'textbox').inputValue()).toBe('Changed');
+  expect(await getControl(page, 'Patient label', 'textbox').inputValue()).toBe('Changed');
   await pressControl(page, 'Back');
   await pressControl(page, 'Discard');
   await page.getByTestId('patientEditorScreen').waitFor({state: 'detached'});
@@ -75,6 +75,15 @@ it('warns before an image is replaced, and then clears its points', async () => 
   await pressControl(page, 'Save and calibrate');
   await waitForScreen(page, 'calibration');
   expect((await readRecords(page))[`casework/${page.scenarioIds.p1}`].landmarks).toEqual({});
+});
+
+it('does not give a replacement the date of the previous image', async () => {
+  const page = await openApp({scenario: EDITOR});
+  await pressControl(page, 'Files');
+  await chooseFile(page, SAMPLE_IMAGE_PATH, 'Replace image');
+  await pressControl(page, 'Save and calibrate');
+  await waitForScreen(page, 'calibration');
+  expect((await readRecords(page))[`patient/${page.scenarioIds.p1}`].cephalogram.takenAt).toBeNull();
 });
 
 it('acceptance check 10: deleting a patient removes their tracings and reports, and no sample’s', async () => {
@@ -126,7 +135,7 @@ it('returns from a new tracing to the patient, where it is listed', async () => 
   await pressControl(page, 'Start this analysis');
   await page.getByTestId('tracingScreen').getByRole('button', {name: 'Back', exact: true}).click();
   await page.getByTestId('tracingScreen').waitFor({state: 'detached'});
-  expect(await getControl(page, /In progress/).innerText()).toMatch(/Steiner\s+In progress · 0\/\d+ points/);
+  expect(await getControl(page, /In progress/).innerText()).toMatch(/Steiner\s+In progress · 0\/\d+\spoints/);
 });
 
 it('keeps the points of another analysis when a tracing is reset', async () => {

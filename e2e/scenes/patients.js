@@ -84,6 +84,16 @@ export const scenes = [
   },
   {name: 'editor-existing', scenario: EDITOR},
   {name: 'editor-replace-image', scenario: EDITOR, prepare: createPressStep('Files')},
+  {
+    name: 'editor-replacement-chosen',
+    scenario: EDITOR,
+    prepare: async (page) => {
+      await pressControl(page, 'Files');
+      await chooseFile(page, SAMPLE_IMAGE_PATH, 'Replace image');
+      await getVisibleText(page, 'Undo replacement').scrollIntoViewIfNeeded();
+    },
+  },
+  {name: 'editor-date-error', scenario: EDITOR, prepare: (page) => chooseDate(page, 'Image date', '2010-01-01')},
   {name: 'editor-delete', scenario: EDITOR, prepare: createPressStep('Delete patient')},
   {
     name: 'editor-discard',

@@ -15,7 +15,7 @@ export function fillSearch(page, text) {
 }
 
 export function fillLabel(page, text) {
-  return getControl(page, 'Label', 'textbox').fill(text);
+  return getControl(page, 'Patient label', 'textbox').fill(text);
 }
 
 /** Chooses `date` (YYYY-MM-DD) in the editor's date field whose name starts with `fieldLabel`. */

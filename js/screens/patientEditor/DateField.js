@@ -13,7 +13,7 @@ import {paperTheme} from '../../theme/paperTheme';
 import {radii, spacing} from '../../theme/spacing';
 
 /** An optional date up to today, chosen in the platform's picker. `value` is YYYY-MM-DD or null. */
-export function DateField({label, clearLabel, value, error, onChange, style}) {
+export function DateField({label, clearLabel, value, isInvalid, onChange, style}) {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const {DatePicker} = useServices().components;
@@ -32,13 +32,13 @@ export function DateField({label, clearLabel, value, error, onChange, style}) {
 
   return (
     <View style={style}>
-      <View style={[styles.field, error && styles.invalid]}>
+      <View style={[styles.field, isInvalid && styles.invalid]}>
         <Touchable
           aria-label={t('patients.editor.dateName', {label, value: valueText})}
           onPress={openPicker}
           style={styles.button}>
           <View style={styles.texts}>
-            <AppText variant="caption" color={error ? 'error' : 'textSecondary'}>
+            <AppText variant="caption" color={isInvalid ? 'error' : 'textSecondary'}>
               {label}
             </AppText>
             <AppText color={value ? 'textPrimary' : 'textSecondary'}>{valueText}</AppText>
@@ -49,11 +49,6 @@ export function DateField({label, clearLabel, value, error, onChange, style}) {
           <IconButton icon="close" size={20} color="textSecondary" label={clearLabel} onPress={() => onChange(null)} />
         )}
       </View>
-      {error && (
-        <AppText variant="small" color="error" role="alert" style={styles.error}>
-          {error}
-        </AppText>
-      )}
       {isOpen && (
         <DatePicker
           value={value}
@@ -81,5 +76,4 @@ const styles = StyleSheet.create({
   button: {flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: 54, borderRadius: radii.card},
   texts: {flex: 1, paddingLeft: spacing.medium, paddingVertical: spacing.tiny},
   icon: {marginRight: spacing.medium},
-  error: {marginTop: spacing.tiny, marginLeft: spacing.medium},
 });

@@ -13,12 +13,14 @@ import {discardImage, pickImage} from '../../state/imageThunks';
 import {spacing} from '../../theme/spacing';
 import {ImagePreview} from './ImagePreview';
 
+const BUTTON_MIN_WIDTH = 112;
+
 /** Imports the cephalogram. Replacing the image of a saved `patient` asks first, because their points belong to it. */
 export function ImageField({form, patient, isPicking, onPickingChange, style}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const {isTablet} = useLayout();
+  const {isTablet, fontScale} = useLayout();
   const [pickErrorCode, setPickErrorCode] = useState(null);
   const [sourceToConfirm, setSourceToConfirm] = useState(null);
   const hasImage = Boolean(patient || form.image);
@@ -49,7 +51,8 @@ export function ImageField({form, patient, isPicking, onPickingChange, style}) {
     }
   }
 
-  const buttonProps = {variant: 'outlined', isCompact: true, disabled: isPicking, style: styles.button};
+  const buttonStyle = {flexGrow: 1, flexBasis: BUTTON_MIN_WIDTH * fontScale};
+  const buttonProps = {variant: 'outlined', isCompact: true, disabled: isPicking, style: buttonStyle};
   return (
     <SectionPanel title={t('patients.editor.image')} style={[styles.panel, style]}>
       {(hasImage || isTablet || !errorCode) && (
@@ -57,6 +60,7 @@ export function ImageField({form, patient, isPicking, onPickingChange, style}) {
       )}
       {errorCode && (
         <Banner
+          isAnnounced
           variant={isDenied ? 'notice' : 'error'}
           message={t(`errors.${errorCode}`)}
           actionLabel={isDenied && t('patients.editor.chooseFromFiles')}
@@ -106,5 +110,4 @@ const styles = StyleSheet.create({
   panel: {gap: spacing.medium},
   sources: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
   replaceLabel: {width: '100%'},
-  button: {flexGrow: 1},
 });

@@ -2,10 +2,10 @@ import {Image} from 'expo-image';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {EmptyState} from '../../components/EmptyState';
 import {getImageSource} from '../../image/getImageSource';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
+import {ImagePlaceholder} from './ImagePlaceholder';
 
 /** Shows the newly chosen image, else the saved image of `patient`, else what kind of file is needed. */
 export function ImagePreview({newImage, patient, isLoading}) {
@@ -20,16 +20,7 @@ export function ImagePreview({newImage, patient, isLoading}) {
     );
   }
   if (!shownImage) {
-    return (
-      <View style={styles.empty}>
-        <EmptyState
-          icon="image-plus-outline"
-          title={t('patients.editor.noImageTitle')}
-          message={t('patients.editor.noImageMessage')}
-          style={styles.emptyContent}
-        />
-      </View>
-    );
+    return <ImagePlaceholder />;
   }
   const sizeText = t(shownImage.isDownsized ? 'patients.editor.downsizedImageSize' : 'patients.editor.imageSize', {
     width: shownImage.widthPx,
@@ -60,6 +51,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.darkBackground,
   },
-  empty: {flexGrow: 1, justifyContent: 'center', borderRadius: radii.card, backgroundColor: colors.surfaceVariant},
-  emptyContent: {alignSelf: 'center', width: '100%', maxWidth: 340},
 });

@@ -55,7 +55,8 @@ export function PatientEditorScreen({navigation, route}) {
   function savePatient() {
     Keyboard.dismiss();
     const [firstErrorCode] = form.validate();
-    if (firstErrorCode === 'imageRequired') {
+    // In landscape the image field is beside the others, and not below them.
+    if (firstErrorCode === 'imageRequired' && !isLandscape) {
       scrollRef.current.scrollToEnd();
       return;
     }

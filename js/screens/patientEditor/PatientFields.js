@@ -7,6 +7,7 @@ import {TextField} from '../../components/TextField';
 import {ToggleRow} from '../../components/ToggleRow';
 import {getAgeYears} from '../../core/patients/calendarDates';
 import {SEXES} from '../../core/patients/validatePatient';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useLayout} from '../../hooks/useLayout';
 import {usePatientText} from '../../hooks/usePatientText';
 import {spacing} from '../../theme/spacing';
@@ -14,12 +15,30 @@ import {DateField} from './DateField';
 
 const DATE_FIELD_MIN_WIDTH = 150;
 
+/** The line under both dates: their `error`, else the age that they give, else what they are for. */
+function DateMessage({fields, error}) {
+  const {t} = useTranslation();
+  const {describeAge} = usePatientText();
+  useAnnouncement(error);
+  if (error) {
+    return (
+      <AppText variant="small" color="error" role="alert" aria-live="polite">
+        {error}
+      </AppText>
+    );
+  }
+  const ageYears = getAgeYears(fields.birthDate, fields.takenAt);
+  return (
+    <AppText variant="small" color="textSecondary">
+      {ageYears === null ? t('patients.editor.datesHint') : t('patients.editor.ageHint', {age: describeAge(ageYears)})}
+    </AppText>
+  );
+}
+
 export function PatientFields({form: {fields, errorCodes, setField}, style}) {
   const {t} = useTranslation();
   const {fontScale} = useLayout();
-  const {describeAge} = usePatientText();
   const getError = (name) => errorCodes[name] && t(`errors.${errorCodes[name]}`);
-  const ageYears = errorCodes.takenAt ? null : getAgeYears(fields.birthDate, fields.takenAt);
   const dateStyle = {flexGrow: 1, flexShrink: 1, flexBasis: DATE_FIELD_MIN_WIDTH * fontScale};
 
   return (
@@ -53,7 +72,7 @@ export function PatientFields({form: {fields, errorCodes, setField}, style}) {
             label={t('patients.editor.birthDate')}
             clearLabel={t('patients.editor.clearBirthDate')}
             value={fields.birthDate}
-            error={getError('birthDate')}
+            isInvalid={Boolean(errorCodes.birthDate)}
             onChange={(date) => setField('birthDate', date)}
             style={dateStyle}
           />
@@ -61,16 +80,12 @@ export function PatientFields({form: {fields, errorCodes, setField}, style}) {
             label={t('patients.editor.imageDate')}
             clearLabel={t('patients.editor.clearImageDate')}
             value={fields.takenAt}
-            error={getError('takenAt')}
+            isInvalid={Boolean(errorCodes.takenAt)}
             onChange={(date) => setField('takenAt', date)}
             style={dateStyle}
           />
         </View>
-        <AppText variant="small" color="textSecondary">
-          {ageYears === null
-            ? t('patients.editor.datesHint')
-            : t('patients.editor.ageHint', {age: describeAge(ageYears)})}
-        </AppText>
+        <DateMessage fields={fields} error={getError('birthDate') ?? getError('takenAt')} />
       </View>
       <ToggleRow
         title={t('patients.editor.headPosition')}

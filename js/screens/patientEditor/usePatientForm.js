@@ -3,7 +3,9 @@ import {useDispatch} from 'react-redux';
 import {validatePatient} from '../../core/patients/validatePatient';
 import {discardImage} from '../../state/imageThunks';
 
-const NEW_PATIENT = {label: '', sex: 'U', birthDate: null, takenAt: null, isNaturalHeadPosition: false};
+// These fields describe the image, so a replacement does not inherit them: an old date would choose the wrong norms.
+const NEW_IMAGE_FIELDS = {takenAt: null, isNaturalHeadPosition: false};
+const NEW_PATIENT = {label: '', sex: 'U', birthDate: null, ...NEW_IMAGE_FIELDS};
 
 function getInitialFields({label, sex, birthDate, takenAt, isNaturalHeadPosition} = NEW_PATIENT) {
   return {label, sex, birthDate, takenAt, isNaturalHeadPosition};
@@ -17,7 +19,7 @@ export function usePatientForm(patient) {
   const dispatch = useDispatch();
   const [isNew] = useState(!patient);
   const [initialFields] = useState(() => getInitialFields(patient));
-  const [fields, setFields] = useState(initialFields);
+  const [editedFields, setEditedFields] = useState({});
   const [image, setImage] = useState(null);
   const [isValidated, setIsValidated] = useState(false);
   useEffect(
@@ -29,6 +31,7 @@ export function usePatientForm(patient) {
     [dispatch, image],
   );
 
+  const fields = {...initialFields, ...(image && NEW_IMAGE_FIELDS), ...editedFields};
   const allErrorCodes = {...validatePatient(fields), ...(isNew && !image && {image: 'imageRequired'})};
   const isShown = ([, code]) => isValidated || !['labelRequired', 'imageRequired'].includes(code);
   return {
@@ -36,7 +39,7 @@ export function usePatientForm(patient) {
     image,
     errorCodes: Object.fromEntries(Object.entries(allErrorCodes).filter(isShown)),
     isDirty: image !== null || Object.keys(fields).some((name) => fields[name] !== initialFields[name]),
-    setField: (name, value) => setFields((previous) => ({...previous, [name]: value})),
+    setField: (name, value) => setEditedFields((previous) => ({...previous, [name]: value})),
     setImage,
     validate() {
       setIsValidated(true);
