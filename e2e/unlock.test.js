@@ -76,9 +76,17 @@ it('explains a failed purchase and lets the user try again', async () => {
 it('offers no purchase until the store can be reached', async () => {
   const page = await openUnlock({isOffline: true});
   await waitForText(page, 'The price could not be loaded');
-  expect(await getControl(page, 'Buy').isDisabled()).toBe(true);
+  expect(await getControl(page, /^Buy/).count()).toBe(0);
   await setSwitches(page, {isOffline: false});
   expect(await getControl(page, BUY_NAME).isEnabled()).toBe(true);
+});
+
+it('can still retry the price after a failed restore', async () => {
+  const page = await openUnlock({isOffline: true});
+  await pressControl(page, 'Restore purchase');
+  await waitForText(page, 'could not be reached');
+  await pressControl(page, 'Try again');
+  expect(await waitForText(page, 'The price')).toBe('The price could not be loaded');
 });
 
 it('tells an empty restore from an unreachable store', async () => {

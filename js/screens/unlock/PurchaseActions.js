@@ -6,12 +6,13 @@ import {Banner} from '../../components/Banner';
 import {PillButton} from '../../components/PillButton';
 import {PurchaseNotice} from '../../components/PurchaseNotice';
 import {useLayout} from '../../hooks/useLayout';
-import {selectPrice} from '../../state/entitlementSlice';
+import {clearPurchaseStatus, selectPrice} from '../../state/entitlementSlice';
 import {buyUnlock, loadPrice} from '../../state/entitlementThunks';
+import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 import {usePurchaseStatus} from '../hooks/usePurchaseStatus';
 
-/** Buy and Restore, below the outcome of the last attempt. */
+/** Buy and Restore, below the outcome of the last attempt. Without a price, a retry takes the place of Buy. */
 export function PurchaseActions() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -22,26 +23,40 @@ export function PurchaseActions() {
   const isSingleRow = isLandscape && !isTablet;
   const padding = {paddingHorizontal: margin, paddingBottom: Math.max(bottom, spacing.small)};
 
+  function retryPrice() {
+    dispatch(clearPurchaseStatus());
+    dispatch(loadPrice());
+  }
+
   return (
-    <View style={[styles.footer, padding, isTablet && styles.tabletFooter]}>
+    <View style={[styles.footer, padding, isTablet ? styles.tabletFooter : styles.phoneFooter]}>
       {price.status === 'failed' && purchaseStatus === 'idle' && (
         <Banner
           variant="error"
           title={t('patients.unlock.priceFailedTitle')}
           message={t('patients.unlock.priceFailedMessage')}
-          actionLabel={t('common.tryAgain')}
-          onAction={() => dispatch(loadPrice())}
         />
       )}
       <PurchaseNotice status={purchaseStatus} />
       <View style={[styles.buttons, isSingleRow && styles.buttonRow]}>
-        <PillButton
-          label={price.status === 'ready' ? t('patients.unlock.buyFor', {price: price.text}) : t('patients.unlock.buy')}
-          isBusy={price.status === 'loading' || purchaseStatus === 'buying'}
-          disabled={price.status === 'failed' || purchaseStatus === 'restoring'}
-          onPress={() => dispatch(buyUnlock())}
-          style={styles.buyButton}
-        />
+        {price.status === 'failed' ? (
+          <PillButton
+            label={t('common.tryAgain')}
+            disabled={purchaseStatus === 'restoring'}
+            onPress={retryPrice}
+            style={styles.mainButton}
+          />
+        ) : (
+          <PillButton
+            label={
+              price.status === 'ready' ? t('patients.unlock.buyFor', {price: price.text}) : t('patients.unlock.buy')
+            }
+            isBusy={price.status === 'loading' || purchaseStatus === 'buying'}
+            disabled={purchaseStatus === 'restoring'}
+            onPress={() => dispatch(buyUnlock())}
+            style={styles.mainButton}
+          />
+        )}
         <PillButton
           variant="text"
           label={t('patients.purchase.restore')}
@@ -56,14 +71,15 @@ export function PurchaseActions() {
 
 const styles = StyleSheet.create({
   footer: {gap: spacing.medium, paddingTop: spacing.small},
+  phoneFooter: {paddingTop: 10, borderTopWidth: 1, borderColor: colors.divider},
   tabletFooter: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 560,
+    maxWidth: 640,
     paddingHorizontal: 2 * spacing.huge,
     marginBottom: spacing.huge,
   },
   buttons: {gap: spacing.tiny},
   buttonRow: {flexDirection: 'row-reverse'},
-  buyButton: {flexGrow: 1, minHeight: 52},
+  mainButton: {flexGrow: 1, minHeight: 52},
 });

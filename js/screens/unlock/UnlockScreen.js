@@ -10,7 +10,7 @@ import {TileGrid} from '../../components/TileGrid';
 import {useLayout} from '../../hooks/useLayout';
 import {selectIsUnlocked} from '../../state/entitlementSlice';
 import {loadPrice} from '../../state/entitlementThunks';
-import {spacing} from '../../theme/spacing';
+import {radii, spacing} from '../../theme/spacing';
 import {PurchaseActions} from './PurchaseActions';
 import {UnlockHero} from './UnlockHero';
 
@@ -36,14 +36,26 @@ export function UnlockScreen({navigation}) {
   }, [isUnlocked, navigation]);
 
   const hasTwoColumns = isTablet && !isLandscape && !hasLargeText;
+  const benefits = Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
+    <ListRow
+      key={benefit}
+      leading={!hasLargeText && <IconDisc name={icon} size={isTablet ? 52 : 40} />}
+      title={t(`patients.unlock.${benefit}.title`)}
+      subtitle={t(`patients.unlock.${benefit}.message`)}
+      style={styles.benefit}
+    />
+  ));
   return (
     <HeroLayout
       isModal
       testID="unlockScreen"
       renderHero={({width, height}) => (
-        <UnlockHero width={width} height={isLandscape ? height : height - spacing.medium} />
+        <UnlockHero
+          width={isLandscape ? width - radii.panel : width}
+          height={isLandscape ? height : height - radii.panel}
+        />
       )}
-      bottomPadding={0}
+      bottomPadding={isTablet ? 0 : spacing.small}
       contentStyle={isTablet && styles.tabletContent}
       footer={<PurchaseActions />}>
       <View style={styles.titles}>
@@ -52,17 +64,13 @@ export function UnlockScreen({navigation}) {
         </AppText>
         <AppText color="textSecondary">{t('patients.unlock.subtitle')}</AppText>
       </View>
-      <TileGrid columnCount={hasTwoColumns ? 2 : 1} gap={isTablet ? spacing.huge : 0}>
-        {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
-          <ListRow
-            key={benefit}
-            leading={<IconDisc name={icon} size={isTablet ? 52 : 40} />}
-            title={t(`patients.unlock.${benefit}.title`)}
-            subtitle={t(`patients.unlock.${benefit}.message`)}
-            style={styles.benefit}
-          />
-        ))}
-      </TileGrid>
+      {isTablet ? (
+        <TileGrid columnCount={hasTwoColumns ? 2 : 1} gap={spacing.huge}>
+          {benefits}
+        </TileGrid>
+      ) : (
+        <View style={styles.phoneBenefits}>{benefits}</View>
+      )}
     </HeroLayout>
   );
 }
@@ -70,5 +78,6 @@ export function UnlockScreen({navigation}) {
 const styles = StyleSheet.create({
   tabletContent: {justifyContent: 'center', gap: spacing.large, paddingHorizontal: 2 * spacing.huge},
   titles: {gap: spacing.tiny, marginTop: spacing.tiny, marginBottom: spacing.small},
+  phoneBenefits: {flexGrow: 1, justifyContent: 'space-evenly'},
   benefit: {paddingHorizontal: 0, paddingVertical: spacing.tiny},
 });
