@@ -8,6 +8,15 @@ const REPORTS = ['steiner', 'posture-growth-class'].map((systemId, index) => ({
   fileName: 'Maria Keller – Steiner report 2027-01-08',
 }));
 
+const REPORT_WITHOUT_FILE = {
+  id: 'adam_1',
+  patientId: 'adam',
+  systemId: 'steiner',
+  fileName: 'Adam.pdf',
+  filePath: 'records/adam_1.pdf',
+  createdAt: '2027-01-08T12:00:00.000Z',
+};
+
 function createReportsScenario(overrides) {
   const routes = [{name: 'home'}, {name: 'reports', params: {patientId: 'own'}}];
   return createExportScenario({tracings: [], scenarios: [], reports: REPORTS, routes, ...overrides});
@@ -39,6 +48,7 @@ export const scenes = [
       scenarioNames: ['Extractions', 'Mandibular advancement after alignment'],
     }),
   },
+  {name: 'export-untraced', scenario: createExportScenario({tracing: {pointCount: 0}, scenarioNames: []})},
   {name: 'export-no-section', scenario: createExportScenario({scenarioNames: []}), prepare: clearSections},
   {
     name: 'export-progress',
@@ -56,6 +66,14 @@ export const scenes = [
     name: 'report-no-mail-account',
     scenario: createExportScenario({switches: {hasMailAccount: false}}),
     prepare: mailWithoutAccount,
+  },
+  {
+    name: 'report-unreadable',
+    scenario: {
+      records: {'report/adam_1': JSON.stringify({formatVersion: 1, value: REPORT_WITHOUT_FILE})},
+      routes: [{name: 'home'}, {name: 'reportViewer', params: {reportId: 'adam_1'}}],
+    },
+    prepare: (page) => waitForText(page, 'This report cannot be opened'),
   },
   {name: 'reports', scenario: createReportsScenario()},
   {name: 'reports-empty', scenario: createReportsScenario({reports: []})},

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -20,6 +21,7 @@ import {SectionChoices} from './SectionChoices';
 import {useExport} from './useExport';
 
 const ALL_SECTIONS = {patient: true, image: true, table: true, diagram: true, conclusions: true, vto: true};
+const TWO_COLUMN_WIDTH = 1120;
 const STEP_FRACTIONS = {figures: 0.3, pdf: 0.75};
 
 function ExportStatus({step, errorKey, hasContent}) {
@@ -50,7 +52,9 @@ function ExportStatus({step, errorKey, hasContent}) {
 export function ExportForm({params}) {
   const {patientId, systemId, isReference} = params;
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {isTablet, isLandscape} = useLayout();
+  const hasColumns = isTablet && isLandscape;
   const results = useResults(params);
   const scenarios = useSelector((state) => selectScenarios(state, patientId, systemId, isReference));
   const [sections, setSections] = useState(ALL_SECTIONS);
@@ -63,32 +67,44 @@ export function ExportForm({params}) {
   );
 
   return (
-    <View style={styles.form}>
+    <View style={styles.fill}>
       {captureHandlers && <CaptureStage results={results} sections={sections} {...captureHandlers} />}
-      <View style={[styles.form, styles.opaque]}>
-        <ScrollContent contentStyle={styles.content}>
-          {results.isViewOnly && (
-            <Banner icon="lock-outline" title={t('patients.viewOnly')} message={t('reports.export.viewOnly')} />
-          )}
+      <View style={[styles.fill, styles.opaque]}>
+        <ScrollContent
+          maxWidth={hasColumns ? TWO_COLUMN_WIDTH : READING_WIDTH}
+          contentStyle={hasColumns ? styles.columns : styles.content}>
           {(isTablet || !isLandscape) && <ReportCover results={results} />}
-          <SectionChoices
-            sections={sections}
-            onSectionsChange={setSections}
-            scenarios={scenarios}
-            scenario={scenario}
-            onScenarioChange={setScenarioId}
-            isDisabled={step !== null}
-          />
+          <View style={hasColumns && styles.fill}>
+            {results.isViewOnly ? (
+              <Banner icon="lock-outline" title={t('patients.viewOnly')} message={t('reports.export.viewOnly')} />
+            ) : (
+              <SectionChoices
+                sections={sections}
+                onSectionsChange={setSections}
+                scenarios={scenarios}
+                scenario={scenario}
+                onScenarioChange={setScenarioId}
+                isDisabled={step !== null}
+              />
+            )}
+          </View>
         </ScrollContent>
         <ExportStatus step={step} errorKey={errorKey} hasContent={hasContent} />
         <BottomBar>
-          <PillButton
-            icon="tray-arrow-up"
-            label={t('reports.export.start')}
-            isBusy={step !== null}
-            disabled={!hasContent || results.isViewOnly}
-            onPress={() => startExport(sections, includedScenario)}
-          />
+          {results.isViewOnly ? (
+            <PillButton
+              label={t('reports.export.openSaved')}
+              onPress={() => navigation.replace('reports', {patientId})}
+            />
+          ) : (
+            <PillButton
+              icon="tray-arrow-up"
+              label={t('reports.export.start')}
+              isBusy={step !== null}
+              disabled={!hasContent}
+              onPress={() => startExport(sections, includedScenario)}
+            />
+          )}
         </BottomBar>
       </View>
     </View>
@@ -96,9 +112,10 @@ export function ExportForm({params}) {
 }
 
 const styles = StyleSheet.create({
-  form: {flex: 1},
+  fill: {flex: 1},
   opaque: {backgroundColor: colors.background},
   content: {gap: spacing.medium},
+  columns: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.huge},
   status: {
     alignSelf: 'center',
     gap: 6,

@@ -7,38 +7,55 @@ import {useLayout} from '../../hooks/useLayout';
 import {useServices} from '../../hooks/useServices';
 import {getImageSource} from '../../image/getImageSource';
 import {colors} from '../../theme/colors';
-import {radii, spacing} from '../../theme/spacing';
+import {radii, READING_WIDTH, spacing} from '../../theme/spacing';
 import {ToneProvider} from '../../theme/ToneProvider';
 import {useTracingModel} from '../hooks/useTracingModel';
 
-const THUMBNAIL_LAYERS = {labels: false, points: false};
+const TRACED_LAYERS = {labels: false, points: false};
+// The outline layer dims the radiograph, even when it is empty.
+const UNTRACED_LAYERS = {...TRACED_LAYERS, outline: false};
 
-/** Says what is about to be exported, beside a picture of the tracing. */
+const TEXT_HEIGHT = 120;
+// The app bar, the bottom bar and the margins between them.
+const BARS_HEIGHT = 200;
+
+/** Returns the side of the square picture. On a tablet it takes the room that the choices leave. */
+function getFigureSide({width, height, isTablet, isLandscape}) {
+  if (!isTablet) {
+    return 112;
+  }
+  return Math.round(
+    isLandscape ? Math.min(0.42 * width, height - BARS_HEIGHT - TEXT_HEIGHT) : 0.56 * Math.min(width, READING_WIDTH),
+  );
+}
+
+/** Says what is about to be exported, with a picture of the tracing. On a tablet in landscape it is a column. */
 export function ReportCover({results}) {
   const {patient, system, analysis} = results;
   const tracingModel = useTracingModel(results);
   const {t} = useTranslation();
-  const {isTablet, hasLargeText} = useLayout();
+  const layout = useLayout();
+  const {isTablet, isLandscape, hasLargeText} = layout;
   const paper = getPaper(useServices().locale.regionCode);
-  const side = isTablet ? 160 : 112;
+  const side = getFigureSide(layout);
   return (
     <ToneProvider tone="dark">
-      <View style={styles.cover}>
-        {!hasLargeText && (
+      <View style={[styles.cover, isLandscape ? {width: side} : styles.row]}>
+        {(isLandscape || !hasLargeText) && (
           <TracingFigure
             model={tracingModel}
             source={getImageSource(patient)}
             imageSize={patient}
             width={side}
             height={side}
-            layers={THUMBNAIL_LAYERS}
+            layers={tracingModel.outline.length > 0 ? TRACED_LAYERS : UNTRACED_LAYERS}
           />
         )}
-        <View style={styles.texts}>
+        <View style={[styles.texts, {padding: isTablet ? spacing.huge : spacing.medium}]}>
           <AppText variant={isTablet ? 'title' : 'heading'}>
             {t('patients.report.title', {system: system.name})}
           </AppText>
-          <AppText variant="small" color="textSecondary">
+          <AppText variant={isTablet ? 'body' : 'small'} color="textSecondary">
             {analysis.summary.title}
           </AppText>
           <AppText variant="caption" weight={600} color="primary">
@@ -52,11 +69,10 @@ export function ReportCover({results}) {
 
 const styles = StyleSheet.create({
   cover: {
-    flexDirection: 'row',
-    alignItems: 'center',
     borderRadius: radii.panel,
     backgroundColor: colors.darkBackground,
     overflow: 'hidden',
   },
-  texts: {flex: 1, gap: spacing.tiny, padding: spacing.medium},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  texts: {flexShrink: 1, gap: spacing.tiny},
 });

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconDisc} from '../../components/IconDisc';
+import {ListRow} from '../../components/ListRow';
 import {SectionPanel} from '../../components/SectionPanel';
 import {ToggleRow} from '../../components/ToggleRow';
 import {useLayout} from '../../hooks/useLayout';
@@ -30,18 +31,24 @@ export function SectionChoices({sections, onSectionsChange, scenarios, scenario,
   }
 
   const renderSection = ([id, icon]) => {
-    const isAvailable = id !== 'vto' || scenarios.length > 0;
+    const rowProps = {
+      leading: !hasLargeText && <IconDisc name={icon} />,
+      title: t(`reports.sections.${id}.title`),
+      style: styles.row,
+    };
+    // A disabled checkbox would dim the sentence that says how to get a scenario.
+    if (id === 'vto' && scenarios.length === 0) {
+      return <ListRow key={id} {...rowProps} subtitle={t('reports.sections.vto.none')} />;
+    }
     return (
       <ToggleRow
         key={id}
+        {...rowProps}
         role="checkbox"
-        leading={!hasLargeText && <IconDisc name={icon} />}
-        title={t(`reports.sections.${id}.title`)}
-        subtitle={isAvailable ? describeSection(id) : t('reports.sections.vto.none')}
-        isOn={sections[id] && isAvailable}
-        disabled={isDisabled || !isAvailable}
+        subtitle={describeSection(id)}
+        isOn={sections[id]}
+        disabled={isDisabled}
         onChange={(isOn) => onSectionsChange({...sections, [id]: isOn})}
-        style={styles.row}
       />
     );
   };
@@ -60,7 +67,10 @@ export function SectionChoices({sections, onSectionsChange, scenarios, scenario,
     <SectionPanel style={styles.panel}>
       {Object.entries(SECTION_ICONS).map(renderSection)}
       {sections.vto && scenarios.length > 1 && (
-        <View role="radiogroup" aria-label={t('reports.sections.vto.title')} style={styles.scenarios}>
+        <View
+          role="radiogroup"
+          aria-label={t('reports.sections.vto.title')}
+          style={hasLargeText ? styles.shallowIndent : styles.iconIndent}>
           {scenarios.map(renderScenario)}
         </View>
       )}
@@ -71,5 +81,6 @@ export function SectionChoices({sections, onSectionsChange, scenarios, scenario,
 const styles = StyleSheet.create({
   panel: {gap: 0, padding: spacing.tiny},
   row: {paddingVertical: 10, borderRadius: radii.card},
-  scenarios: {marginLeft: 52},
+  iconIndent: {marginLeft: 52},
+  shallowIndent: {marginLeft: spacing.large},
 });

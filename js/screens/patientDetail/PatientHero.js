@@ -7,8 +7,17 @@ import {useLayout} from '../../hooks/useLayout';
 import {getImageSource} from '../../image/getImageSource';
 import {radii, spacing} from '../../theme/spacing';
 
-// The jaws lie below the middle of a cephalogram.
-const FACE_POSITION = {left: '50%', top: '66%'};
+// The jaws lie well below the middle of a cephalogram.
+const PORTRAIT_FRAMING = {contentFit: 'cover', contentPosition: {left: '50%', top: '76%'}};
+const MAX_CROPPED_ASPECT_RATIO = 0.9;
+
+/** Returns how the image fills a tall frame without losing the profile. Only a sample's direction is known here. */
+function getLandscapeFraming({referencePoints, widthPx, heightPx}) {
+  if (referencePoints) {
+    return {contentFit: 'cover', contentPosition: referencePoints.N.x > referencePoints.S.x ? 'right' : 'left'};
+  }
+  return {contentFit: widthPx / heightPx > MAX_CROPPED_ASPECT_RATIO ? 'contain' : 'cover'};
+}
 
 export function PatientHero({patient, width, height}) {
   const {t} = useTranslation();
@@ -19,9 +28,9 @@ export function PatientHero({patient, width, height}) {
       <Image
         source={getImageSource(patient)}
         cachePolicy="memory"
-        contentPosition={FACE_POSITION}
+        {...(isLandscape ? getLandscapeFraming(patient) : PORTRAIT_FRAMING)}
         alt={t('patients.detail.image', {label: patient.label})}
-        style={{width, height}}
+        style={{width: isLandscape ? width - radii.panel : width, height}}
       />
       <IconButton
         icon="arrow-expand"

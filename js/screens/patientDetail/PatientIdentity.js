@@ -80,15 +80,17 @@ export function PatientIdentity({patient}) {
 
   return (
     <View>
-      <View style={styles.titleRow}>
-        <AppText
-          variant={isTablet ? 'display' : 'title'}
-          role="heading"
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}>
-          {patient.label}
-        </AppText>
-        {!canEdit && <Badge icon="lock" label={t(patient.isSample ? 'patients.sample' : 'patients.viewOnly')} />}
+      <View style={[styles.row, styles.titleRow]}>
+        <View style={[styles.row, styles.title]}>
+          <AppText
+            variant={isTablet ? 'display' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}>
+            {patient.label}
+          </AppText>
+          {!canEdit && <Badge icon="lock" label={t(patient.isSample ? 'patients.sample' : 'patients.viewOnly')} />}
+        </View>
         {(isCalibrated || !canEdit) && <CalibrationStatus isCalibrated={isCalibrated} />}
       </View>
       <AppText variant={isTablet ? 'body' : 'small'} color="textSecondary">
@@ -103,9 +105,10 @@ export function PatientIdentity({patient}) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small, marginBottom: 2},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small},
+  titleRow: {justifyContent: 'space-between', marginBottom: 2},
   title: {maxWidth: '100%'},
-  status: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny, marginLeft: 'auto'},
+  status: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small, marginTop: spacing.medium},
   action: {paddingHorizontal: spacing.large},
   notice: {marginTop: spacing.medium},

@@ -3,15 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
-import {EmptyState} from '../../components/EmptyState';
-import {IconButton} from '../../components/IconButton';
 import {PillButton} from '../../components/PillButton';
-import {ReportCard} from '../../components/ReportCard';
 import {SectionHeading} from '../../components/SectionHeading';
-import {getSystem} from '../../catalog/systems';
 import {selectPatientReports} from '../../state/reports';
 import {spacing} from '../../theme/spacing';
 import {useReportActions} from '../hooks/useReportActions';
+import {NoReports} from '../reports/NoReports';
+import {SavedReport} from '../reports/SavedReport';
 
 const MAX_REPORT_COUNT = 3;
 
@@ -21,25 +19,6 @@ export function ReportSection({patientId}) {
   const navigation = useNavigation();
   const reports = useSelector((state) => selectPatientReports(state, patientId));
   const {shareFile, banner} = useReportActions();
-
-  const renderReport = (report) => {
-    const systemName = getSystem(report.systemId).name;
-    return (
-      <ReportCard
-        key={report.id}
-        report={report}
-        systemName={systemName}
-        onOpen={(reportId) => navigation.navigate('reportViewer', {reportId})}>
-        <IconButton
-          icon="tray-arrow-up"
-          size={22}
-          color="primary"
-          label={t('patients.report.share', {system: systemName})}
-          onPress={() => shareFile(report)}
-        />
-      </ReportCard>
-    );
-  };
 
   return (
     <>
@@ -56,21 +35,18 @@ export function ReportSection({patientId}) {
       </SectionHeading>
       <View style={styles.cards}>
         {banner && <Banner {...banner} />}
-        {reports.slice(0, MAX_REPORT_COUNT).map(renderReport)}
-        {reports.length === 0 && (
-          <EmptyState
-            icon="file-document-outline"
-            title={t('patients.detail.noReportsTitle')}
-            message={t('patients.detail.noReportsMessage')}
-          />
-        )}
+        {reports.slice(0, MAX_REPORT_COUNT).map((report) => (
+          <SavedReport key={report.id} report={report} onShare={shareFile} />
+        ))}
+        {reports.length === 0 && <NoReports />}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  headingWithLink: {marginTop: spacing.tiny, marginBottom: 0},
+  // The link is 22 points taller than the title. These margins keep the title level with one that has no link.
+  headingWithLink: {marginTop: spacing.large - 11, marginBottom: spacing.small - 11},
   link: {marginRight: -spacing.medium},
   cards: {gap: spacing.small},
 });

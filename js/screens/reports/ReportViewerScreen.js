@@ -21,14 +21,14 @@ import {spacing} from '../../theme/spacing';
 import {useReportActions} from '../hooks/useReportActions';
 import {DeleteReportDialog} from './DeleteReportDialog';
 
-const MIN_WIDTH_FOR_MAIL_ICON = 380;
+const MIN_WIDTH_FOR_FULL_MAIL_LABEL = 380;
 
 /** Shows a saved PDF. The route's `isNew` marks one that was just exported, which goes to the share sheet at once. */
 export function ReportViewerScreen({navigation, route}) {
   const {reportId, isNew} = route.params;
   const {t} = useTranslation();
   const {formatTimestamp} = useFormat();
-  const {width, hasLargeText} = useLayout();
+  const {width, margin, hasLargeText} = useLayout();
   const {PdfViewer} = useServices().components;
   // The last known report keeps the page on screen while it closes after a deletion.
   const [report] = useState(useSelector((state) => selectReport(state, reportId)));
@@ -62,7 +62,7 @@ export function ReportViewerScreen({navigation, route}) {
           />
         )}
       </AppBar>
-      {banner && <Banner {...banner} style={styles.banner} />}
+      {banner && <Banner {...banner} style={[styles.banner, {marginHorizontal: margin}]} />}
       {hasLoadError ? (
         <ScrollContent>
           <EmptyState
@@ -77,8 +77,9 @@ export function ReportViewerScreen({navigation, route}) {
       <BottomBar>
         <PillButton
           variant="outlined"
-          icon={hasLargeText || width < MIN_WIDTH_FOR_MAIL_ICON ? undefined : 'email-outline'}
-          label={t('reports.mail')}
+          icon="email-outline"
+          label={t(hasLargeText || width < MIN_WIDTH_FOR_FULL_MAIL_LABEL ? 'reports.mailShort' : 'reports.mail')}
+          aria-label={t('reports.mail')}
           disabled={hasLoadError}
           onPress={() => mailFile(report)}
         />
@@ -97,6 +98,6 @@ export function ReportViewerScreen({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  banner: {marginHorizontal: spacing.large, marginBottom: spacing.small},
+  banner: {marginBottom: spacing.small},
   viewer: {flex: 1, backgroundColor: colors.divider},
 });

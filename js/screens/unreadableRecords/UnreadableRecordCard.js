@@ -47,7 +47,7 @@ export function UnreadableRecordCard({record: {key, type, reason, patientLabel, 
       />
       {!needsUpdate && (
         <View style={styles.footer}>
-          {hasRetryFailed && <Banner message={t('settings.unreadable.stillUnreadable')} />}
+          {hasRetryFailed && <Banner isAnnounced message={t('settings.unreadable.stillUnreadable')} />}
           {isLocked && <Banner icon="lock-outline" message={t('settings.unreadable.locked')} />}
           <View style={styles.actions}>
             <PillButton
