@@ -34,11 +34,25 @@ export function doBoxesOverlap(first, second) {
   );
 }
 
-function findFreeBox({anchor, width, height, gaps = DEFAULT_GAPS}, occupiedBoxes, viewport) {
+function measureBoxDistance(box, point) {
+  return Math.hypot(
+    Math.max(box.x - point.x, 0, point.x - box.x - box.width),
+    Math.max(box.y - point.y, 0, point.y - box.y - box.height),
+  );
+}
+
+/** Returns whether a label in `box` would read as that of one of `otherAnchors`, which is nearer than its `anchor`. */
+function isBoxAmbiguous(box, anchor, otherAnchors) {
+  const distance = measureBoxDistance(box, anchor);
+  return otherAnchors.some((otherAnchor) => measureBoxDistance(box, otherAnchor) < distance);
+}
+
+function findFreeBox({anchor, width, height, gaps = DEFAULT_GAPS, otherAnchors = []}, occupiedBoxes, viewport) {
   const isFree = (box) =>
     containsPoint(viewport, box) &&
     containsPoint(viewport, {x: box.x + width, y: box.y + height}) &&
-    !occupiedBoxes.some((occupiedBox) => doBoxesOverlap(box, occupiedBox));
+    !occupiedBoxes.some((occupiedBox) => doBoxesOverlap(box, occupiedBox)) &&
+    !isBoxAmbiguous(box, anchor, otherAnchors);
   for (const gap of gaps) {
     for (const [xSign, ySign] of gap === null ? [[0, 0]] : DIRECTIONS) {
       const center = {x: anchor.x + xSign * (gap + width / 2), y: anchor.y + ySign * (gap + height / 2)};
@@ -52,9 +66,10 @@ function findFreeBox({anchor, width, height, gaps = DEFAULT_GAPS}, occupiedBoxes
 }
 
 /**
- * Finds a box in `viewport` for each of `labels`, `{anchor, width, height, gaps?}` in order of priority, that is clear
- * of the rings at `ringCenters`, of the `obstacles` boxes and of earlier labels. `gaps` are the distances from the
- * anchor to try; null means centred on it. Returns the labels that fit, each with its `box`.
+ * Finds a box in `viewport` for each of `labels`, `{anchor, width, height, gaps?, otherAnchors?}` in order of priority,
+ * that is clear of the rings at `ringCenters`, of the `obstacles` boxes and of earlier labels, and no nearer to any of
+ * `otherAnchors` than to its anchor. `gaps` are the distances from the anchor to try; null means centred on it.
+ * Returns the labels that fit, each with its `box`.
  */
 export function placeLabels(labels, {viewport, ringCenters = [], obstacles = []}) {
   const occupiedBoxes = [...obstacles, ...ringCenters.map((center) => createBox(center, RING_SIZE, RING_SIZE))];
@@ -79,17 +94,17 @@ export function layOutMarkerLabels(markers, view, viewport, keepsCenterClear) {
   const visibleMarkers = markers
     .map((marker) => ({...marker, anchor: toScreenPoint(marker, view)}))
     .filter(({anchor}) => containsPoint(viewport, anchor));
+  const ringCenters = visibleMarkers.map(({anchor}) => anchor);
   const labels = visibleMarkers
     .filter(({label}) => label)
     .sort((first, second) => isEmphasized(second) - isEmphasized(first))
-    .map(({id, anchor, label}) => {
-      return {
-        id,
-        anchor,
-        width: Math.ceil(estimateTextWidth(label, LABEL_FONT_SIZE)) + LABEL_PADDING,
-        height: LABEL_HEIGHT,
-      };
-    });
+    .map(({id, anchor, label}) => ({
+      id,
+      anchor,
+      otherAnchors: ringCenters.filter((center) => center !== anchor),
+      width: Math.ceil(estimateTextWidth(label, LABEL_FONT_SIZE)) + LABEL_PADDING,
+      height: LABEL_HEIGHT,
+    }));
   const isCenterClear = keepsCenterClear && !markers.some(({variant}) => variant === 'active');
   const scaleBarBox = {
     ...SCALE_BAR_AREA,
@@ -98,7 +113,6 @@ export function layOutMarkerLabels(markers, view, viewport, keepsCenterClear) {
   };
   const centerBox = createBox(getCenter(viewport), CLEAR_CENTER_SIZE, CLEAR_CENTER_SIZE);
   const obstacles = isCenterClear ? [scaleBarBox, centerBox] : [scaleBarBox];
-  const ringCenters = visibleMarkers.map(({anchor}) => anchor);
   return Object.fromEntries(
     placeLabels(labels, {viewport, ringCenters, obstacles}).map(({id, anchor, box}) => [
       id,

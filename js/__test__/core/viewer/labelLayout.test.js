@@ -37,7 +37,17 @@ test('a label moves aside from the centre, where the next landmark is expected',
   expect(box.x + box.width).toBeLessThan(340);
 });
 
-it('keeps a label off the scale bar in the bottom right corner', () => {
+test('a label is not placed where another ring is nearer than its own', () => {
+  // The viewport's edge blocks the right of Pog, and D is nearer to every box on its left.
+  const markers = [
+    {id: 'Pog', label: 'Pog', x: 300, y: 100},
+    {id: 'D', x: 280, y: 100},
+  ];
+  const {Pog: box} = layOutMarkerLabels(markers, {scale: 1, x: 0, y: 0}, {width: 320, height: 300}, false);
+  expect(box.left + box.width / 2).toBeCloseTo(0, -1);
+});
+
+test('a label stays off the scale bar in the bottom right corner', () => {
   const marker = {id: 'SoftPog', label: 'SoftPog', x: 200, y: 270};
   const {SoftPog: box} = layOutMarkerLabels([marker], {scale: 1, x: 0, y: 0}, {width: 320, height: 300}, false);
   expect(box.left).toBeLessThan(0);
