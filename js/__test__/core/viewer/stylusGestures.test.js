@@ -103,6 +103,13 @@ describe('a palm that rests before the stylus', () => {
     expect({view, actions}).toEqual({view: INITIAL_VIEW, actions: []});
   });
 
+  test('gives one point, at the stylus, when the system cancels the palm', () => {
+    const touches = [{id: 0, x: 50, y: 60}];
+    const driver = createFinger().down(300, 500).hold().cancel();
+    driver.send({type: 'down', tool: 'stylus', touches}).send({type: 'up', tool: 'stylus', touches});
+    expect(driver.actions).toMatchObject([{type: 'place', point: {x: 75, y: 130}}]);
+  });
+
   test('lets the stylus place once it has lifted', () => {
     const touches = [{id: 0, x: 50, y: 60}];
     const driver = createFinger().down(300, 500).hold().up(300, 500);
