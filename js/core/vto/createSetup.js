@@ -37,18 +37,17 @@ function describeSegment(id, context, landmarks, frame) {
   const {pivot, pivotCodes} = choosePivot(id, context, frame?.pivotCodes[id]);
   // A molar's pivot also depends on the scale, which no further landmark supplies.
   const hasPivotLandmarks = findPivot(id, {...context, mmPerPx: 1}) !== null;
-  const neededCodes = [
-    ...(axis ? [] : AXIS_CODES),
-    ...(referencePoint ? [] : [REFERENCE_CODES[id][0]]),
-    ...(hasPivotLandmarks ? [] : PIVOT_CODES[id]),
-  ];
+  const translationCodes = [...(axis ? [] : AXIS_CODES), ...(referencePoint ? [] : [REFERENCE_CODES[id][0]])];
+  const rotationCodes = [...translationCodes, ...(hasPivotLandmarks ? [] : PIVOT_CODES[id])];
+  const listMissing = (codes) => [...new Set(codes)].filter((code) => !points[code]);
   return {
     id,
     pivot,
     pivotCodes,
     referencePoint,
     placedCodes: landmarks.filter(({code, segment}) => segment === id && points[code]).map(({code}) => code),
-    missingCodes: [...new Set(neededCodes)].filter((code) => !points[code]),
+    missingCodes: listMissing(rotationCodes),
+    missingTranslationCodes: listMissing(translationCodes),
     canTranslate: Boolean(axis && referencePoint && mmPerPx),
     canRotate: Boolean(axis && referencePoint && pivot),
   };

@@ -8,12 +8,15 @@ import {PillButton} from '../../components/PillButton';
 import {TextField} from '../../components/TextField';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useLayout} from '../../hooks/useLayout';
-import {colors} from '../../theme/colors';
+import {colors, darkPalette} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
 import {ToneProvider} from '../../theme/ToneProvider';
 
 const MAX_WIDTH = 480;
 const TEXT_PROPS = {maxFontSizeMultiplier: 1.4};
+const ERROR_OUTLINE_PROPS = {outlineColor: darkPalette.error, activeOutlineColor: darkPalette.error};
+// The height of the field's outline, which its label stands above.
+const FIELD_HEIGHT = 50;
 
 /**
  * Asks for one line of text, with its `error`, or else its `hint`, underneath. It stands at the top of the screen and
@@ -33,21 +36,24 @@ export function EntryCard({title, leading, hint, error, submitLabel, isBusy, onS
               <AppText variant="heading" role="heading" style={styles.title} {...TEXT_PROPS}>
                 {title}
               </AppText>
-              <IconButton icon="close" label={t('common.cancel')} onPress={onClose} />
+              <IconButton icon="close" label={t('common.cancel')} onPress={onClose} style={styles.closeButton} />
             </View>
-            <View style={styles.row}>
-              {leading}
+            <View style={[styles.row, styles.fieldRow]}>
+              {leading && <View style={styles.besideField}>{leading}</View>}
               <TextField
                 autoFocus
                 selectTextOnFocus
                 disableFullscreenUI
-                submitBehavior="submitForm"
+                submitBehavior="submit"
+                {...(error && ERROR_OUTLINE_PROPS)}
                 onSubmitEditing={onSubmit}
                 style={styles.field}
                 {...TEXT_PROPS}
                 {...fieldProps}
               />
-              <PillButton label={submitLabel} isBusy={isBusy} onPress={onSubmit} style={styles.submitForm} />
+              <View style={styles.besideField}>
+                <PillButton label={submitLabel} isBusy={isBusy} onPress={onSubmit} style={styles.submitButton} />
+              </View>
             </View>
             {Boolean(error || hint) && (
               <AppText
@@ -69,7 +75,7 @@ export function EntryCard({title, leading, hint, error, submitLabel, isBusy, onS
 const styles = StyleSheet.create({
   frame: {alignItems: 'center', justifyContent: 'flex-start'},
   card: {
-    marginTop: spacing.small,
+    marginTop: spacing.tiny,
     paddingHorizontal: spacing.large,
     paddingTop: spacing.tiny,
     paddingBottom: spacing.large,
@@ -80,7 +86,10 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
   title: {flex: 1},
+  closeButton: {marginRight: -spacing.small},
+  fieldRow: {alignItems: 'flex-end'},
   field: {flex: 1, minWidth: 0},
-  submitForm: {minWidth: 64},
+  besideField: {justifyContent: 'center', minHeight: FIELD_HEIGHT},
+  submitButton: {minWidth: 64},
   message: {marginTop: spacing.small},
 });

@@ -22,7 +22,11 @@ function Panel({controls, rows}) {
         <ScrollView style={styles.column} contentContainerStyle={[contentStyle, styles.firstColumn]}>
           {controls}
         </ScrollView>
-        <ComparisonTable rows={rows} style={styles.column} contentContainerStyle={contentStyle} />
+        <ComparisonTable
+          rows={rows}
+          style={styles.column}
+          contentContainerStyle={[contentStyle, styles.secondColumn]}
+        />
       </View>
     );
   }
@@ -64,6 +68,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   column: {flex: 1},
   firstColumn: {paddingRight: 0},
+  secondColumn: {paddingLeft: spacing.large},
   content: {paddingTop: spacing.small},
   bottomPanel: {
     borderTopLeftRadius: radii.panel,

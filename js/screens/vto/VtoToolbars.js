@@ -11,11 +11,11 @@ import {usePanelLayout} from './usePanelLayout';
 
 const TITLE_TEXT_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: 1.3};
 
-function getTitle({openScenario, hasUnsavedMoves}, t) {
+function getTitle({openScenario, isEdited}, t) {
   if (!openScenario) {
     return t('vto.title');
   }
-  return hasUnsavedMoves ? t('vto.scenarios.edited', {name: openScenario.name}) : openScenario.name;
+  return isEdited ? t('vto.scenarios.edited', {name: openScenario.name}) : openScenario.name;
 }
 
 /** A phone's title with Reset and Save, which become icons where words would crowd the title. */
@@ -23,7 +23,7 @@ export function VtoAppBar({editor, isViewOnly, actions}) {
   const {t} = useTranslation();
   const {hasLargeText} = useLayout();
   const hasWords = !usePanelLayout().isNarrow && !hasLargeText;
-  const reset = {label: t('common.reset'), disabled: editor.moves.length === 0, onPress: editor.reset};
+  const reset = {label: t('common.reset'), disabled: editor.moves.length === 0, onPress: editor.resetMoves};
   const save = {label: t('common.save'), disabled: !editor.hasUnsavedMoves, onPress: actions.saveScenario};
   return (
     <AppBar title={getTitle(editor, t)} subtitle={t('vto.subtitle')}>
@@ -38,7 +38,7 @@ export function VtoTitle({editor, subtitle}) {
   const {t} = useTranslation();
   return (
     <View style={styles.title}>
-      <AppText variant="title" role="heading" {...TITLE_TEXT_PROPS}>
+      <AppText variant="title" role="heading" {...TITLE_TEXT_PROPS} numberOfLines={2}>
         {getTitle(editor, t)}
       </AppText>
       {[t('vto.subtitle'), subtitle].map((line) => (
@@ -73,7 +73,7 @@ export function VtoRail({editor, isViewOnly, actions}) {
   return (
     <NavigationRail footer={footer}>
       <RailItem icon="folder-outline" label={t('vto.actions.scenarios')} onPress={actions.listScenarios} />
-      <RailItem icon="restore" label={t('common.reset')} disabled={!hasMoves} onPress={editor.reset} />
+      <RailItem icon="restore" label={t('common.reset')} disabled={!hasMoves} onPress={editor.resetMoves} />
       <RailItem icon="fit-to-screen-outline" label={t('vto.actions.fit')} onPress={actions.fitFace} />
     </NavigationRail>
   );

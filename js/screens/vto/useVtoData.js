@@ -18,7 +18,7 @@ function useRemedies({patientId, systemId, isReference}) {
     const placeLandmarks = (codes) =>
       navigation.push('tracing', {patientId, systemId, landmarkCode: codes[0], extraLandmarkCodes: codes});
     const openCalibration = () => navigation.push('calibration', {patientId});
-    return {placeLandmarks: canPlace ? placeLandmarks : null, calibrate: canCalibrate ? openCalibration : null};
+    return {placeLandmarks: canPlace ? placeLandmarks : null, openCalibration: canCalibrate ? openCalibration : null};
   }, [navigation, patientId, systemId, canPlace, canCalibrate]);
 }
 

@@ -22,11 +22,12 @@ export function useVtoEditor({originalCase, scenarios, isViewOnly}, initialScena
   const setup = useMemo(() => createVtoSetup(originalCase, frame), [originalCase, frame]);
   const shownMoves = useMemo(() => (preview ? setMove(moves, roundMove(preview.move)) : moves), [moves, preview]);
   const openScenario = findScenario(draft.scenarioId);
+  const isEdited = !areMovesEqual(moves, openScenario?.moves ?? []);
   const commands = useMemo(
     () => ({
       selectSegment: (segment) => dispatch({type: 'select', segment}),
       focusSegment: (segment) => dispatch({type: 'focus', segment}),
-      reset: () => dispatch({type: 'reset'}),
+      resetMoves: () => dispatch({type: 'reset'}),
       undoReset: () => dispatch({type: 'undoReset'}),
       loadScenario: (scenario) => dispatch({type: 'load', scenario}),
       markSaved: (scenarioId) => dispatch({type: 'markSaved', scenarioId}),
@@ -64,7 +65,8 @@ export function useVtoEditor({originalCase, scenarios, isViewOnly}, initialScena
     shownSegment: preview?.move.segment ?? selectedSegment,
     notice: preview ? createClampNotice(preview) : notice,
     openScenario,
-    hasUnsavedMoves: !isViewOnly && moves.length > 0 && !areMovesEqual(moves, openScenario?.moves ?? []),
+    isEdited,
+    hasUnsavedMoves: isEdited && !isViewOnly && moves.length > 0,
     isAxisLost: isAxisLost(frame, setup),
   };
 }

@@ -49,11 +49,12 @@ it('asks for the centre of the condyle before a Steiner tracing can rotate the m
   expect(createVtoSetup(STEINER_CASE).segments.mandible).toMatchObject(expectedSegment);
 });
 
-it('asks for both ends of an incisor that is not traced', () => {
+it('asks for an incisor’s tip to translate it, and for its apex too to rotate it', () => {
   const setup = createVtoSetup(keepLandmarks(CLASS_I_CASE, ['S', 'N', 'A', 'B']));
   expect(setup.segments.lowerIncisor).toMatchObject({
     canTranslate: false,
     canRotate: false,
+    missingTranslationCodes: ['L1T'],
     missingCodes: ['L1T', 'L1A'],
   });
 });

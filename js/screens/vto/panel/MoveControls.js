@@ -20,17 +20,19 @@ function Note({icon, color, text}) {
   );
 }
 
-/** The segment tabs, the selected segment's three fields, the notes that the moves call for, and its children. */
+/** The segment tabs, the selected segment's fields, the notes that the moves call for, and its children. */
 export function MoveControls({editor, comparison, isViewOnly, remedies, onType, children}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormat();
   const {setup, shownSegment: segment} = editor;
   const {move} = comparison.placements[segment];
+  // Both directions of a translation have the same requirement, so one row states it.
+  const fields = MOVE_FIELDS.filter((field) => field !== 'dyMm' || setup.segments[segment].canTranslate);
   const warning = {icon: 'alert-outline', color: 'warning'};
   return (
     <View style={styles.controls}>
       <SegmentTabs selectedSegment={segment} moves={editor.moves} onSelect={editor.focusSegment} />
-      {MOVE_FIELDS.map((field) => (
+      {fields.map((field) => (
         <MoveRow
           key={field}
           value={move[field]}

@@ -15,20 +15,21 @@ const CONTROL_WIDTH = 178;
 
 /** Returns null when `field` of `segment` can be edited, or else `{caption, label, icon, onPress}`: what it lacks. */
 function findRequirement({setup, segment, field, remedies}, t) {
-  const {canRotate, canTranslate, referencePoint, missingCodes} = setup.segments[segment];
-  if (field === 'rotDeg' ? canRotate : canTranslate) {
+  const {canRotate, canTranslate, missingCodes, missingTranslationCodes} = setup.segments[segment];
+  const isRotation = field === 'rotDeg';
+  if (isRotation ? canRotate : canTranslate) {
     return null;
   }
-  const lacksPoints = missingCodes.length > 0 && (field === 'rotDeg' || !setup.axis || !referencePoint);
-  if (!lacksPoints) {
+  const codes = isRotation ? missingCodes : missingTranslationCodes;
+  if (codes.length === 0) {
     const caption = t('vto.needs.calibration');
-    return {caption, label: t('vto.needs.calibrate'), icon: 'ruler', onPress: remedies.calibrate};
+    return {caption, label: t('vto.needs.calibrate'), icon: 'ruler', onPress: remedies.openCalibration};
   }
   return {
-    caption: describeUnavailable({reason: 'missing', landmarkCodes: missingCodes}, t),
-    label: t('vto.needs.placePoints', {count: missingCodes.length}),
+    caption: describeUnavailable({reason: 'missing', landmarkCodes: codes}, t),
+    label: t('vto.needs.placePoints', {count: codes.length}),
     icon: 'crosshairs',
-    onPress: remedies.placeLandmarks && (() => remedies.placeLandmarks(missingCodes)),
+    onPress: remedies.placeLandmarks && (() => remedies.placeLandmarks(codes)),
   };
 }
 
@@ -43,7 +44,7 @@ export const MoveRow = memo(function MoveRow(props) {
   const {formatQuantity} = useFormat();
   const {hasLargeText} = useLayout();
   const requirement = findRequirement(props, t);
-  const name = t(`vto.fields.${field}`);
+  const name = t(requirement && field === 'dxMm' ? 'vto.fields.translation' : `vto.fields.${field}`);
   return (
     <View style={hasLargeText ? styles.stack : styles.row}>
       <View style={!hasLargeText && styles.texts}>

@@ -4,7 +4,9 @@ import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
 import {Touchable} from '../../../components/Touchable';
 import {colors} from '../../../theme/colors';
-import {radii} from '../../../theme/spacing';
+import {radii, spacing} from '../../../theme/spacing';
+
+const TEXT_PROPS = {maxFontSizeMultiplier: 1.6};
 
 /** A value between − and + buttons, with its clinical `direction` underneath. Pressing the value calls `onType`. */
 export function Stepper({name, valueText, direction, disabled, onStep, onType, testID}) {
@@ -26,11 +28,11 @@ export function Stepper({name, valueText, direction, disabled, onStep, onType, t
         disabled={disabled}
         onPress={onType}
         style={styles.value}>
-        <AppText variant="label" isTabular testID={testID}>
+        <AppText variant="label" isTabular testID={testID} {...TEXT_PROPS}>
           {valueText}
         </AppText>
         {Boolean(direction) && (
-          <AppText variant="caption" color="primary" style={styles.direction}>
+          <AppText variant="caption" color="primary" style={styles.direction} {...TEXT_PROPS}>
             {direction}
           </AppText>
         )}
@@ -47,6 +49,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.darkSurfaceVariant,
   },
-  value: {flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.thumbnail},
+  value: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.tiny,
+    borderRadius: radii.thumbnail,
+  },
   direction: {fontSize: 11, lineHeight: 14},
 });

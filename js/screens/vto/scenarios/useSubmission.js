@@ -13,6 +13,7 @@ export function useSubmission(write, onSuccess) {
     }
     isPending.current = true;
     setIsBusy(true);
+    setErrorCode(null);
     try {
       await write();
       onSuccess();
