@@ -13,7 +13,7 @@ function openCalibration({isCalibrated = true, tracings} = {}) {
 
 const fillDistance = (page, text) => getControl(page, 'Distance in mm', 'textbox').fill(text);
 
-async function leaveWith(page, controlName) {
+async function leaveByControl(page, controlName) {
   await pressControl(page, controlName);
   await page.getByTestId('calibrationScreen').waitFor({state: 'detached'});
 }
@@ -26,7 +26,7 @@ test('acceptance check 3: a 10 mm ruler over 100 pixels of a PNG gives 0.1 mm pe
   await waitForText(page, 'Mark a second tick');
   await finger.tapPoint(await locate({x: 600, y: 400}));
   await waitForText(page, 'Use a longer span');
-  await leaveWith(page, 'Save');
+  await leaveByControl(page, 'Save');
 
   expect((await readCephalogram(page)).mmPerPx).toBeCloseTo(0.1, 4);
   expect(await page.getByTestId('patientDetailScreen').isVisible()).toBe(true);
@@ -35,7 +35,7 @@ test('acceptance check 3: a 10 mm ruler over 100 pixels of a PNG gives 0.1 mm pe
 test.each(['10,5', '10.5'])('the distance "%s" recalibrates to 10.5 mm', async (text) => {
   const page = await openCalibration();
   await fillDistance(page, text);
-  await leaveWith(page, 'Save');
+  await leaveByControl(page, 'Save');
   expect((await readCephalogram(page)).mmPerPx).toBeCloseTo(
     10.5 / measureDistance(...getSample('adam').calibPoints),
     8,
@@ -61,8 +61,15 @@ test('a distance that makes S–N implausible is queried', async () => {
 
 test('skipping leaves the patient uncalibrated', async () => {
   const page = await openCalibration({isCalibrated: false});
-  await leaveWith(page, 'Skip');
+  await leaveByControl(page, 'Skip');
   expect((await readCephalogram(page)).mmPerPx).toBeNull();
+});
+
+test('going back with an unsaved distance asks first', async () => {
+  const page = await openCalibration();
+  await fillDistance(page, '45');
+  await pressControl(page, 'Back');
+  expect(await page.getByRole('alertdialog').innerText()).toContain('Discard your changes?');
 });
 
 test('a calibration can be removed', async () => {

@@ -20,18 +20,18 @@ async function placeFirstPoints(page, tool) {
 test('a point that was tapped on the whole image can be corrected at the guided zoom', async () => {
   const page = await openApp();
   const {finger, locate, readView} = await placeFirstPoints(page, 'finger');
-  await pressControl(page, /^Sella: check it up close/);
+  await pressControl(page, /^Check Sella up close/);
   await waitForPrompt(page, 'S');
   expect((await readView()).scale / mmPerPx).toBeGreaterThanOrEqual(6);
 
   await finger.tapPoint(await locate(referencePoints.S));
   expect(measureDistance((await readStoredPoints(page)).S, referencePoints.S)).toBeLessThan(1);
-  await getControl(page, /^Nasion: check it up close/).waitFor();
+  await getControl(page, /^Check Nasion up close/).waitFor();
 });
 
 test('points that were placed under the loupe get no close-up offer', async () => {
   const page = await openApp();
   const {readView} = await placeFirstPoints(page, 'stylus');
   await readView();
-  expect(await getControl(page, /check it up close/).count()).toBe(0);
+  expect(await getControl(page, /up close/).count()).toBe(0);
 });

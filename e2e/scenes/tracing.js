@@ -29,7 +29,7 @@ async function tapFirstPoints(page) {
     await waitForPrompt(page, code);
     await input.finger.tapPoint(await input.locate(referencePoints[code]));
   }
-  await waitForText(page, 'check it up close');
+  await waitForText(page, 'Check Sella up close');
   await input.readView();
 }
 
@@ -37,7 +37,7 @@ async function markShortSpan(page) {
   const input = await createViewerInput(page);
   await input.finger.tapPoint(await input.locate(calibPoints[0]));
   await waitForText(page, 'Mark a second tick');
-  await input.finger.tapPoint(await input.locate(offsetPoint(calibPoints[0], 0, 100)));
+  await input.finger.tapPoint(await input.locate(offsetPoint(calibPoints[0], 0, -100)));
 }
 
 async function invertImage(page) {

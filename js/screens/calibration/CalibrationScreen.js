@@ -4,12 +4,14 @@ import {useSelector} from 'react-redux';
 import {AppBar} from '../../components/AppBar';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {IconButton} from '../../components/IconButton';
+import {LeaveDialog} from '../../components/LeaveDialog';
 import {ImageAdjustmentSheet} from '../../components/viewer/ImageAdjustmentSheet';
 import {useImageAdjustments} from '../../components/viewer/useImageAdjustments';
 import {ViewerLayout} from '../../components/viewer/ViewerLayout';
 import {selectCanEditPatient, selectPatient} from '../../state/patientSelectors';
 import {ToneProvider} from '../../theme/ToneProvider';
 import {CalibrationPanel} from './CalibrationPanel';
+import {CalibrationSummary} from './CalibrationSummary';
 import {CalibrationViewer} from './CalibrationViewer';
 import {useCalibration} from './useCalibration';
 
@@ -24,7 +26,6 @@ function CalibrationWorkspace({patient}) {
     closeModal();
     calibration.remove();
   };
-  const props = {patient, calibration, canEdit};
 
   const appBar = (
     <AppBar title={t('tracing.calibration.title')} subtitle={patient.label}>
@@ -39,11 +40,15 @@ function CalibrationWorkspace({patient}) {
       <IconButton icon="contrast-circle" label={t('tracing.viewer.adjust')} onPress={() => setOpenModal('image')} />
     </AppBar>
   );
-  const panel = <CalibrationPanel {...props} onRemove={() => setOpenModal('remove')} />;
+  const panel = canEdit ? (
+    <CalibrationPanel patient={patient} calibration={calibration} onRemove={() => setOpenModal('remove')} />
+  ) : (
+    <CalibrationSummary patient={patient} />
+  );
   return (
     <>
       <ViewerLayout testID="calibrationScreen" appBar={appBar} panel={panel}>
-        <CalibrationViewer {...props} adjustments={adjustments} />
+        <CalibrationViewer patient={patient} calibration={calibration} canEdit={canEdit} adjustments={adjustments} />
       </ViewerLayout>
       <ToneProvider tone="dark">
         <ImageAdjustmentSheet
@@ -53,6 +58,7 @@ function CalibrationWorkspace({patient}) {
           onClose={closeModal}
         />
       </ToneProvider>
+      <LeaveDialog guard={calibration.leaveGuard} message={t('tracing.calibration.leaveMessage')} />
       <ConfirmDialog
         isVisible={openModal === 'remove'}
         title={t('tracing.calibration.removeTitle')}

@@ -55,7 +55,7 @@ export function CalibrationViewer({patient, calibration, adjustments, canEdit}) 
       {canEdit && <InputModeSwitch inputMode={inputProps.inputMode} onChange={onInputModeChange} />}
       {selectedIndex !== null && (
         <NudgePad
-          label={markers[selectedIndex].label}
+          label={t('tracing.calibration.markLabel', {number: selectedIndex + 1})}
           name={t('tracing.calibration.mark', {number: selectedIndex + 1})}
           point={points[selectedIndex]}
           imageSize={patient}

@@ -3,9 +3,9 @@ import {ShapeCanvas} from '../../components/ShapeCanvas';
 import {colors} from '../../theme/colors';
 import {radii} from '../../theme/spacing';
 
-const SIZE = 72;
-const MARK_X_VALUES = [14, 58];
-const TICKS = Array.from({length: 11}, (_, index) => `M${14 + index * 4.4} 30v${index % 5 === 0 ? 16 : 8}`).join('');
+const DEFAULT_SIZE = 72;
+const RULER_HEIGHT_FRACTION = 1 / 3;
+const MAX_TICK_PITCH = 6;
 
 function getMarkColor(index, placedCount) {
   if (index === placedCount) {
@@ -15,15 +15,28 @@ function getMarkColor(index, placedCount) {
 }
 
 /** A ruler with the two marks to place; the next one is highlighted. */
-export function RulerSketch({placedCount}) {
+export function RulerSketch({placedCount, width = DEFAULT_SIZE, height = DEFAULT_SIZE}) {
+  const margin = width / 5;
+  const span = width - 2 * margin;
+  const top = 0.42 * height;
+  const rulerHeight = RULER_HEIGHT_FRACTION * height;
+  const intervalCount = 10 * Math.ceil(span / (10 * MAX_TICK_PITCH));
+  const buildTickData = (_, index) =>
+    `M${margin + (span * index) / intervalCount} ${top}v${((index % 5 === 0 ? 2 : 1) * rulerHeight) / 3}`;
+  const tickData = Array.from({length: intervalCount + 1}, buildTickData).join('');
   const shapes = [
-    {type: 'path', d: `M0 30H${SIZE}M0 54H${SIZE}`, stroke: colors.darkOutline, strokeWidth: 1},
-    {type: 'path', d: TICKS, stroke: colors.darkTextPrimary, strokeWidth: 1.1},
-    ...MARK_X_VALUES.map((cx, index) => {
-      return {type: 'circle', cx, cy: 30, r: 6, stroke: getMarkColor(index, placedCount), strokeWidth: 2};
-    }),
+    {type: 'path', d: `M0 ${top}H${width}M0 ${top + rulerHeight}H${width}`, stroke: colors.darkOutline, strokeWidth: 1},
+    {type: 'path', d: tickData, stroke: colors.darkTextPrimary, strokeWidth: 1.1},
+    ...[margin, margin + span].map((cx, index) => ({
+      type: 'circle',
+      cx,
+      cy: top,
+      r: 6,
+      stroke: getMarkColor(index, placedCount),
+      strokeWidth: 2,
+    })),
   ];
-  return <ShapeCanvas shapes={shapes} width={SIZE} height={SIZE} style={styles.tile} />;
+  return <ShapeCanvas shapes={shapes} width={width} height={height} style={styles.tile} />;
 }
 
 const styles = StyleSheet.create({

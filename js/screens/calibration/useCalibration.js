@@ -4,6 +4,7 @@ import {useDispatch} from 'react-redux';
 import {parseDecimal} from '../../core/format/parseDecimal';
 import {computeMmPerPx} from '../../core/patients/computeMmPerPx';
 import {useFormat} from '../../hooks/useFormat';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useServices} from '../../hooks/useServices';
 import {calibratePatient, clearCalibration} from '../../state/patientThunks';
 
@@ -26,6 +27,8 @@ export function useCalibration(patient) {
 
   const distanceMm = parseDecimal(distanceText);
   const isDistanceValid = distanceMm > 0;
+  const isChanged = points !== patient.calibPoints || distanceMm !== patient.calibrationDistanceMm;
+  const leaveGuard = useLeaveGuard(points.length === 2 && isChanged);
 
   const saveAndLeave = async (thunk) => {
     setIsSaving(true);
@@ -34,11 +37,12 @@ export function useCalibration(patient) {
       setIsSaving(false);
       setErrorCode(error.code);
     } else {
+      leaveGuard.release();
       navigation.goBack();
     }
   };
   const setPoint = (index, point) => {
-    setPoints(Object.assign([...points], {[index]: point}));
+    setPoints([...points.slice(0, index), point, ...points.slice(index + 1)]);
     setSelectedIndex(index);
     setErrorCode(null);
     haptics.trigger('placement');
@@ -48,11 +52,11 @@ export function useCalibration(patient) {
     points,
     selectedIndex,
     distanceText,
-    distanceMm,
     mmPerPx: isDistanceValid ? computeMmPerPx(points, distanceMm) : null,
     hasDistanceError: !isDistanceValid && hasSubmitted,
     isSaving,
     errorCode,
+    leaveGuard,
     setPoint,
     setSelectedIndex,
     setDistanceText,

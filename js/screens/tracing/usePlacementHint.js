@@ -35,9 +35,7 @@ export function usePlacementHint(placedCount, inputMode) {
   return {
     icon: 'lightbulb-outline',
     title: t(`tracing.hint.${topic}.title`),
-    message: isDismissed
-      ? t('tracing.hint.zoom.message')
-      : `${t('tracing.hint.zoom.title')}. ${t(`tracing.hint.${tool}.message`)}`,
+    message: t(`tracing.hint.${topic}.message`),
     onDismiss: closeHint,
   };
 }
