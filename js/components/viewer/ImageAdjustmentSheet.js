@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DEFAULT_ADJUSTMENTS, hasAdjustments, MAX_LEVEL} from '../../core/viewer/imageAdjustments';
 import {useFormat} from '../../hooks/useFormat';
+import {colors} from '../../theme/colors';
 import {MIN_TARGET_SIZE, spacing} from '../../theme/spacing';
 import {usePalette} from '../../theme/ToneProvider';
 import {AppText} from '../AppText';
 import {BottomSheet} from '../BottomSheet';
 import {Icon} from '../Icon';
 import {PillButton} from '../PillButton';
+import {usePanelExtent} from './ViewerLayout';
 
 const LEVELS = [
   {name: 'brightness', icon: 'brightness-6'},
@@ -47,11 +49,17 @@ function LevelSlider({label, icon, value, onChange}) {
   );
 }
 
-/** The controls for brightness, contrast and invert. The image stays undimmed behind the sheet. */
-export function ImageAdjustmentSheet({isVisible, adjustments, onChange, onClose}) {
+/** The controls for brightness, contrast and invert. They cover the panel of a ViewerLayout, and not the image. */
+export function ImageAdjustmentSheet({isVisible, adjustments, hasRail = false, onChange, onClose}) {
   const {t} = useTranslation();
+  const panelExtent = usePanelExtent(hasRail);
   return (
-    <BottomSheet isVisible={isVisible} title={t('tracing.viewer.image')} hasScrim={false} onClose={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('tracing.viewer.image')}
+      hasScrim={false}
+      onClose={onClose}
+      style={[styles.sheet, panelExtent]}>
       {LEVELS.map(({name, icon}) => (
         <LevelSlider
           key={name}
@@ -85,6 +93,7 @@ export function ImageAdjustmentSheet({isVisible, adjustments, onChange, onClose}
 }
 
 const styles = StyleSheet.create({
+  sheet: {alignSelf: 'flex-start', maxWidth: '100%', boxShadow: `0 -1px 0 ${colors.darkDivider}`},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
   fill: {flex: 1},
   slider: {height: MIN_TARGET_SIZE},

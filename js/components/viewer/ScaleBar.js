@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     paddingTop: 2,
     paddingBottom: 6,
     borderRadius: radii.label,
-    backgroundColor: `${colors.darkBackground}db`,
+    backgroundColor: `${colors.darkSurface}f0`,
   },
   bar: {height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.darkTextPrimary},
 });

@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/spacing';
+import {RAIL_WIDTH} from '../NavigationRail';
 import {Screen} from '../Screen';
 
 const SIDE_PANEL_WIDTH = 320;
@@ -15,16 +16,25 @@ export function useViewerInsets() {
   return isLandscape ? {top, right: isTablet ? 0 : right, bottom} : {top: 0, right: 0, bottom: 0};
 }
 
+/** Returns `{width, paddingLeft}`, the horizontal extent of the panel of a ViewerLayout. */
+export function usePanelExtent(hasRail) {
+  const {left, right} = useSafeAreaInsets();
+  const {isLandscape, width} = useLayout();
+  if (isLandscape) {
+    return {width: Math.min(SIDE_PANEL_WIDTH, width * MAX_SIDE_PANEL_FRACTION) + left, paddingLeft: left};
+  }
+  return {width: hasRail ? width - RAIL_WIDTH - right : width, paddingLeft: 0};
+}
+
 /**
  * A dark screen around a RadiographViewer, its child. `panel` lies below the viewer in portrait and beside it in
  * landscape. The viewer keeps its position in the tree, so that a rotation keeps its view.
  */
 export function ViewerLayout({appBar, panel, rail, testID, children}) {
   const insets = useSafeAreaInsets();
-  const {isLandscape, width} = useLayout();
+  const {isLandscape} = useLayout();
   const paddingBottom = Math.max(insets.bottom, spacing.small);
-  const sideWidth = Math.min(SIDE_PANEL_WIDTH, width * MAX_SIDE_PANEL_FRACTION) + insets.left;
-  const sideStyle = {width: sideWidth, paddingLeft: insets.left, paddingBottom, backgroundColor: colors.darkSurface};
+  const sideStyle = {...usePanelExtent(Boolean(rail)), paddingBottom, backgroundColor: colors.darkSurface};
   return (
     <Screen tone="dark" rail={rail} isEdgeToEdge testID={testID}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, isLandscape && styles.row]}>

@@ -23,9 +23,12 @@ export function ViewerNotice({icon, color = 'primary', title, message, onPress, 
       <Content style={[styles.content, !actionLabel && !onDismiss && styles.lastContent]} {...(onPress && {onPress})}>
         <Icon name={icon} size={20} color={color} />
         <View style={styles.texts}>
-          <AppText variant="small" weight={600} {...TEXT_PROPS}>
-            {title}
-          </AppText>
+          <View style={styles.titleRow}>
+            <AppText variant="small" weight={600} style={styles.texts} {...TEXT_PROPS}>
+              {title}
+            </AppText>
+            {onPress && <Icon name="chevron-right" size={18} color={color} />}
+          </View>
           {Boolean(message) && (
             <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
               {message}
@@ -61,5 +64,6 @@ const styles = StyleSheet.create({
   },
   lastContent: {paddingRight: spacing.large},
   texts: {flexShrink: 1},
+  titleRow: {flexDirection: 'row', alignItems: 'center'},
   action: {justifyContent: 'center', margin: 2, marginLeft: 10, paddingHorizontal: 14, borderRadius: radii.pill},
 });

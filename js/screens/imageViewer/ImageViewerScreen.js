@@ -40,7 +40,7 @@ export function ImageViewerScreen({route}) {
         mmPerPx={patient.mmPerPx}
         adjustments={adjustments}
         bottomInset={insets.bottom}>
-        <ZoomControls viewerRef={viewerRef} style={styles.zoom} />
+        <ZoomControls viewerRef={viewerRef} style={[styles.zoom, {bottom: insets.bottom + spacing.medium}]} />
       </RadiographViewer>
       <ImageAdjustmentSheet
         isVisible={isSheetVisible}
@@ -52,4 +52,4 @@ export function ImageViewerScreen({route}) {
   );
 }
 
-const styles = StyleSheet.create({zoom: {position: 'absolute', top: spacing.medium, right: spacing.medium}});
+const styles = StyleSheet.create({zoom: {position: 'absolute', left: spacing.medium, flexDirection: 'row'}});

@@ -11,11 +11,12 @@ import {PromptCard} from './PromptCard';
 
 const MIN_HEIGHT_FOR_VALUES = 720;
 const MIN_WIDTH_FOR_SKETCH_COLUMN = 380;
-// `cardHeight` holds the longest prompt at the normal text size.
+// `cardHeight` holds the longest prompt at the normal text size. In landscape the card fills the panel.
 const SIZES = {
   short: {sketchSize: 60, cardHeight: 120, valueCount: 0, maxLargeTitleLength: 12, isStacked: true},
   largeText: {sketchSize: 84, cardHeight: 232, valueCount: 0, maxLargeTitleLength: 0, isStacked: true},
   narrow: {sketchSize: 72, cardHeight: 132, valueCount: 1, maxLargeTitleLength: 12, isStacked: true},
+  landscape: {sketchSize: 72, valueCount: 1, maxLargeTitleLength: 12, isStacked: true, isLarge: true},
   phone: {sketchSize: 116, cardHeight: 138, valueCount: 2, maxLargeTitleLength: 14},
   tablet: {sketchSize: 148, cardHeight: 148, valueCount: 4, maxLargeTitleLength: Infinity, isLarge: true},
 };
@@ -30,7 +31,10 @@ function chooseSize({width, height, isTablet, isLandscape, hasLargeText}) {
   if (hasLargeText) {
     return SIZES.largeText;
   }
-  return isLandscape || width < MIN_WIDTH_FOR_SKETCH_COLUMN ? SIZES.narrow : SIZES.phone;
+  if (isLandscape) {
+    return SIZES.landscape;
+  }
+  return width < MIN_WIDTH_FOR_SKETCH_COLUMN ? SIZES.narrow : SIZES.phone;
 }
 
 function ResultsLink({session}) {

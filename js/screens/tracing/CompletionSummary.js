@@ -6,20 +6,31 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing} from '../../theme/spacing';
 import {OptionalGroups} from './OptionalGroups';
 
-/** Takes the place of the prompt at the end of a tracing, and offers the optional groups. */
+const COMPLETE_ICON = {name: 'check', color: 'success', backgroundColor: 'successContainer'};
+const SUSPECT_ICON = {name: 'alert-outline', color: 'flagAbove', backgroundColor: 'surfaceVariant'};
+
+function describeNextStep({canTrace, suspectCodes}, t) {
+  if (!canTrace) {
+    return t('tracing.complete.viewOnlyMessage');
+  }
+  const count = suspectCodes.length;
+  return count > 0 ? t('tracing.complete.suspectMessage', {count}) : t('tracing.complete.message');
+}
+
+/** Replaces the prompt at the end of a tracing, and offers the optional groups. */
 export function CompletionSummary({session, isStacked}) {
   const {t} = useTranslation();
   useAnnouncement(t('tracing.complete.title'));
   return (
     <View style={styles.summary}>
       <View aria-live="polite" style={styles.header}>
-        <IconDisc name="check" size={44} color="success" backgroundColor="successContainer" />
+        <IconDisc size={44} {...(session.suspectCodes.length > 0 ? SUSPECT_ICON : COMPLETE_ICON)} />
         <View style={styles.texts}>
           <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
             {t('tracing.complete.title')}
           </AppText>
           <AppText variant="small" color="textSecondary">
-            {t(session.canTrace ? 'tracing.complete.message' : 'tracing.complete.viewOnlyMessage')}
+            {describeNextStep(session, t)}
           </AppText>
         </View>
       </View>

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.medium,
+    paddingVertical: 2,
     borderRadius: radii.thumbnail,
   },
   name: {flex: 1},

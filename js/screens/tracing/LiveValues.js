@@ -5,6 +5,7 @@ import {analyzeCase} from '../../catalog/analysis';
 import {getMeasurement} from '../../catalog/measurements';
 import {AppText} from '../../components/AppText';
 import {FlagLabel, FlagMark} from '../../components/results/FlagLabel';
+import {hasMark} from '../../core/diagram/marks';
 import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme/spacing';
 
@@ -22,6 +23,10 @@ function listRows(analysis, {landmarks, selectedCode, code}) {
   return code === null && !selectedCode ? rows : rows.sort((first, second) => getRecency(second) - getRecency(first));
 }
 
+function describeRow({shortName, valueText, flag}, t) {
+  return [shortName, valueText, hasMark(flag) && t(`results.flags.${flag}`)].filter(Boolean).join(', ');
+}
+
 /** Up to `count` of the measurements that the placed points already give. */
 export function LiveValues({session, count, isLarge}) {
   const {t} = useTranslation();
@@ -34,7 +39,12 @@ export function LiveValues({session, count, isLarge}) {
   );
   const rows = listRows(analysis, session).slice(0, count);
   const renderRow = ({measurementId, shortName, valueText, flag}) => (
-    <View key={measurementId} style={{width: `${100 / count}%`, paddingRight: spacing.tiny}}>
+    <View
+      key={measurementId}
+      accessible
+      role="group"
+      aria-label={describeRow({shortName, valueText, flag}, t)}
+      style={{width: `${100 / count}%`, paddingRight: spacing.tiny}}>
       <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
         {shortName}
       </AppText>

@@ -44,7 +44,7 @@ export function TabletPanel({session}) {
       <LandmarkColumn session={session} />
       <View style={styles.values}>
         <AppText variant="overline" color="textSecondary" maxFontSizeMultiplier={1.4}>
-          {t('tracing.values.title')}
+          {t(session.isComplete ? 'tracing.values.completeTitle' : 'tracing.values.title')}
         </AppText>
         <LiveValues session={session} count={3} isLarge />
       </View>

@@ -30,7 +30,7 @@ export function TracingAppBar({session, onAdjustImage}) {
 /** The tablet's heading; its controls are on the rail. */
 export function TracingTitle({session: {system, patient}}) {
   return (
-    <AppText variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+    <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>
       {system.name}
       <AppText variant="heading" weight={400} color="textSecondary" maxFontSizeMultiplier={1.4}>
         {` · ${patient.label}`}

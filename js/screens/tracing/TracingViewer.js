@@ -21,7 +21,7 @@ import {usePlacementHint} from './usePlacementHint';
 import {useGuidedView} from './useGuidedView';
 
 const MIN_WIDTH_FOR_PAD_AND_SCALE_BAR = 380;
-const LINE_STYLE = {stroke: colors.darkPrimary, strokeWidth: 1, strokeOpacity: 0.6};
+const LINE_STYLE = {stroke: colors.darkPrimary, strokeWidth: 1.25, strokeOpacity: 0.85};
 
 function useMeasurementLines(system, points) {
   const segments = useMemo(
@@ -87,7 +87,7 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       label={t('tracing.viewer.label', {name: patient.label})}
       mmPerPx={showsScaleBar ? patient.mmPerPx : null}
       adjustments={adjustments}
-      focusRectangle={useGuidedView(viewerRef, session, session.prompt)}
+      focusRectangle={useGuidedView(viewerRef, session)}
       buildOverlay={useMeasurementLines(system, useDeferredValue(points))}
       markers={markers}
       inspectedPoint={session.nudgedPoint}

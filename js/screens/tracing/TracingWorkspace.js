@@ -49,6 +49,7 @@ export function TracingWorkspace({params}) {
       <ImageAdjustmentSheet
         isVisible={openSheet === 'image'}
         adjustments={adjustments}
+        hasRail={isTablet}
         onChange={setAdjustments}
         onClose={closeSheet}
       />

@@ -29,14 +29,15 @@ function findRegion({points, patient}, code, regionScale) {
  * Moves the viewer to each new prompt: to its point, or to where the atlas expects it, and at the end to the whole
  * tracing. Returns the rectangle on which the viewer opens.
  */
-export function useGuidedView(viewerRef, data, prompt) {
+export function useGuidedView(viewerRef, session) {
+  const {prompt} = session;
   const {isGuidedViewEnabled} = useSelector(selectSettings);
   const regionScale = useLayout().isTablet ? TABLET_REGION_SCALE : 1;
   const findRectangle = () => {
     if (!isGuidedViewEnabled) {
       return null;
     }
-    return prompt.code === null ? findOverview(data) : findRegion(data, prompt.code, regionScale);
+    return prompt.code === null ? findOverview(session) : findRegion(session, prompt.code, regionScale);
   };
   const [initialRectangle] = useState(findRectangle);
 

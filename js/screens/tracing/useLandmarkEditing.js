@@ -38,12 +38,13 @@ export function useLandmarkEditing(data, prompt) {
       showPrompt(code);
     }
   };
-  const selectPoint = (pointCode) =>
+  // A prompt that still awaits its point stays open.
+  const selectEditedPoint = (pointCode) =>
     points[code] ? showPrompt(pointCode, {keepsView: true}) : setSelection({code: pointCode, request});
   const movePoint = (pointCode, point) => {
     dispatch(placeLandmark({...target, code: pointCode, point}));
     haptics.trigger('placement');
-    selectPoint(pointCode);
+    selectEditedPoint(pointCode);
   };
   const replayStep = async (thunk) => {
     const {payload: changedCode} = await dispatch(thunk);
@@ -56,7 +57,7 @@ export function useLandmarkEditing(data, prompt) {
     } else if (!landmarks[changedCode]) {
       showPrompt(findPromptAfterAnswer({...data, landmarks: currentLandmarks}, changedCode));
     } else {
-      selectPoint(changedCode);
+      selectEditedPoint(changedCode);
     }
   };
 
@@ -68,7 +69,8 @@ export function useLandmarkEditing(data, prompt) {
     undo: () => replayStep(undoLandmark(patient.id)),
     redo: () => replayStep(redoLandmark(patient.id)),
     movePoint,
-    selectPoint: (pointCode) => (code === null ? showPrompt(pointCode, {keepsView: true}) : selectPoint(pointCode)),
+    selectPoint: (pointCode) =>
+      code === null ? showPrompt(pointCode, {keepsView: true}) : selectEditedPoint(pointCode),
     placePoint: (point) =>
       points[code] ? movePoint(code, point) : answerPrompt(placeLandmark({...target, code, point})),
     nudgeSelectedPoint: (point) => {
