@@ -97,6 +97,16 @@ it('starts tracing an optional group from its invitation', async () => {
   expect(records['casework/bianca'].tracings['posture-growth-class'].optionalGroupIds).toEqual(['airway']);
 });
 
+it('opens the conclusions of the posture, growth and class set with its three findings', async () => {
+  const page = await openApp({
+    scenario: createResultsScenario({systemId: 'posture-growth-class', isFullyTraced: true}),
+  });
+  await openTab(page, 'Conclusions');
+  expect(await page.getByTestId('voteOverview').innerText()).toMatch(
+    /Skeletal Class II\s+Growth pattern\s+Average[^]*Head posture\s+No clear extension/,
+  );
+});
+
 describe('selection', () => {
   const openSteiner = () => openApp({device: 'tablet', scenario: createResultsScenario({systemId: 'steiner'})});
   const getDrawingLabel = (page, text) => page.getByTestId('resultsDiagram').locator('text', {hasText: text});

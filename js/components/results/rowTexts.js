@@ -17,13 +17,12 @@ export function describeUnavailable({reason, landmarkCodes = []}, t) {
   return t(`results.unavailable.${reason}`, {points: describePoints(landmarkCodes, t)});
 }
 
-/** Returns "Norm 82 ± 2°", marked when the norm is indicative. */
+/** Returns "Norm 82 ± 2°", or "Indicative 76 ± 2°" for an indicative norm. */
 export function describeNorm(norm, t) {
   if (norm === null) {
     return t('results.table.noNorm');
   }
-  const text = t('results.table.normText', {norm: norm.text});
-  return norm.isIndicative ? `${text} · ${t('results.table.indicative')}` : text;
+  return t(norm.isIndicative ? 'results.table.indicativeNormText' : 'results.table.normText', {norm: norm.text});
 }
 
 /** Returns the line under a row's name: why it is n/a, its norm, or what a value without a norm shows. */

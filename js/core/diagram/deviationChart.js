@@ -1,5 +1,5 @@
 import {clampNumber} from '../geometry/scalars';
-import {buildScaleLabels, createDeviationScale, getShortDeviationText, hasSdRows, SCALE_LIMIT} from './deviationScale';
+import {buildScaleLabels, createDeviationScale, SCALE_LIMIT} from './deviationScale';
 import {estimateTextWidth, truncateText} from './estimateTextWidth';
 import {buildMarkData, FLAGS, getMarkColorRole} from './marks';
 import {buildPolygonData, createText, mergePaths} from './shapes';
@@ -17,14 +17,13 @@ export function getChartRows(analysis) {
   return analysis.groups.flatMap((group) => group.rows).filter((row) => row.gaugePosition !== null);
 }
 
-/** A value inside a published range has no deviation to print. */
-const getDeviationText = (row) => (row.deviationSd === null && row.flag === 'normal' ? '' : getShortDeviationText(row));
+const removeSdUnit = (row) => ({...row, deviationText: row.deviationText.replace(/\sSD$/, '')});
 
 /** Divides `width` among the name, scale, deviation and flag. A narrow chart keeps the flag's shape without its word. */
 function layOutColumns(rows, {width, fontSize, labels}) {
   const measureWidest = (texts) => Math.max(...texts.map((text) => estimateTextWidth(text, fontSize)));
   const nameWidth = Math.min(measureWidest(rows.map((row) => row.shortName)), width * MAX_NAME_SHARE);
-  const deviationWidth = measureWidest([labels.sd, ...rows.map(getDeviationText)]);
+  const deviationWidth = measureWidest([labels.sd, ...rows.map((row) => row.deviationText)]);
   const wordWidth = 4 + measureWidest(FLAGS.map((flag) => labels[flag]));
   const freeWidth = width - nameWidth - deviationWidth - MARK_SIZE - 3 * COLUMN_GAP;
   const hasFlagWords = freeWidth - wordWidth >= MIN_SCALE_WIDTH;
@@ -78,12 +77,11 @@ function buildBands(toX, height, palette) {
 
 function buildRowTexts(row, y, columns, {palette, fontSize, labels}) {
   const name = truncateText(row.shortName, fontSize, columns.nameWidth);
-  const deviationText = getDeviationText(row);
   const textStyle = {fontSize, fill: palette.textPrimary};
   const flagStyle = {fontSize, fontWeight: 600, fill: palette[getMarkColorRole(row.flag)]};
   return [
     createText(name, {x: 0, y}, {...textStyle, fontWeight: 500}),
-    deviationText && createText(deviationText, {x: columns.deviationRight, y}, {...textStyle, textAnchor: 'end'}),
+    createText(row.deviationText, {x: columns.deviationRight, y}, {...textStyle, textAnchor: 'end'}),
     columns.hasFlagWords && createText(labels[row.flag], {x: columns.markX + MARK_SIZE / 2 + 4, y}, flagStyle),
   ].filter(Boolean);
 }
@@ -91,13 +89,16 @@ function buildRowTexts(row, y, columns, {palette, fontSize, labels}) {
 /**
  * Returns `{shapes, height, rowHeight, axisShapes, axisHeight}`: a bar for each of `rows` (from getChartRows) over the
  * 1 and 2 SD bands, and the axis as a separate figure of the same width. `labels` is `{normal, above, below, sd}`.
+ * The axis names the unit SD when every row has it; among rows with a published range, each deviation keeps its unit.
  */
 export function buildDeviationChart(rows, {width, palette, labels, rowHeight = 24, fontSize = 12}) {
-  const columns = layOutColumns(rows, {width, fontSize, labels});
+  const isAllSd = rows.every((row) => row.deviationSd !== null);
+  const printedRows = isAllSd ? rows.map(removeSdUnit) : rows;
+  const columns = layOutColumns(printedRows, {width, fontSize, labels});
   const {toX} = columns;
   const height = rows.length * rowHeight;
   const barHeight = Math.round(rowHeight * 0.36);
-  const placedRows = rows.map((row, index) => ({row, y: (index + 0.5) * rowHeight}));
+  const placedRows = printedRows.map((row, index) => ({row, y: (index + 0.5) * rowHeight}));
   const buildFlagShapes = (flag) => {
     const flaggedRows = placedRows.filter(({row}) => row.flag === flag);
     const color = palette[getMarkColorRole(flag)];
@@ -120,7 +121,7 @@ export function buildDeviationChart(rows, {width, palette, labels, rowHeight = 2
     rowHeight,
     axisShapes: [
       ...buildScaleLabels(toX, {y: axisHeight / 2, fontSize: Math.min(fontSize - 1, 12), palette}),
-      ...(hasSdRows(rows) ? [createText(labels.sd, {x: columns.deviationRight, y: axisHeight / 2}, axisStyle)] : []),
+      ...(isAllSd ? [createText(labels.sd, {x: columns.deviationRight, y: axisHeight / 2}, axisStyle)] : []),
     ],
     axisHeight,
   };

@@ -18,9 +18,3 @@ export function buildScaleLabels(toX, {y, fontSize, palette}) {
     createText(formatNumber(position, {fractionDigits: 0, hasPlusSign: true}), {x: toX(position), y}, attributes),
   );
 }
-
-/** Returns the deviation of `row` for a column that is already headed "SD". */
-export const getShortDeviationText = (row) => row.deviationText.replace(/\sSD$/, '');
-
-/** Returns whether any of `rows` is measured in standard deviations, and not against a range. */
-export const hasSdRows = (rows) => rows.some((row) => row.deviationSd !== null);

@@ -115,8 +115,8 @@ export function buildLabelShapes(labels, palette) {
   const leaders = labels.filter((label) => label.measurementId).flatMap(buildLeaderData);
   const leaderStyle = {
     stroke: palette.textPrimary,
-    strokeOpacity: 0.8,
-    strokeDasharray: '1 2.5',
+    strokeWidth: 1.4,
+    strokeDasharray: '0.5 3',
     strokeLinecap: 'round',
   };
   const buildLabel = ({kind, text, measurementId, fontSize, x, y, width, height}) => {

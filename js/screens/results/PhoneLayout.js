@@ -40,7 +40,8 @@ export function PhoneLayout({results, actions, view}) {
         />
         <PillButton
           icon={hasLargeText ? undefined : 'tray-arrow-up'}
-          label={t('results.actions.export')}
+          label={t(hasLargeText ? 'results.actions.exportShort' : 'results.actions.export')}
+          aria-label={t('results.actions.export')}
           onPress={actions.openExport}
         />
       </BottomBar>

@@ -14,7 +14,8 @@ import {ToneProvider} from '../../theme/ToneProvider';
 import {useTracingModel} from '../hooks/useTracingModel';
 import {FlagCounts} from './FlagCounts';
 
-const THUMBNAIL_SIZE = {width: 100, height: 112};
+// The frame crops the thumbnail to the card's height, which is greater when the finding wraps.
+const THUMBNAIL_SIZE = {width: 100, height: 140};
 const THUMBNAIL_LAYERS = {labels: false, points: false};
 const MIN_WIDTH_FOR_THUMBNAIL = 350;
 
@@ -26,6 +27,7 @@ function Thumbnail({results}) {
       source={getThumbnailSource(patient)}
       imageSize={patient}
       layers={THUMBNAIL_LAYERS}
+      style={styles.thumbnail}
       {...THUMBNAIL_SIZE}
     />
   );
@@ -55,7 +57,7 @@ export const SummaryCard = memo(function SummaryCard({results, onOpenDiagram, on
       <View testID="resultsSummary" style={styles.card}>
         <Touchable accessibilityHint={t('results.openDiagram')} onPress={onOpenDiagram} style={styles.summary}>
           {hasThumbnail && (
-            <View style={THUMBNAIL_SIZE}>
+            <View style={styles.thumbnailFrame}>
               <AfterFirstFrame>
                 <Thumbnail results={results} />
               </AfterFirstFrame>
@@ -83,6 +85,14 @@ export const SummaryCard = memo(function SummaryCard({results, onOpenDiagram, on
 const styles = StyleSheet.create({
   card: {backgroundColor: colors.darkBackground, borderRadius: radii.panel, overflow: 'hidden'},
   summary: {flexDirection: 'row', alignItems: 'center'},
+  thumbnailFrame: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    width: THUMBNAIL_SIZE.width,
+    minHeight: 112,
+    overflow: 'hidden',
+  },
+  thumbnail: {position: 'absolute'},
   texts: {flex: 1, paddingHorizontal: 14, paddingVertical: spacing.medium},
   counts: {marginVertical: spacing.tiny},
   link: {
@@ -90,6 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.small,
     paddingHorizontal: 14,
+    paddingVertical: spacing.small,
     backgroundColor: colors.darkSurfaceVariant,
   },
   linkLabel: {flex: 1},

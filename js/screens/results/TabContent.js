@@ -37,6 +37,7 @@ export function TabContent({results, actions, view, width, bottomPadding, onPres
         view={view}
         width={width}
         isLarge={isTablet}
+        onPlacePoints={actions.openTracing}
         bottomPadding={bottomPadding}
       />
     );

@@ -17,14 +17,14 @@ import {TabContent} from './TabContent';
 import {useResultsSubtitle} from './useResultsSubtitle';
 import {useSelectThenOpen} from './useSelectThenOpen';
 
-const PANE_SHARE = 0.53;
+const PANE_SHARE = 0.56;
 const TITLE_MAX_FONT_SCALE = 1.3;
 
-function Title({results, style}) {
+function Title({results}) {
   const subtitle = useResultsSubtitle(results, {hasDate: true});
   const textProps = {numberOfLines: 2, maxFontSizeMultiplier: TITLE_MAX_FONT_SCALE};
   return (
-    <View style={[styles.title, style]}>
+    <View style={styles.title}>
       <AppText variant="title" role="heading" {...textProps}>
         {results.system.name}
       </AppText>
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   sideBySide: {flexDirection: 'row'},
   column: {flex: 1, backgroundColor: colors.darkBackground},
   band: {flexDirection: 'row', height: '42%', backgroundColor: colors.darkBackground},
-  bandTexts: {justifyContent: 'space-between', width: '40%'},
+  bandTexts: {width: '40%'},
   title: {paddingHorizontal: spacing.huge, paddingVertical: 14},
   paneHeader: {gap: 14, paddingHorizontal: spacing.huge, paddingVertical: 14},
 });

@@ -46,7 +46,7 @@ export function useResultsActions(results, onEditTypedValues) {
       });
     };
     const canCompare = patient.isSample && !isReference && tracing.status === 'complete';
-    const outlineGroup = system.optionalGroups.at(-1);
+    const outlineGroup = system.optionalGroups.find((group) => group.id === 'outline');
     const isOutlineTraced = outlineGroup.landmarkCodes.every((code) => measurementCase.points[code]);
     const actions = {
       openTracing: allowIf(canTrace, () => navigation.popTo('tracing', params)),

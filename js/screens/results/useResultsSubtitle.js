@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {usePatientText} from '../../hooks/usePatientText';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Returns "Bianca · 15 years", after "Reference tracing" or "View only" where one applies. */
 export function useResultsSubtitle({patient, isReference, isViewOnly}, {hasDate = false} = {}) {
   const {t} = useTranslation();
@@ -12,7 +14,7 @@ export function useResultsSubtitle({patient, isReference, isViewOnly}, {hasDate 
     isViewOnly && t('patients.viewOnly'),
     patient.label,
     patient.ageYears !== null && describeAge(patient.ageYears),
-    hasDate && patient.takenAt && formatDate(patient.takenAt),
+    hasDate && patient.takenAt && formatDate(patient.takenAt).replaceAll(' ', NO_BREAK_SPACE),
   ]
     .filter(Boolean)
     .join(' · ');

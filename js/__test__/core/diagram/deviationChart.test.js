@@ -47,3 +47,12 @@ it('does not head a chart of published ranges with "SD"', () => {
   const {axisShapes} = buildDeviationChart([row], {width: 358, palette, labels: LABELS});
   expect(axisShapes.map((shape) => shape.text)).not.toContain('SD');
 });
+
+it('prints the unit of every deviation in a chart that mixes SDs and published ranges', () => {
+  const rows = [
+    {shortName: 'ANB', flag: 'above', gaugePosition: 2, deviationSd: 2, deviationText: '+2.0 SD'},
+    {shortName: 'Beta', flag: 'below', gaugePosition: -1.5, deviationSd: null, deviationText: '−2.0°'},
+  ];
+  const {shapes} = buildDeviationChart(rows, {width: 358, palette, labels: LABELS});
+  expect(shapes.map((shape) => shape.text)).toEqual(expect.arrayContaining(['+2.0 SD', '−2.0°']));
+});

@@ -15,10 +15,11 @@ const getText = (quantity) => quantity?.text ?? NO_VALUE;
 function buildChevron(chevron, {left, width, palette}) {
   const isPatient = chevron.id === 'patient';
   const centerX = left + width / 2;
+  const {fontSize, valueWidth} = width < 96 ? {fontSize: 11, valueWidth: 54} : {fontSize: 12, valueWidth: 62};
   // A narrow column moves the chevron left, which leaves room for a negative length.
-  const tipX = Math.min(centerX - 8, left + width - 54);
+  const tipX = Math.min(centerX - 8, left + width - valueWidth);
   const color = isPatient ? palette.primary : palette.textSecondary;
-  const textStyle = {fontSize: width < 96 ? 11 : 12, fontWeight: isPatient ? 600 : 500, fill: palette.textPrimary};
+  const textStyle = {fontSize, fontWeight: isPatient ? 600 : 500, fill: palette.textPrimary};
   const centeredStyle = {...textStyle, textAnchor: 'middle'};
   const buildIncisorValues = (quantities, y) =>
     quantities.map((quantity, index) =>

@@ -14,7 +14,7 @@ import {EvidenceRows, EvidenceSummary} from './EvidenceList';
 
 function EvidenceToggle({conclusion, isExpanded, onToggle}) {
   const {t} = useTranslation();
-  const showKey = conclusion.tally ? 'showVotes' : 'showNorms';
+  const showKey = conclusion.tally ? 'showVotes' : 'showDetails';
   const label = t(`results.conclusions.${isExpanded ? 'hideDetails' : showKey}`);
   return (
     <Touchable
@@ -87,10 +87,11 @@ const styles = StyleSheet.create({
   evidence: {marginTop: 6, paddingTop: 10, borderTopWidth: 1},
   footer: {
     justifyContent: 'space-between',
+    columnGap: spacing.tiny,
     alignContent: 'center',
     minHeight: MIN_TARGET_SIZE,
     marginTop: -spacing.tiny,
   },
   preliminary: {flexGrow: 1, flexBasis: 140, paddingVertical: spacing.small},
-  toggle: {flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: spacing.small, borderRadius: radii.label},
+  toggle: {flexDirection: 'row', alignItems: 'center', gap: 2, borderRadius: radii.label},
 });

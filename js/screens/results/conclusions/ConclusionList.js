@@ -6,13 +6,20 @@ import {spacing} from '../../../theme/spacing';
 import {AuthorAnalysisCard} from './AuthorAnalysisCard';
 import {ConclusionCard} from './ConclusionCard';
 import {SignatureCard} from './SignatureCard';
+import {VoteOverview} from './VoteOverview';
 
-/** Returns the criteria, the figures and the author's analysis. Criteria that wait for optional points come last. */
+/**
+ * Returns an overview of the criteria that are decided by vote, if there are several; then the criteria, the figures and
+ * the author's analysis. Criteria that wait for optional points come last.
+ */
 function buildItems({system, analysis: {conclusions, signatures, authorAnalysis}}) {
   const lacksOptionalPoints = ({unavailable}) =>
     Boolean(unavailable?.landmarkCodes.some((code) => !system.requiredLandmarkCodes.includes(code)));
+  const isVoted = ({id}) => system.criteria.some((criterion) => criterion.id === id && criterion.vote);
   const createItem = (conclusion) => ({key: conclusion.id, conclusion});
+  const votedConclusions = conclusions.filter(isVoted);
   return [
+    ...(votedConclusions.length > 1 ? [{key: 'voteOverview', votedConclusions}] : []),
     ...conclusions.filter((conclusion) => !lacksOptionalPoints(conclusion)).map(createItem),
     ...signatures.filter(hasSignatureFigure).map((signature) => ({key: `signature-${signature.type}`, signature})),
     {key: 'authorAnalysis', authorAnalysis},
@@ -23,7 +30,10 @@ function buildItems({system, analysis: {conclusions, signatures, authorAnalysis}
 export function ConclusionList({results, actions, width, header, bottomPadding = 0, onOpenMeasurement}) {
   const {margin} = useLayout();
   const items = useMemo(() => buildItems(results), [results]);
-  const renderItem = ({item: {conclusion, signature, authorAnalysis}}) => {
+  const renderItem = ({item: {votedConclusions, conclusion, signature, authorAnalysis}}) => {
+    if (votedConclusions) {
+      return <VoteOverview conclusions={votedConclusions} getRemedy={actions.getRemedy} />;
+    }
     if (conclusion) {
       return (
         <ConclusionCard conclusion={conclusion} getRemedy={actions.getRemedy} onOpenMeasurement={onOpenMeasurement} />

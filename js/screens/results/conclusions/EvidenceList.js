@@ -17,14 +17,19 @@ function describeVerdict({vote, voteLabel, flag}, t) {
 /** The values behind a conclusion, each after the shape of its vote or flag. */
 export function EvidenceSummary({evidence}) {
   const {t} = useTranslation();
+  const hasAnyMark = evidence.some((item) => hasMark(item.vote ?? item.flag));
   const renderItem = (item) => (
     <View
       key={item.id}
       accessible
       aria-label={[item.label, item.valueText, describeVerdict(item, t)].filter(Boolean).join(', ')}
       style={styles.summaryItem}>
-      <FlagMark kind={item.vote ?? item.flag} />
-      <AppText variant="small" color="textSecondary" style={styles.summaryText}>
+      {hasAnyMark && (
+        <View style={styles.mark}>
+          <FlagMark kind={item.vote ?? item.flag} />
+        </View>
+      )}
+      <AppText variant="small" color="textSecondary" style={styles.shrinking}>
         {item.label}
       </AppText>
       <AppText variant="small" weight={600} isTabular>
@@ -44,19 +49,21 @@ function EvidenceRow({item, onOpen}) {
   ];
   return (
     <Container style={styles.row} {...(item.measurementId && {onPress: () => onOpen(item.measurementId)})}>
-      <View style={styles.rowName}>
-        <AppText variant="small" weight={500}>
-          {item.label}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {facts.filter(Boolean).join(' · ')}
-        </AppText>
-      </View>
-      <View style={styles.rowValue}>
-        <AppText variant="small" weight={600} isTabular>
-          {item.valueText}
-        </AppText>
-        <FlagLabel flag={item.vote ?? item.flag} label={item.voteLabel} />
+      <View style={styles.rowTexts}>
+        <View style={styles.rowLine}>
+          <AppText variant="small" weight={500} style={styles.shrinking}>
+            {item.label}
+          </AppText>
+          <AppText variant="small" weight={600} isTabular>
+            {item.valueText}
+          </AppText>
+        </View>
+        <View style={styles.rowLine}>
+          <AppText variant="caption" color="textSecondary" style={styles.shrinking}>
+            {facts.filter(Boolean).join(' · ')}
+          </AppText>
+          <FlagLabel flag={item.vote ?? item.flag} label={item.voteLabel} />
+        </View>
       </View>
       <Icon name="chevron-right" size={18} color="textSecondary" style={!item.measurementId && styles.hidden} />
     </Container>
@@ -77,7 +84,8 @@ export function EvidenceRows({evidence, onOpen}) {
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 6},
   summaryItem: {flexDirection: 'row', alignItems: 'center', gap: 5, minWidth: '50%', maxWidth: '100%', paddingRight: 6},
-  summaryText: {flexShrink: 1},
+  mark: {minWidth: 9},
+  shrinking: {flexShrink: 1},
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -86,7 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tiny,
     borderRadius: radii.label,
   },
-  rowName: {flex: 1},
-  rowValue: {alignItems: 'flex-end', maxWidth: '50%'},
+  rowTexts: {flex: 1},
+  rowLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.small},
   hidden: {opacity: 0},
 });

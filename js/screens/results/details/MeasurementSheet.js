@@ -19,7 +19,7 @@ import {DetailSection, MeaningSection, SourceSection} from './DetailSections';
 import {ValueSummary} from './ValueSummary';
 
 const SHEET_MAX_WIDTH = 560;
-const FIGURE_ASPECT_RATIO = 0.62;
+const FIGURE_ASPECT_RATIO = 0.72;
 
 function MeasurementFigure({results, drawing, name, onPress}) {
   const {t} = useTranslation();

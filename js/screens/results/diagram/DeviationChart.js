@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {EmptyState} from '../../../components/EmptyState';
+import {PillButton} from '../../../components/PillButton';
 import {describeRow} from '../../../components/results/rowTexts';
 import {ShapeCanvas} from '../../../components/ShapeCanvas';
 import {buildDeviationChart, getChartRows} from '../../../core/diagram/deviationChart';
@@ -15,6 +16,15 @@ import {usePalette} from '../../../theme/ToneProvider';
 const MAX_TEXT_SCALE = 1.3;
 const COMPACT_SIZES = {rowHeight: 24, fontSize: 12};
 const LARGE_SIZES = {rowHeight: 34, fontSize: 13};
+const EXTRA_LARGE_SIZES = {rowHeight: 44, fontSize: 14};
+const MAX_EXTRA_LARGE_ROW_COUNT = 13;
+
+function chooseSizes(isLarge, rowCount) {
+  if (!isLarge) {
+    return COMPACT_SIZES;
+  }
+  return rowCount <= MAX_EXTRA_LARGE_ROW_COUNT ? EXTRA_LARGE_SIZES : LARGE_SIZES;
+}
 
 /** Scrolls the least distance that brings the row at `rowTop` into view, with one row of context. */
 function useRowInView(rowTop, rowHeight, visibleHeight) {
@@ -40,7 +50,7 @@ function ChartRows({rows, view, width, isLarge, bottomPadding}) {
   const [visibleSize, onLayout] = useMeasuredSize();
   const chartWidth = width - 2 * margin;
   const chart = useMemo(() => {
-    const {rowHeight, fontSize} = isLarge ? LARGE_SIZES : COMPACT_SIZES;
+    const {rowHeight, fontSize} = chooseSizes(isLarge, rows.length);
     const textScale = Math.min(fontScale, MAX_TEXT_SCALE);
     return buildDeviationChart(rows, {
       width: chartWidth,
@@ -68,7 +78,7 @@ function ChartRows({rows, view, width, isLarge, bottomPadding}) {
     touchYRef.current = null;
     view.select(rows[clampNumber(index, 0, rows.length - 1)].measurementId);
   };
-  const selectionStyle = palette.isDark ? {borderColor: palette.highlight} : {borderColor: palette.primary};
+  const selectionStyle = {borderColor: palette.isDark ? palette.highlight : palette.primary};
 
   return (
     <View style={[styles.chart, {paddingBottom: bottomPadding}]}>
@@ -105,17 +115,23 @@ function ChartRows({rows, view, width, isLarge, bottomPadding}) {
 }
 
 /** The bar chart of every row that has a value and a spread. It is one touch surface that selects the touched row. */
-export function DeviationChart({analysis, ...chartProps}) {
+export function DeviationChart({analysis, onPlacePoints, ...chartProps}) {
   const {t} = useTranslation();
+  const {margin} = useLayout();
   const rows = useMemo(() => getChartRows(analysis), [analysis]);
   if (rows.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.empty}>
-        <EmptyState
-          icon="chart-gantt"
-          title={t('results.chart.emptyTitle')}
-          message={t('results.chart.emptyMessage')}
-        />
+      <ScrollView contentContainerStyle={{paddingHorizontal: margin, paddingBottom: margin}}>
+        <EmptyState icon="chart-gantt" title={t('results.chart.emptyTitle')} message={t('results.chart.emptyMessage')}>
+          {onPlacePoints && (
+            <PillButton
+              variant="outlined"
+              icon="crosshairs"
+              label={t('results.chart.placePoints')}
+              onPress={onPlacePoints}
+            />
+          )}
+        </EmptyState>
       </ScrollView>
     );
   }
@@ -129,5 +145,4 @@ const styles = StyleSheet.create({
   selection: {position: 'absolute', left: 0, right: 0, borderWidth: 1.5, borderRadius: 8, pointerEvents: 'none'},
   axis: {alignSelf: 'center'},
   hint: {paddingVertical: spacing.small},
-  empty: {paddingHorizontal: spacing.large, paddingBottom: spacing.large},
 });

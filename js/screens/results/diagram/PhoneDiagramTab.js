@@ -28,7 +28,9 @@ export function PhoneDiagramTab({results, actions, view}) {
       <TracingStage results={results} actions={actions} view={view} extraButton={sizeButton} />
       <View style={[styles.panel, hasChart && styles.withChart]}>
         <SelectionHeader view={view} />
-        {hasChart && <DeviationChart analysis={results.analysis} view={view} width={width} />}
+        {hasChart && (
+          <DeviationChart analysis={results.analysis} view={view} width={width} onPlacePoints={actions.openTracing} />
+        )}
       </View>
     </>
   );

@@ -40,13 +40,14 @@ function SelectionTitle({view}) {
   if (view.selectedRow) {
     return <SelectedMeasurement row={view.selectedRow} onOpen={view.openDetails} />;
   }
+  const hasValues = view.stepSelection !== null;
   return (
     <View style={styles.texts}>
       <AppText variant="heading" {...TEXT_PROPS}>
-        {t('results.diagram.overviewTitle')}
+        {t(hasValues ? 'results.diagram.overviewTitle' : 'results.diagram.emptyTitle')}
       </AppText>
       <AppText variant="small" color="textSecondary" {...TEXT_PROPS}>
-        {t('results.diagram.overviewHint')}
+        {t(hasValues ? 'results.diagram.overviewHint' : 'results.diagram.emptyHint')}
       </AppText>
     </View>
   );

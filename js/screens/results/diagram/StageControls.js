@@ -13,16 +13,16 @@ const SHOW_ALL_WIDTH = 96;
 const LEGEND_SIZE = {width: 172, height: 22};
 
 /** Returns the areas of `viewport` that the controls cover, which labels must avoid. */
-export function getControlRectangles(viewport, {buttonCount, hasSelection, hasEstimate}) {
+export function getControlRectangles(viewport, {buttonCount, hasSelection, hasEstimateNote}) {
   return [
     {x: viewport.width - BUTTON_SPACING, y: 0, width: BUTTON_SPACING, height: buttonCount * BUTTON_SPACING},
     hasSelection && {x: 0, y: 0, width: INSET + SHOW_ALL_WIDTH, height: MIN_TARGET_SIZE},
-    hasEstimate && {x: INSET, y: viewport.height - INSET - LEGEND_SIZE.height, ...LEGEND_SIZE},
+    hasEstimateNote && {x: INSET, y: viewport.height - INSET - LEGEND_SIZE.height, ...LEGEND_SIZE},
   ].filter(Boolean);
 }
 
 /** What floats above the drawing: the layers button, the way back to all lines, and the note on the faint outline. */
-export function StageControls({hasEstimate, extraButton, onShowAll, onOpenLayers}) {
+export function StageControls({hasEstimateNote, extraButton, onShowAll, onOpenLayers}) {
   const {t} = useTranslation();
   const palette = usePalette();
   return (
@@ -47,7 +47,7 @@ export function StageControls({hasEstimate, extraButton, onShowAll, onOpenLayers
           </View>
         </Touchable>
       )}
-      {hasEstimate && (
+      {hasEstimateNote && (
         <View style={[styles.legend, {backgroundColor: palette.background}]}>
           <View style={[styles.faintLine, {backgroundColor: palette.textPrimary}]} />
           <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>

@@ -6,6 +6,7 @@ import {findMeasurementAt} from '../../../core/diagram/findMeasurementAt';
 import {getFocusRectangle} from '../../../core/diagram/focusRectangle';
 import {buildTracingFigure, getRadiographOpacity} from '../../../core/diagram/tracingFigure';
 import {toScreenPoint} from '../../../core/viewer/viewTransform';
+import {useLayout} from '../../../hooks/useLayout';
 import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {getImageSource} from '../../../image/getImageSource';
 import {darkPalette, lightPalette} from '../../../theme/colors';
@@ -13,6 +14,9 @@ import {ToneProvider} from '../../../theme/ToneProvider';
 import {useTracingModel} from '../../hooks/useTracingModel';
 import {LayersSheet} from './LayersSheet';
 import {getControlRectangles, StageControls} from './StageControls';
+
+// In a narrower window the note would cover the chin; the layers sheet has the same legend.
+const MIN_WIDTH_FOR_ESTIMATE_NOTE = 360;
 
 function describeDrawing(system, tracingModel, row, t) {
   if (row) {
@@ -32,14 +36,19 @@ export function TracingStage({results, actions, view, extraButton}) {
   const {layers, selectedDrawing, selectedRow} = view;
   const palette = layers.isWhite ? lightPalette : darkPalette;
   const hasEstimate = layers.outline && tracingModel.outline.some((structure) => structure.isEstimated);
+  const hasEstimateNote = useLayout().width >= MIN_WIDTH_FOR_ESTIMATE_NOTE && hasEstimate;
   const buttonCount = extraButton ? 2 : 1;
 
   const buildFigure = useCallback(
     (transform, viewport) => {
-      const obstacles = getControlRectangles(viewport, {buttonCount, hasSelection: selectedRow !== null, hasEstimate});
+      const obstacles = getControlRectangles(viewport, {
+        buttonCount,
+        hasSelection: selectedRow !== null,
+        hasEstimateNote,
+      });
       return buildTracingFigure(tracingModel, {view: transform, viewport, palette, layers, selectedDrawing, obstacles});
     },
-    [tracingModel, palette, layers, selectedDrawing, selectedRow, hasEstimate, buttonCount],
+    [tracingModel, palette, layers, selectedDrawing, selectedRow, hasEstimateNote, buttonCount],
   );
   const buildOverlay = useCallback((transform, viewport) => buildFigure(transform, viewport).shapes, [buildFigure]);
   const focusRectangle = useMemo(
@@ -65,7 +74,7 @@ export function TracingStage({results, actions, view, extraButton}) {
           buildOverlay={buildOverlay}
           onTap={selectTapped}>
           <StageControls
-            hasEstimate={hasEstimate}
+            hasEstimateNote={hasEstimateNote}
             extraButton={extraButton}
             onShowAll={selectedRow && (() => view.select(null))}
             onOpenLayers={() => setAreLayersOpen(true)}

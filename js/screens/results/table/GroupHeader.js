@@ -16,8 +16,8 @@ function ColumnTitle({title, style}) {
   );
 }
 
-/** The band above a group of rows. `columns` is "wide", "compact" or "none". A group of ranges has no SD column. */
-export const GroupHeader = memo(function GroupHeader({name, columns, isRangeOnly}) {
+/** The band above a group of rows. `columns` selects its column titles: "wide", "compact" or "none". */
+export const GroupHeader = memo(function GroupHeader({name, columns}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const {margin} = useLayout();
@@ -39,7 +39,7 @@ export const GroupHeader = memo(function GroupHeader({name, columns, isRangeOnly
             width={GAUGE_WIDTH}
             height={GAUGE_HEIGHT}
           />
-          <ColumnTitle title={t(isRangeOnly ? 'results.table.excess' : 'results.table.sd')} style={columnStyles.sd} />
+          <ColumnTitle title={t('results.table.deviation')} style={columnStyles.deviationText} />
           <ColumnTitle title={t('results.table.flag')} style={columnStyles.flag} />
         </>
       )}

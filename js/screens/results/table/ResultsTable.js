@@ -46,13 +46,7 @@ const TableList = memo(function TableList(props) {
   const renderItem = ({item}) => {
     switch (item.type) {
       case 'header':
-        return (
-          <GroupHeader
-            name={item.name}
-            isRangeOnly={item.isRangeOnly}
-            columns={layout === 'stacked' ? 'none' : layout}
-          />
-        );
+        return <GroupHeader name={item.name} columns={item.isFirst && layout !== 'stacked' ? layout : 'none'} />;
       case 'optionalHeader':
         return <GroupHeader name={t('results.table.optionalGroup')} columns="none" />;
       case 'invitation':
@@ -97,8 +91,11 @@ export function ResultsTable({results, actions, width, header, bottomPadding = 0
   );
 
   useEffect(() => {
-    if (selectedIndex >= 0 && selectedId !== pressedIdRef.current) {
-      pressedIdRef.current = null;
+    if (selectedId === pressedIdRef.current) {
+      return;
+    }
+    pressedIdRef.current = null;
+    if (selectedIndex >= 0) {
       listRef.current.scrollToIndex({index: selectedIndex, viewPosition: 0.5, animated: false});
     }
   }, [selectedId, selectedIndex]);

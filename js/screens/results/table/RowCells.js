@@ -3,7 +3,6 @@ import {AppText} from '../../../components/AppText';
 import {FlagLabel} from '../../../components/results/FlagLabel';
 import {Gauge} from '../../../components/results/Gauge';
 import {describeComparison, describeUnavailable} from '../../../components/results/rowTexts';
-import {getShortDeviationText} from '../../../core/diagram/deviationScale';
 import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../theme/spacing';
 import {columnStyles, GAUGE_WIDTH} from './tableColumns';
@@ -114,14 +113,14 @@ export function WideCells({row, hasRemedy, t}) {
       <Value row={row} variant="label" />
       <View style={columnStyles.norm}>
         <AppText variant="small" color="textSecondary" isTabular style={columnStyles.rightAligned}>
-          {row.norm?.text ?? '–'}
+          {row.norm?.text ?? t('results.table.noNorm')}
         </AppText>
         {row.norm?.isIndicative && <Caption>{t('results.table.indicative')}</Caption>}
       </View>
       {row.gaugePosition !== null && (
         <>
           <Gauge row={row} width={GAUGE_WIDTH} />
-          <Caption style={columnStyles.sd}>{getShortDeviationText(row)}</Caption>
+          <Caption style={columnStyles.deviationText}>{row.deviationText}</Caption>
           <FlagLabel flag={row.flag} label={t(`results.flags.${row.flag}`)} style={columnStyles.flag} />
         </>
       )}

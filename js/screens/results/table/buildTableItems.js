@@ -1,11 +1,4 @@
-import {hasSdRows} from '../../../core/diagram/deviationScale';
-
 const createRowItem = (row) => ({type: 'row', key: row.measurementId, row});
-
-function createHeaderItem({id, name, rows}) {
-  const isRangeOnly = rows.some((row) => row.gaugePosition !== null) && !hasSdRows(rows);
-  return {type: 'header', key: `header-${id}`, name, isRangeOnly};
-}
 
 /** Returns the invitation to an optional `group` that the user has not taken, or null when it needs none. */
 function createInvitationItem(group, {system, tracing, measurementCase}) {
@@ -33,7 +26,8 @@ export function buildTableItems(results) {
     const invitation = createInvitationItem(group, results);
     const rows = group.rows.filter((row) => !invitation?.rows.includes(row));
     if (rows.length > 0) {
-      items.push(createHeaderItem(group), ...rows.map(createRowItem));
+      const header = {type: 'header', key: `header-${group.id}`, name: group.name, isFirst: items.length === 0};
+      items.push(header, ...rows.map(createRowItem));
     }
     if (invitation) {
       invitations.push(invitation);
