@@ -57,7 +57,15 @@ function buildRowCells({name, remark, before, after, changeText}, nameWidth, {pa
   ];
 }
 
-/** Returns the scenario's figure, its moves, and the values that it changes or cannot simulate. */
+function buildNoteBlock({vto: {notSimulatedNames}, paper, t}) {
+  const texts = [
+    t('reports.pdf.vtoNote'),
+    notSimulatedNames.length > 0 && t('reports.pdf.notSimulated', {names: notSimulatedNames.join(' · ')}),
+  ];
+  return createBlock(stackParts(texts.map((text) => createNotePart(text, paper.contentWidth))));
+}
+
+/** Returns the scenario's figure, its moves, the values that it changes, and the names of those it cannot simulate. */
 export function buildVtoBlocks(report) {
   const {vto, paper, t} = report;
   const openingBlocks = [
@@ -82,6 +90,6 @@ export function buildVtoBlocks(report) {
       vto.rows.map((row) => buildRowCells(row, nameWidth, report)),
     ),
     SPACER_BLOCK,
-    createBlock(createNotePart(t('reports.pdf.vtoNote'), paper.contentWidth)),
+    buildNoteBlock(report),
   ];
 }

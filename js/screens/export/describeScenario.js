@@ -9,7 +9,7 @@ function describeRow(row, analysis, t) {
   return {
     ...row,
     name: row.isEstimate ? t('reports.pdf.estimatedRow', {name}) : name,
-    remark: row.status === 'notSimulated' ? t('vto.table.notSimulated') : describeSpaceChange(row, t),
+    remark: describeSpaceChange(row, t),
   };
 }
 
@@ -27,6 +27,7 @@ export function describeScenario(scenario, {system, measurementCase, analysis}, 
   if (moves.length === 0 || outline.length === 0) {
     return {caution: t('reports.pdf.vtoUnavailable')};
   }
+  const rows = comparison.rows.filter(({status}) => status !== 'unchanged').map((row) => describeRow(row, analysis, t));
   const isAsSaved = areMovesEqual(moves, scenario.moves) && !isAxisLost(scenario.frame, setup);
   return {
     comparison,
@@ -34,6 +35,7 @@ export function describeScenario(scenario, {system, measurementCase, analysis}, 
     subtitle: `${t('vto.subtitle')} · ${t(`vto.axes.${setup.axis.id}`)}`,
     moveTexts: moves.map((move) => describeMove(move, format)),
     noteTexts: comparison.notes.map((note) => describeNote(note, format)),
-    rows: comparison.rows.filter((row) => row.status !== 'unchanged').map((row) => describeRow(row, analysis, t)),
+    rows: rows.filter(({status}) => status !== 'notSimulated'),
+    notSimulatedNames: rows.filter(({status}) => status === 'notSimulated').map(({name}) => name),
   };
 }

@@ -61,6 +61,11 @@ describe('a scenario', () => {
     expect(composeSteinerReport({sections: {vto: true}}).html).toContain('Lower incisor to NB');
   });
 
+  it('lists what it cannot simulate in one note', () => {
+    const {html} = composeSampleReport(getSystem('posture-growth-class'), {sections: {vto: true}});
+    expect(html.match(/Not simulated[^<]*/g)).toEqual([expect.stringContaining('Hyoid triangle')]);
+  });
+
   it('has no caution while the tracing supports its moves', () => {
     expect(composeSteinerReport().html).not.toContain('have been removed');
   });
