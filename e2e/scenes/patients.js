@@ -93,7 +93,14 @@ export const scenes = [
       await getVisibleText(page, 'Undo replacement').scrollIntoViewIfNeeded();
     },
   },
-  {name: 'editor-date-error', scenario: EDITOR, prepare: (page) => chooseDate(page, 'Image date', '2010-01-01')},
+  {
+    name: 'editor-date-error',
+    scenario: EDITOR,
+    prepare: async (page) => {
+      await chooseDate(page, 'Image date', '2010-01-01');
+      await pressControl(page, 'Save');
+    },
+  },
   {name: 'editor-delete', scenario: EDITOR, prepare: createPressStep('Delete patient')},
   {
     name: 'editor-discard',

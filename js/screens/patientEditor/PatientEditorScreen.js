@@ -22,6 +22,8 @@ import {PatientFields} from './PatientFields';
 import {usePatientForm} from './usePatientForm';
 
 const TWO_COLUMN_WIDTH = 1200;
+// The fields whose errors are near the end of the form. In landscape the image is beside the others.
+const LOWEST_FIELD_NAMES = {portrait: ['image'], landscape: ['birthDate', 'takenAt']};
 
 export function PatientEditorScreen({navigation, route}) {
   const patientId = route.params?.patientId;
@@ -54,13 +56,12 @@ export function PatientEditorScreen({navigation, route}) {
 
   function savePatient() {
     Keyboard.dismiss();
-    const [firstErrorCode] = form.validate();
-    // In landscape the image field is beside the others, and not below them.
-    if (firstErrorCode === 'imageRequired' && !isLandscape) {
+    const [invalidFieldName] = form.validate();
+    if (LOWEST_FIELD_NAMES[isLandscape ? 'landscape' : 'portrait'].includes(invalidFieldName)) {
       scrollRef.current.scrollToEnd();
       return;
     }
-    if (firstErrorCode) {
+    if (invalidFieldName) {
       scrollRef.current.scrollTo({y: 0});
       return;
     }

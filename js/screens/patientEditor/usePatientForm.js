@@ -13,7 +13,8 @@ function getInitialFields({label, sex, birthDate, takenAt, isNaturalHeadPosition
 
 /**
  * Holds the editor's fields and newly chosen image; `patient` is undefined for a new one. `errorCodes` has an entry
- * for each invalid field, but reports a missing label or image only after `validate()`.
+ * for each invalid field, but reports a missing label or image only after `validate()`, which returns the names of
+ * the invalid fields.
  */
 export function usePatientForm(patient) {
   const dispatch = useDispatch();
@@ -43,7 +44,7 @@ export function usePatientForm(patient) {
     setImage,
     validate() {
       setIsValidated(true);
-      return Object.values(allErrorCodes);
+      return Object.keys(allErrorCodes);
     },
   };
 }
