@@ -88,5 +88,11 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: {flex: 1},
-  action: {alignItems: 'center', justifyContent: 'center', paddingHorizontal: 14, borderRadius: radii.card},
+  action: {
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: radii.card,
+  },
 });

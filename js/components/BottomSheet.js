@@ -15,7 +15,17 @@ const RISE_ANIMATION = FadeInDown.duration(240);
  * A scrolling sheet in the tone of its screen. Without `hasScrim` the screen behind it stays undimmed. `rightInset`
  * moves it from the centre to that distance from the right edge.
  */
-export function BottomSheet({isVisible, title, subtitle, hasScrim = true, rightInset, onClose, testID, children}) {
+export function BottomSheet({
+  isVisible,
+  title,
+  subtitle,
+  hasScrim = true,
+  rightInset,
+  onClose,
+  style,
+  testID,
+  children,
+}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -36,7 +46,7 @@ export function BottomSheet({isVisible, title, subtitle, hasScrim = true, rightI
           entering={RISE_ANIMATION}
           onAccessibilityEscape={onClose}
           testID={testID}
-          style={[styles.sheet, sideStyle, {backgroundColor: palette.surface}]}>
+          style={[styles.sheet, sideStyle, {backgroundColor: palette.surface}, style]}>
           <View style={styles.header}>
             <View style={styles.titles}>
               <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>

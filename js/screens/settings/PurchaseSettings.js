@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {IconDisc} from '../../components/IconDisc';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {PurchaseNotice} from '../../components/PurchaseNotice';
@@ -11,6 +10,7 @@ import {selectIsUnlocked} from '../../state/entitlementSlice';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 import {usePurchaseStatus} from '../hooks/usePurchaseStatus';
+import {SettingIcon} from './SettingIcon';
 
 export function PurchaseSettings() {
   const {t} = useTranslation();
@@ -25,20 +25,22 @@ export function PurchaseSettings() {
       <ListGroup>
         {isUnlocked ? (
           <ListRow
-            leading={<IconDisc name="lock-open-variant-outline" color="success" backgroundColor="successContainer" />}
+            leading={
+              <SettingIcon name="lock-open-variant-outline" color="success" backgroundColor="successContainer" />
+            }
             title={t('settings.unlocked')}
             subtitle={t('settings.unlockedHint')}
           />
         ) : (
           <ListRow
-            leading={<IconDisc name="lock-outline" />}
+            leading={<SettingIcon name="lock-outline" />}
             title={t('settings.locked')}
             subtitle={t('settings.lockedHint')}
             onPress={() => navigation.navigate('unlock')}
           />
         )}
         <ListRow
-          leading={<IconDisc name="restore" />}
+          leading={<SettingIcon name="restore" />}
           title={t('patients.purchase.restore')}
           subtitle={t(isRestoring ? 'patients.purchase.restoring' : 'settings.restoreHint')}
           trailing={isRestoring && <ActivityIndicator color={colors.primary} />}

@@ -30,7 +30,7 @@ export function SettingsScreen({navigation}) {
             <SectionHeading title={t('settings.app')} />
             <ListGroup>
               <ListRow
-                leading={<BrandMark size={40} />}
+                leading={!hasLargeText && <BrandMark size={40} />}
                 title={t('settings.about.title')}
                 subtitle={t('settings.about.summary')}
                 aria-label={t('settings.about.title')}

@@ -1,28 +1,25 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {IconDisc} from '../../components/IconDisc';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {SectionHeading} from '../../components/SectionHeading';
 import {ToggleRow} from '../../components/ToggleRow';
-import {useLayout} from '../../hooks/useLayout';
 import {selectSettings, updateSettings} from '../../state/settings';
+import {SettingIcon} from './SettingIcon';
 
 const INPUT_MODE_ICONS = {auto: 'auto-fix', stylus: 'draw-pen', finger: 'gesture-tap'};
 
 export function TracingSettings() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {hasLargeText} = useLayout();
   const settings = useSelector(selectSettings);
   const hasDismissedHints = settings.dismissedHintIds.length > 0;
-  const renderIcon = (name) => !hasLargeText && <IconDisc name={name} />;
   const renderInputMode = ([inputMode, icon]) => (
     <ToggleRow
       key={inputMode}
       role="radio"
-      leading={renderIcon(icon)}
+      leading={<SettingIcon name={icon} />}
       title={t(`settings.inputModes.${inputMode}.title`)}
       subtitle={t(`settings.inputModes.${inputMode}.hint`)}
       isOn={settings.inputMode === inputMode}
@@ -35,21 +32,21 @@ export function TracingSettings() {
       <SectionHeading title={t('settings.tracing')} />
       <ListGroup>
         <ToggleRow
-          leading={renderIcon('hand-back-left-outline')}
+          leading={<SettingIcon name="hand-back-left-outline" />}
           title={t('settings.leftHanded')}
           subtitle={t('settings.leftHandedHint')}
           isOn={settings.isLeftHanded}
           onChange={(isLeftHanded) => dispatch(updateSettings({isLeftHanded}))}
         />
         <ToggleRow
-          leading={renderIcon('image-filter-center-focus')}
+          leading={<SettingIcon name="image-filter-center-focus" />}
           title={t('settings.guidedView')}
           subtitle={t('settings.guidedViewHint')}
           isOn={settings.isGuidedViewEnabled}
           onChange={(isGuidedViewEnabled) => dispatch(updateSettings({isGuidedViewEnabled}))}
         />
         <ListRow
-          leading={renderIcon('lightbulb-outline')}
+          leading={<SettingIcon name="lightbulb-outline" />}
           title={t(hasDismissedHints ? 'settings.showHints' : 'settings.hintsOn')}
           subtitle={t(hasDismissedHints ? 'settings.showHintsHint' : 'settings.hintsOnHint')}
           hasChevron={false}
