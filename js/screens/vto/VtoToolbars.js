@@ -38,7 +38,7 @@ export function VtoTitle({editor, subtitle}) {
   const {t} = useTranslation();
   return (
     <View style={styles.title}>
-      <AppText variant="title" role="heading" {...TITLE_TEXT_PROPS} numberOfLines={2}>
+      <AppText variant="title" role="heading" {...TITLE_TEXT_PROPS}>
         {getTitle(editor, t)}
       </AppText>
       {[t('vto.subtitle'), subtitle].map((line) => (
