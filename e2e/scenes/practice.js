@@ -18,6 +18,7 @@ const HUB_ROUTES = [{name: 'home'}, {name: 'practice'}];
 const ROUND_CODES = ['A', 'S', 'N', 'Or', 'Po', 'B', 'Pog', 'Me', 'Go', 'U1T'];
 const TEST_PARAMS = {systemId: 'tweed', sampleId: 'bianca'};
 const TEST_SCENARIO = createPracticeScenario('practiceTest', TEST_PARAMS);
+const CALLS_PARAMS = {systemId: 'bjork-jarabak', sampleId: 'bianca'};
 const TRACING_ERRORS = {
   A: {x: 2.4, y: 2.8},
   Go: {x: 6, y: 4},
@@ -66,6 +67,14 @@ async function leaveTest(page) {
   await pressControl(page, 'Close');
 }
 
+async function showConclusions(page) {
+  await pressControl(page, 'Values', 'tab');
+  await page
+    .getByText(/^(Same as the reference|Yours): /)
+    .last()
+    .scrollIntoViewIfNeeded();
+}
+
 export const scenes = [
   {name: 'practice-home', scenario: {practice: PRACTICE}},
   {name: 'practice-hub-new', scenario: {routes: HUB_ROUTES}},
@@ -108,7 +117,11 @@ export const scenes = [
 
   {name: 'practice-test-prompt', scenario: TEST_SCENARIO, prepare: (page) => placePromptedLandmark(page, 'bianca')},
   {name: 'practice-test-leave', scenario: TEST_SCENARIO, prepare: leaveTest},
-  {name: 'practice-test-calls', scenario: TEST_SCENARIO, prepare: (page) => placeTestLandmarks(page, TEST_PARAMS)},
+  {
+    name: 'practice-test-calls',
+    scenario: createPracticeScenario('practiceTest', CALLS_PARAMS),
+    prepare: (page) => placeTestLandmarks(page, CALLS_PARAMS),
+  },
   {name: 'practice-test-score', scenario: TEST_SCENARIO, prepare: finishTest},
 
   {name: 'practice-progress-empty', scenario: showProgress()},
@@ -125,6 +138,7 @@ export const scenes = [
   {name: 'comparison-points', scenario: COMPARISON_SCENARIO},
   {name: 'comparison-point', scenario: COMPARISON_SCENARIO, prepare: (page) => pressAndSettle(page, /^Gonion/)},
   {name: 'comparison-values', scenario: COMPARISON_SCENARIO, prepare: createPressStep('Values', 'tab')},
+  {name: 'comparison-conclusions', scenario: COMPARISON_SCENARIO, prepare: showConclusions},
   {
     name: 'comparison-unscored',
     scenario: createComparisonScenario({}, {}, 'ricketts'),

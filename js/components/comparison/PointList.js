@@ -43,7 +43,7 @@ function SelectedPoint({attempt, scrollRef, onClose, onMovePoint}) {
           <PillButton
             variant="outlined"
             isCompact
-            label={t('practice.comparison.move')}
+            label={t(attempt.point ? 'practice.comparison.move' : 'practice.comparison.place')}
             onPress={() => onMovePoint(attempt.code)}
             style={styles.button}
           />

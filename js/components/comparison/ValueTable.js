@@ -8,15 +8,22 @@ import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 import {AppText} from '../AppText';
 import {VerdictRow} from '../practice/VerdictRow';
+import {describeUnavailable} from '../results/rowTexts';
 
 const MISSING_TEXT = '–';
+const TEXT_PROPS = {maxFontSizeMultiplier: 1.5};
 
 /** A name and three figures, each `{text, color}`. With large text the figures take a line of their own. */
 function Cells({name, figures, ...textProps}) {
   const {hasLargeText} = useLayout();
   return (
     <View style={styles.cells}>
-      <AppText variant="small" weight={500} style={hasLargeText ? styles.wideName : styles.name} {...textProps}>
+      <AppText
+        variant="small"
+        weight={500}
+        style={hasLargeText ? styles.wideName : styles.name}
+        {...TEXT_PROPS}
+        {...textProps}>
         {name}
       </AppText>
       {figures.map(({text, color}, index) => (
@@ -25,7 +32,7 @@ function Cells({name, figures, ...textProps}) {
           variant="small"
           color={color}
           isTabular
-          maxFontSizeMultiplier={1.5}
+          {...TEXT_PROPS}
           style={[styles.figure, hasLargeText && styles.wideFigure]}
           {...textProps}>
           {text}
@@ -58,8 +65,13 @@ function ValueRow({row, referenceRow, difference, isFlagChanged}) {
       <View accessible aria-label={t('practice.comparison.valueRow', values)}>
         <Cells name={row.shortName} figures={figures} />
       </View>
+      {row.unavailable && (
+        <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
+          {describeUnavailable(row.unavailable, t)}
+        </AppText>
+      )}
       {isFlagChanged && (
-        <AppText variant="caption" color="warning">
+        <AppText variant="caption" color="warning" {...TEXT_PROPS}>
           {t('practice.comparison.flagChanged', {flag: getFlagName(row), referenceFlag: getFlagName(referenceRow)})}
         </AppText>
       )}

@@ -1,25 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {getLandmark} from '../../catalog/landmarks';
 import {useFormat} from '../../hooks/useFormat';
-import {useLayout} from '../../hooks/useLayout';
-import {AppText} from '../AppText';
 import {Icon} from '../Icon';
-import {ListRow} from '../ListRow';
 import {describeOffset} from './attemptTexts';
+import {FigureRow} from './FigureRow';
 import {GRADE_STYLES} from './GradeBadge';
 
 /** A scored landmark with its grade, direction and distance. Other props go to ListRow. */
 export function AttemptRow({attempt, ...rowProps}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormat();
-  const {hasLargeText} = useLayout();
   const {code, grade, distanceMm} = attempt;
   const {icon, color} = GRADE_STYLES[grade];
   const {name} = getLandmark(code);
   const distance = distanceMm === null ? '' : formatQuantity(distanceMm, 'mm');
   const direction = describeOffset(attempt, {t, formatQuantity});
   return (
-    <ListRow
+    <FigureRow
       accessible
       aria-label={[name, t(`practice.grades.${grade}`), distance, direction].filter(Boolean).join(', ')}
       testID={`attempt-${code}`}
@@ -27,13 +24,8 @@ export function AttemptRow({attempt, ...rowProps}) {
       title={name}
       subtitle={direction}
       hasChevron={false}
-      trailing={
-        !hasLargeText && (
-          <AppText variant="label" color={color} isTabular>
-            {distance}
-          </AppText>
-        )
-      }
+      figure={distance}
+      figureColor={color}
       {...rowProps}
     />
   );

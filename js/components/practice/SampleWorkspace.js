@@ -11,7 +11,7 @@ import {useImageAdjustments} from '../viewer/useImageAdjustments';
 import {ViewerControls} from '../viewer/ViewerControls';
 import {useViewerInsets, ViewerLayout} from '../viewer/ViewerLayout';
 
-// Below this width the footer reaches the scale bar, which then moves above it.
+// Below this width the scale bar moves above the footer, and the zoom controls omit a button to stay clear of it.
 const NARROW_WIDTH = 360;
 const FOOTER_HEIGHT = 48;
 
@@ -36,8 +36,8 @@ export function SampleWorkspace({
   const viewerRef = useRef(null);
   const [adjustments, setAdjustments] = useImageAdjustments();
   const [isAdjusting, setIsAdjusting] = useState(false);
-  const isFooterWide = useLayout().width < NARROW_WIDTH && Boolean(footer);
-  const bottomInset = useViewerInsets().bottom + (isFooterWide ? FOOTER_HEIGHT : 0);
+  const isNarrow = useLayout().width < NARROW_WIDTH;
+  const bottomInset = useViewerInsets().bottom + (isNarrow && footer ? FOOTER_HEIGHT : 0);
   const showFocus = useEffectEvent(() => viewerRef.current?.showRectangle(viewerProps.focusRectangle));
   useEffect(() => {
     showFocus();
@@ -62,7 +62,7 @@ export function SampleWorkspace({
           adjustments={adjustments}
           bottomInset={bottomInset}
           {...viewerProps}>
-          <ViewerControls viewerRef={viewerRef} footer={footer}>
+          <ViewerControls viewerRef={viewerRef} hasFitButton={!isNarrow} footer={footer}>
             {notice}
           </ViewerControls>
         </RadiographViewer>

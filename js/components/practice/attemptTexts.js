@@ -17,6 +17,11 @@ export function describeOffset({offset}, tools) {
   return listPartTexts(offset, tools, 'shortDirections').join(', ') || tools.t('practice.offset.none');
 }
 
+/** Returns how long a test took, such as "5 min 5 s". Beside a date, "5:05" would read as a time of day. */
+export function describeDuration(durationSeconds, t) {
+  return t('practice.test.duration', {minutes: Math.floor(durationSeconds / 60), seconds: durationSeconds % 60});
+}
+
 /** Returns the `title` and `detail` of the feedback: the main direction of a miss, or the distance of a hit. */
 export function describeFeedback(attempt, tools) {
   const {t, formatQuantity} = tools;

@@ -8,6 +8,8 @@ const MIN_SEARCH_OFFSET_MM = 8;
 const MAX_SEARCH_OFFSET_MM = 22;
 const FEEDBACK_MARGIN_MM = 17;
 const OVERVIEW_MARGIN_MM = {head: 12, landmarks: 22};
+// The legend lies along the top edge of the viewer.
+const LEGEND_MARGIN_MM = 20;
 const TABLET_FACTOR = 1.5;
 
 /** Frames the region of the landmark `code` off centre, by a random distance and direction, to hide its position. */
@@ -29,7 +31,9 @@ export function frameAttempt({mmPerPx}, {point, area}) {
 
 export function frameAttempts({mmPerPx}, attempts) {
   const points = attempts.map(({area}) => area.center);
-  return getBoundingRectangle(points, OVERVIEW_MARGIN_MM.landmarks / mmPerPx);
+  const rectangle = getBoundingRectangle(points, OVERVIEW_MARGIN_MM.landmarks / mmPerPx);
+  const legendPx = LEGEND_MARGIN_MM / mmPerPx;
+  return {...rectangle, y: rectangle.y - legendPx, height: rectangle.height + legendPx};
 }
 
 export function frameHead({referencePoints, mmPerPx}, codes) {

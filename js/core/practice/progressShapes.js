@@ -11,6 +11,7 @@ const MAP_LABEL_HEIGHT = 14;
 const MAP_LABEL_GAP = 9;
 const CHART_INSET = 8;
 const LIMIT_LABEL_WIDTH = 42;
+const BAND_LABEL_HEIGHT = 20;
 
 /** Draws `marks`, each `{center, isOnTarget}`, as discs for landmarks on target and diamonds for the others. */
 export function buildStatusShapes(marks, size, palette) {
@@ -39,8 +40,8 @@ export function buildMapLabelShapes(marks, codes, {viewport, palette}) {
   );
 }
 
-/** Draws `errorsMm`, two or more, as a line above the band of acceptable error, which `limitLabel` names. */
-export function buildTrendShapes(errorsMm, {width, height, palette, limitLabel}) {
+/** Draws `errorsMm`, two or more, as a line over the band of acceptable error. `labels` is `{limit, band}`. */
+export function buildTrendShapes(errorsMm, {width, height, palette, labels}) {
   const plotWidth = width - LIMIT_LABEL_WIDTH;
   const maxMm = Math.max(...errorsMm, 1.5 * ACCEPTABLE_ERROR_MM);
   const toY = (errorMm) => CHART_INSET + (1 - errorMm / maxMm) * (height - 2 * CHART_INSET);
@@ -48,10 +49,15 @@ export function buildTrendShapes(errorsMm, {width, height, palette, limitLabel})
   const points = errorsMm.map((errorMm, index) => ({x: CHART_INSET + index * pitch, y: toY(errorMm)}));
   const limitY = toY(ACCEPTABLE_ERROR_MM);
   const earlierDots = points.slice(0, -1).map((point) => buildCircleData(point, 3));
+  const labelStyle = {fontSize: FONT_SIZE, fill: palette.primary};
+  const bandLabel = createText(labels.band, {x: CHART_INSET, y: toY(0) - BAND_LABEL_HEIGHT / 2}, labelStyle);
+  // The label needs a strip at the bottom of the band that the line does not enter.
+  const hasRoomForLabel = toY(0) - toY(Math.min(...errorsMm, ACCEPTABLE_ERROR_MM)) >= BAND_LABEL_HEIGHT;
   return [
     {type: 'rect', x: 0, y: limitY, width: plotWidth, height: toY(0) - limitY, fill: palette.primaryContainer},
     {type: 'line', x1: 0, y1: limitY, x2: plotWidth, y2: limitY, stroke: palette.brand, strokeDasharray: '3 3'},
-    createText(limitLabel, {x: width, y: limitY}, {fontSize: FONT_SIZE, textAnchor: 'end', fill: palette.primary}),
+    createText(labels.limit, {x: width, y: limitY}, {...labelStyle, textAnchor: 'end'}),
+    ...(hasRoomForLabel ? [bandLabel] : []),
     ...mergePaths([buildPolylineData(points)], {stroke: palette.primary, strokeWidth: 2, strokeLinejoin: 'round'}),
     ...mergePaths(earlierDots, {fill: palette.surface, stroke: palette.primary, strokeWidth: 1.5}),
     ...mergePaths([buildCircleData(points.at(-1), 5)], {fill: palette.primary, stroke: palette.surface}),

@@ -8,6 +8,7 @@ import {CaseworkFallback} from '../../components/CaseworkFallback';
 import {ComparisonView} from '../../components/comparison/ComparisonView';
 import {ValueTable} from '../../components/comparison/ValueTable';
 import {EmptyState} from '../../components/EmptyState';
+import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {selectAnalysis} from '../../state/analysisSelectors';
@@ -43,10 +44,10 @@ export function ComparisonScreen({navigation, route}) {
   const sample = getSample(patientId);
   const casework = useCasework(patientId);
   const isComplete = useSelector((state) => selectTracing(state, patientId, systemId).status === 'complete');
+  const openTracing = (landmarkCode) => navigation.navigate('tracing', {patientId, systemId, landmarkCode});
 
   if (sample && isComplete) {
-    const movePoint = (landmarkCode) => navigation.navigate('tracing', {patientId, systemId, landmarkCode});
-    return <TracingComparison sample={sample} systemId={systemId} onMovePoint={movePoint} />;
+    return <TracingComparison sample={sample} systemId={systemId} onMovePoint={openTracing} />;
   }
   return (
     <Screen tone="dark" testID="comparisonScreen">
@@ -56,8 +57,9 @@ export function ComparisonScreen({navigation, route}) {
           <EmptyState
             icon="compare-horizontal"
             title={t('practice.comparison.emptyTitle')}
-            message={t('practice.comparison.emptyMessage')}
-          />
+            message={t('practice.comparison.emptyMessage')}>
+            <PillButton label={t('practice.comparison.emptyAction')} onPress={() => openTracing()} />
+          </EmptyState>
         </ScrollContent>
       ) : (
         <CaseworkFallback casework={casework} />

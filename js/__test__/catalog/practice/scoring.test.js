@@ -94,10 +94,16 @@ describe.each([
 describe('feedback', () => {
   const findConclusion = (attempt) => findChangedConclusion(adam, attempt, {decimalSeparator: '.'});
 
-  it.each(CODES)('has a mistake and a tolerance that is widest along the contour for %s', (code) => {
-    const {alongMm, acrossMm, contourDegrees, basis} = getTolerance(code);
-    expect(getTypicalMistake(code)).toMatch(/^[A-Z].+\.$/);
-    expect(['observerError', 'design']).toContain(basis);
+  it('has a sentence on the typical mistake of every landmark', () => {
+    expect(CODES.filter((code) => !/^[A-Z].+\.$/.test(getTypicalMistake(code)))).toEqual([]);
+  });
+
+  it('names the basis of every tolerance', () => {
+    expect(new Set(CODES.map((code) => getTolerance(code).basis))).toEqual(new Set(['observerError', 'design']));
+  });
+
+  it.each(CODES)('gives the tolerance of %s a direction only when it is wider along the contour', (code) => {
+    const {alongMm, acrossMm, contourDegrees} = getTolerance(code);
     expect(alongMm > acrossMm).toBe(contourDegrees !== undefined);
   });
 

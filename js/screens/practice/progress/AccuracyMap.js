@@ -12,7 +12,7 @@ import {lightPalette} from '../../../theme/colors';
 import {spacing} from '../../../theme/spacing';
 import {StatusMark} from './StatusMark';
 
-const HEIGHTS = {phone: 236, tablet: 400};
+const HEIGHTS = {phone: 236, phoneLandscape: 220, tablet: 400};
 const MARK_SIZE = 12;
 const CROWDED_MARK_SIZE = 8;
 const CROWDED_COUNT = 40;
@@ -36,14 +36,15 @@ function Count({count, isOnTarget, label}) {
 /** The practised landmarks on the atlas, with the ones to practise next named. */
 export function AccuracyMap({progress: {landmarks, nextLandmarks}}) {
   const {t} = useTranslation();
-  const {isTablet, hasLargeText} = useLayout();
+  const {isTablet, isLandscape, hasLargeText} = useLayout();
   const [size, onLayout] = useMeasuredSize();
   const codes = landmarks.map(({code}) => code);
   const onTargetCount = landmarks.filter(({isOnTarget}) => isOnTarget).length;
   const weakCount = landmarks.length - onTargetCount;
   const hasNeck = codes.some((code) => ATLAS.anchors[code].group === 'spine');
   const isCrowded = !isTablet && landmarks.length > CROWDED_COUNT;
-  const isStacked = isCrowded || hasLargeText;
+  const isStacked = (isCrowded && !isLandscape) || hasLargeText;
+  const phoneClass = isLandscape ? 'phoneLandscape' : 'phone';
   const buildMarks = ({toView}) => {
     const marks = landmarks.map(({code, isOnTarget}) => ({code, isOnTarget, center: toView(ATLAS.points[code])}));
     const namedCodes = nextLandmarks.map(({code}) => code);
@@ -58,7 +59,7 @@ export function AccuracyMap({progress: {landmarks, nextLandmarks}}) {
         <Count count={onTargetCount} isOnTarget label={t('practice.grades.onTarget')} />
         <Count count={weakCount} isOnTarget={false} label={t('practice.progress.needWork')} />
       </View>
-      <View onLayout={onLayout} style={[styles.map, {height: HEIGHTS[isTablet ? 'tablet' : 'phone']}]}>
+      <View onLayout={onLayout} style={[styles.map, {height: HEIGHTS[isTablet ? 'tablet' : phoneClass]}]}>
         {size && (
           <AtlasSketch
             {...size}
@@ -75,7 +76,7 @@ export function AccuracyMap({progress: {landmarks, nextLandmarks}}) {
 }
 
 const styles = StyleSheet.create({
-  panel: {gap: 0, padding: spacing.small},
+  panel: {gap: spacing.small, padding: spacing.small},
   row: {flexDirection: 'row'},
   counts: {justifyContent: 'center', gap: spacing.large, paddingLeft: spacing.small},
   legend: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny},

@@ -3,38 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getLandmark} from '../../../catalog/landmarks';
 import {getSystem} from '../../../catalog/systems';
-import {AppText} from '../../../components/AppText';
 import {EmptyState} from '../../../components/EmptyState';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
+import {describeDuration} from '../../../components/practice/attemptTexts';
+import {FigureRow} from '../../../components/practice/FigureRow';
 import {SectionHeading} from '../../../components/SectionHeading';
-import {formatDuration} from '../../../core/format/formatDuration';
 import {useFormat} from '../../../hooks/useFormat';
-import {useLayout} from '../../../hooks/useLayout';
 import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {spacing} from '../../../theme/spacing';
 import {StatusMark} from './StatusMark';
 
 const COLLAPSED_ROW_COUNT = 4;
-
-/** A row that ends with `figure`, which moves into the subtitle when text is large. */
-function FigureRow({figure, subtitle, ...rowProps}) {
-  const {hasLargeText} = useLayout();
-  const figureText = (
-    <AppText variant="label" isTabular>
-      {figure}
-    </AppText>
-  );
-  return (
-    <ListRow
-      subtitle={hasLargeText && figure ? `${figure} · ${subtitle}` : subtitle}
-      trailing={!hasLargeText && figureText}
-      hasChevron
-      style={styles.row}
-      {...rowProps}
-    />
-  );
-}
 
 function LandmarkRow({landmark, onPractice}) {
   const {t} = useTranslation();
@@ -53,7 +33,9 @@ function LandmarkRow({landmark, onPractice}) {
           : t('practice.progress.recent', {onTargetCount, total: recentCount})
       }
       figure={meanErrorMm === null ? '' : formatQuantity(meanErrorMm, 'mm')}
+      hasChevron
       onPress={() => onPractice([code])}
+      style={styles.row}
     />
   );
 }
@@ -73,8 +55,9 @@ export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPr
     <FigureRow
       key={index}
       title={getSystem(systemId).name}
-      subtitle={`${formatDate(takenOn)} · ${formatDuration(durationSeconds)}`}
+      subtitle={`${formatDate(takenOn)} · ${describeDuration(durationSeconds, t)}`}
       figure={t('practice.test.score', {score})}
+      style={styles.row}
     />
   );
   return (

@@ -25,14 +25,17 @@ function TrendChart({errorsMm}) {
   const {formatQuantity} = useFormat();
   const height = HEIGHTS[useLayout().isTablet ? 'tablet' : 'phone'];
   const [size, onLayout] = useMeasuredSize();
-  const limitLabel = formatQuantity(ACCEPTABLE_ERROR_MM, 'mm', {trimsZeros: true});
+  const labels = {
+    limit: formatQuantity(ACCEPTABLE_ERROR_MM, 'mm', {trimsZeros: true}),
+    band: t('practice.progress.acceptable'),
+  };
   const values = errorsMm.map((errorMm) => formatQuantity(errorMm, 'mm')).join('; ');
   return (
     <View testID="trendChart" onLayout={onLayout} style={{height}}>
       {size && (
         <ShapeCanvas
           {...size}
-          shapes={buildTrendShapes(errorsMm, {...size, palette: lightPalette, limitLabel})}
+          shapes={buildTrendShapes(errorsMm, {...size, palette: lightPalette, labels})}
           label={t('practice.progress.trend', {values})}
           style={styles.canvas}
         />
@@ -45,22 +48,23 @@ function TrendChart({errorsMm}) {
 export function TrendCard({errorsMm}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormat();
+  const {hasLargeText} = useLayout();
   const hasTrend = errorsMm.length > 1;
   const change = getChange(errorsMm[0], errorsMm.at(-1));
   return (
     <Card style={styles.card}>
-      <View>
-        <View style={styles.row}>
+      <View style={!hasLargeText && styles.row}>
+        <View>
           <AppText variant="label" role="heading">
             {t('practice.averageError')}
           </AppText>
-          <AppText variant="heading" isTabular>
-            {formatQuantity(errorsMm.at(-1), 'mm')}
-          </AppText>
-        </View>
-        <View style={styles.row}>
           <AppText variant="caption" color="textSecondary">
             {t('practice.progress.rounds', {count: errorsMm.length})}
+          </AppText>
+        </View>
+        <View style={!hasLargeText && styles.figures}>
+          <AppText variant="label" isTabular>
+            {formatQuantity(errorsMm.at(-1), 'mm')}
           </AppText>
           {hasTrend && (
             <AppText variant="caption" weight={500} color={change === 'down' ? 'primary' : 'textSecondary'}>
@@ -87,12 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.large,
     paddingVertical: spacing.medium,
   },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.small,
-  },
+  row: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.small},
+  figures: {alignItems: 'flex-end'},
   canvas: {position: 'absolute'},
 });

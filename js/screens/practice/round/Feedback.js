@@ -15,13 +15,13 @@ import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/spacing';
 import {SketchRow} from './SketchRow';
 
-function Figure({label, text, variant = 'label', color, style}) {
+function Figure({label, text, color, style}) {
   return (
     <View accessible style={[styles.figure, style]}>
       <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
-      <AppText variant={variant} color={color} isTabular maxFontSizeMultiplier={1.3}>
+      <AppText variant="label" color={color} isTabular maxFontSizeMultiplier={1.3}>
         {text}
       </AppText>
     </View>
@@ -60,7 +60,6 @@ function Effect({sample, attempt}) {
         <Figure
           label={t('practice.round.effect', {name: shortName})}
           text={formatValue(subtractRounded(value, referenceValue, unit), true)}
-          variant="heading"
           color="highlight"
           style={hasLargeText ? styles.wideFigure : styles.mainFigure}
         />
@@ -125,6 +124,6 @@ const styles = StyleSheet.create({
   },
   figures: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.small},
   figure: {flexGrow: 1},
-  mainFigure: {flexBasis: 88, flexGrow: 4},
+  mainFigure: {flexBasis: 88, flexGrow: 2},
   wideFigure: {width: '100%'},
 });

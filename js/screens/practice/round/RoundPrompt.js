@@ -8,6 +8,7 @@ import {Icon} from '../../../components/Icon';
 import {PillButton} from '../../../components/PillButton';
 import {LandmarkHeading} from '../../../components/viewer/LandmarkHeading';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useLayout} from '../../../hooks/useLayout';
 import {selectSettings} from '../../../state/settings';
 import {spacing} from '../../../theme/spacing';
 import {SketchRow} from './SketchRow';
@@ -20,7 +21,7 @@ function GestureHint() {
     <View style={styles.gestureHint}>
       <Icon name={tool === 'stylus' ? 'pen' : 'gesture-tap'} size={20} color="textSecondary" />
       <AppText variant="caption" color="textSecondary" style={styles.gestureText}>
-        {`${t(`tracing.hint.${tool}.title`)}. ${t(`tracing.hint.${tool}.message`)}`}
+        {t(`practice.round.gestures.${tool}`)}
       </AppText>
     </View>
   );
@@ -29,6 +30,7 @@ function GestureHint() {
 /** Asks for a landmark. The sketch and definition of one that the learner already knows appear only on request. */
 export function RoundPrompt({step: {sample, code, isKnown}, isRetry}) {
   const {t} = useTranslation();
+  const {isLandscape} = useLayout();
   const isCompact = useIsCompactPanel();
   const [isHintShown, setIsHintShown] = useState(!isKnown);
   useAnnouncement(getLandmark(code).name);
@@ -56,7 +58,7 @@ export function RoundPrompt({step: {sample, code, isKnown}, isRetry}) {
           />
         </View>
       )}
-      {!isCompact && <GestureHint />}
+      {(!isCompact || isLandscape) && <GestureHint />}
     </>
   );
 }

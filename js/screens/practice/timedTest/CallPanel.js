@@ -30,18 +30,20 @@ export function CallPanel({test}) {
     const evidence = conclusionsById[topic]?.evidence ?? [];
     return (
       <View key={topic} style={styles.topic}>
-        <AppText variant="overline" color="textSecondary">
-          {label}
-        </AppText>
-        <View style={styles.values}>
-          {evidence.length === 0 && (
-            <AppText variant="caption" color="textSecondary" style={styles.value}>
-              {t('practice.test.noValues')}
-            </AppText>
-          )}
-          {evidence.slice(0, MAX_VALUE_COUNT).map((item) => (
-            <Badge key={item.id} color="textPrimary" label={`${item.label} ${item.valueText}`} style={styles.value} />
-          ))}
+        <View style={[styles.values, styles.header]}>
+          <AppText variant="overline" color="textSecondary">
+            {label}
+          </AppText>
+          <View style={styles.values}>
+            {evidence.length === 0 && (
+              <AppText variant="caption" color="textSecondary" style={styles.value}>
+                {t('practice.test.noValues')}
+              </AppText>
+            )}
+            {evidence.slice(0, MAX_VALUE_COUNT).map((item) => (
+              <Badge key={item.id} color="textPrimary" label={`${item.label} ${item.valueText}`} style={styles.value} />
+            ))}
+          </View>
         </View>
         <SegmentedTabs
           role="radio"
@@ -76,7 +78,8 @@ export function CallPanel({test}) {
 
 const styles = StyleSheet.create({
   topic: {gap: 6},
-  values: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  values: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, maxWidth: '100%'},
+  header: {justifyContent: 'space-between'},
   value: {maxWidth: '100%'},
   options: {backgroundColor: colors.darkBackground},
 });

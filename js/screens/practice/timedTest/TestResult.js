@@ -6,13 +6,15 @@ import {AppText} from '../../../components/AppText';
 import {ComparisonView} from '../../../components/comparison/ComparisonView';
 import {ValueTable} from '../../../components/comparison/ValueTable';
 import {PillButton} from '../../../components/PillButton';
+import {describeDuration} from '../../../components/practice/attemptTexts';
 import {GradeSummary} from '../../../components/practice/GradeSummary';
 import {VerdictRow} from '../../../components/practice/VerdictRow';
-import {formatDuration} from '../../../core/format/formatDuration';
 import {CALL_OPTIONS} from '../../../core/practice/summarizeAttempts';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormat} from '../../../hooks/useFormat';
+import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../theme/spacing';
+import {usePracticeLauncher} from '../usePracticeLauncher';
 
 /** The note stays closed until it is asked for, because it answers more than the test's two calls. */
 function TeachingNote({sample: {label, teachingNote}}) {
@@ -39,8 +41,10 @@ function TeachingNote({sample: {label, teachingNote}}) {
   );
 }
 
-function Score({test: {sample, calls, result}}) {
+function Score({test: {system, sample, calls, result}}) {
   const {t} = useTranslation();
+  const {startTest} = usePracticeLauncher('replace');
+  const {hasLargeText} = useLayout();
   const {teachingNote} = sample;
   const scoreText = t('practice.test.score', {score: result.score});
   useAnnouncement(scoreText);
@@ -66,13 +70,19 @@ function Score({test: {sample, calls, result}}) {
         <AppText testID="testScore" variant="display" color="primary" maxFontSizeMultiplier={1.3} style={styles.score}>
           {scoreText}
         </AppText>
-        <AppText variant="small" color="textSecondary" style={styles.detail}>
-          {t('practice.test.scoreDetail', {time: formatDuration(result.durationSeconds)})}
-        </AppText>
+        <View style={[styles.detail, hasLargeText && styles.wideDetail]}>
+          <AppText variant="label">
+            {t('practice.test.elapsed', {time: describeDuration(result.durationSeconds, t)})}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('practice.test.scoreDetail')}
+          </AppText>
+        </View>
       </View>
       <GradeSummary attempts={result.attempts} />
       <View>{Object.keys(CALL_OPTIONS).map(renderCall)}</View>
       <TeachingNote sample={sample} />
+      <PillButton variant="outlined" isCompact label={t('practice.test.another')} onPress={() => startTest(system)} />
     </>
   );
 }
@@ -108,7 +118,8 @@ export function TestResult({test}) {
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.large},
+  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.large},
   score: {fontSize: 40, lineHeight: 46},
-  detail: {flex: 1},
+  detail: {flexGrow: 1, flexBasis: 0},
+  wideDetail: {flexBasis: '100%'},
 });
