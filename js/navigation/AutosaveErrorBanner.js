@@ -19,7 +19,7 @@ export function AutosaveErrorBanner() {
     <View style={[styles.overlay, {top: top + spacing.small}]}>
       <Banner
         variant="error"
-        title={t('common.notSaved')}
+        title={t('common.changeUndone')}
         message={t(`errors.${errorCode}`)}
         actionLabel={t('common.close')}
         onAction={() => dispatch(dismissAutosaveError())}
