@@ -1,7 +1,6 @@
 import {buildPathData} from '../anatomy/buildPathData';
 import {buildArcData, buildCircleData, buildPolylineData, buildSectorData, mergePaths} from './shapes';
 
-const DOT_RADIUS = 2.3;
 const RING_RADIUS = 2.8;
 const SELECTED_RING_RADIUS = 4.5;
 const FOOT_RADIUS = 2;
@@ -61,7 +60,7 @@ export function buildArcShapes(drawings, styles) {
 
 export function buildDotShapes(points, styles) {
   return mergePaths(
-    points.map((point) => buildCircleData(point, DOT_RADIUS)),
+    points.map((point) => buildCircleData(point, styles.dotRadius)),
     styles.dot,
   );
 }

@@ -1,3 +1,4 @@
+const DOT_RADIUS = 2.3;
 const ROUND_STROKE = {strokeLinecap: 'round', strokeLinejoin: 'round'};
 
 /** Returns the SVG attributes of each part of a tracing on the page colour of `palette`. `weight` scales the strokes. */
@@ -19,6 +20,7 @@ export function getTracingStyles(palette, weight = 1) {
     extension: {...createStroke(lineColor, 0.9, 0.7), ...dashes},
     sector: {fill: lineColor, fillOpacity: 0.16},
     dot: {...createStroke(palette.background, 0.8), fill: palette.primary},
+    dotRadius: DOT_RADIUS * Math.max(1, weight),
     ring: {...createStroke(palette.primary, 1.25), fill: palette.background, fillOpacity: 0.75},
     selected: createStroke(selectionColor, 2),
     selectedExtension: {...createStroke(selectionColor, 1.3), ...dashes},
