@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
-import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 import {ToneProvider} from '../../theme/ToneProvider';
@@ -13,17 +12,14 @@ import {ResultsAppBar} from './ResultsAppBar';
 import {ResultsTabs} from './ResultsTabs';
 import {TabContent} from './TabContent';
 import {useSelectThenOpen} from './useSelectThenOpen';
-
-const PANE_SHARE = 0.54;
-const MIN_PANE_WIDTH = 356;
+import {useTabPane} from './useTabPane';
 
 /** A phone on its side: the drawing on the left, and the tabs with VTO and Export on the right. */
 export function LandscapePhoneLayout({results, actions, view}) {
   const {t} = useTranslation();
-  const {width} = useLayout();
   const insets = useSafeAreaInsets();
   const handlePressRow = useSelectThenOpen(view);
-  const paneWidth = Math.max(MIN_PANE_WIDTH, Math.round((width - insets.left - insets.right) * PANE_SHARE));
+  const paneWidth = useTabPane().width;
   return (
     <Screen isEdgeToEdge testID="resultsScreen">
       <View style={styles.columns}>

@@ -2,7 +2,6 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AfterFirstFrame} from '../../components/AfterFirstFrame';
 import {AppText} from '../../components/AppText';
-import {RAIL_WIDTH} from '../../components/NavigationRail';
 import {Screen} from '../../components/Screen';
 import {useLayout} from '../../hooks/useLayout';
 import {colors} from '../../theme/colors';
@@ -16,8 +15,8 @@ import {SummaryHeading} from './SummaryHeading';
 import {TabContent} from './TabContent';
 import {useResultsSubtitle} from './useResultsSubtitle';
 import {useSelectThenOpen} from './useSelectThenOpen';
+import {useTabPane} from './useTabPane';
 
-const PANE_SHARE = 0.56;
 const TITLE_MAX_FONT_SCALE = 1.3;
 
 function Title({results}) {
@@ -68,11 +67,10 @@ function DiagramArea({results, actions, view, isBeside}) {
 
 /** A tablet: the drawing stays in view with every tab, and the rail holds the actions. */
 export function TabletLayout({results, actions, view}) {
-  const {width, isLandscape} = useLayout();
+  const {isLandscape} = useLayout();
   const insets = useSafeAreaInsets();
   const handlePressRow = useSelectThenOpen(view);
-  const contentWidth = width - RAIL_WIDTH - insets.right;
-  const paneWidth = isLandscape ? Math.round(contentWidth * PANE_SHARE) : contentWidth;
+  const paneWidth = useTabPane().width;
   const rail = <ResultsRail actions={actions} onChangeTab={view.setTab} />;
   return (
     <Screen isEdgeToEdge statusBarTone="dark" rail={rail} testID="resultsScreen">

@@ -14,17 +14,16 @@ import {getImageSource} from '../../../image/getImageSource';
 import {radii, spacing} from '../../../theme/spacing';
 import {ToneProvider} from '../../../theme/ToneProvider';
 import {useTracingModel} from '../../hooks/useTracingModel';
-import {useSheetInset} from '../useSheetInset';
+import {useSheetStyle} from '../useSheetStyle';
 import {DetailSection, MeaningSection, SourceSection} from './DetailSections';
 import {ValueSummary} from './ValueSummary';
 
-const SHEET_MAX_WIDTH = 560;
 const FIGURE_ASPECT_RATIO = 0.72;
 
 function MeasurementFigure({results, drawing, name, onPress}) {
   const {t} = useTranslation();
   const tracingModel = useTracingModel(results);
-  const width = Math.min(useLayout().width, SHEET_MAX_WIDTH) - 2 * spacing.large;
+  const width = useLayout().width - 2 * spacing.large;
   return (
     <ToneProvider tone="dark">
       <Touchable aria-label={t('results.details.showOnDiagram')} onPress={onPress} style={styles.figure}>
@@ -50,7 +49,7 @@ export function MeasurementSheet({results, actions, view, isDrawingInView}) {
   const {t} = useTranslation();
   const {selectedRow: row, selectedDrawing} = view;
   const {landmarkCodes, typedValueNames} = getMeasurement(row.measurementId);
-  const rightInset = useSheetInset();
+  const sheetStyle = useSheetStyle();
   const remedy = actions.getRemedy(row.unavailable);
   const canChangeValues = typedValueNames.length > 0 && !remedy && actions.editTypedValues;
   const showOnDiagram = () => {
@@ -61,7 +60,8 @@ export function MeasurementSheet({results, actions, view, isDrawingInView}) {
     <BottomSheet
       isVisible
       testID="measurementSheet"
-      rightInset={rightInset}
+      hasScrim={!isDrawingInView}
+      style={sheetStyle}
       title={row.shortName}
       subtitle={row.name === row.shortName ? null : row.name}
       onClose={view.closeDetails}>

@@ -9,7 +9,7 @@ import {ToggleRow} from '../../../components/ToggleRow';
 import {getTracingStyles} from '../../../core/diagram/tracingStyles';
 import {spacing} from '../../../theme/spacing';
 import {usePalette} from '../../../theme/ToneProvider';
-import {useSheetInset} from '../useSheetInset';
+import {useSheetStyle} from '../useSheetStyle';
 
 const LAYER_NAMES = ['radiograph', 'outline', 'lines', 'labels'];
 const LEGEND_STYLE_NAMES = ['outline', 'estimated', 'line', 'extension', 'selected'];
@@ -31,7 +31,7 @@ function Legend() {
 /** The drawing's switches and legend. `onTraceOutline` adds the way to replace the estimated structures. */
 export function LayersSheet({layers, onChange, onTraceOutline, onClose}) {
   const {t} = useTranslation();
-  const rightInset = useSheetInset();
+  const sheetStyle = useSheetStyle();
   const isOn = (name) => layers[name] && !(name === 'radiograph' && layers.isWhite);
   const setLayer = (name, value) =>
     onChange({...layers, [name]: value, ...(name === 'radiograph' && {isWhite: false})});
@@ -40,12 +40,7 @@ export function LayersSheet({layers, onChange, onTraceOutline, onClose}) {
     onTraceOutline();
   };
   return (
-    <BottomSheet
-      isVisible
-      hasScrim={false}
-      rightInset={rightInset}
-      title={t('results.diagram.layers')}
-      onClose={onClose}>
+    <BottomSheet isVisible hasScrim={false} style={sheetStyle} title={t('results.diagram.layers')} onClose={onClose}>
       <ListGroup>
         {LAYER_NAMES.map((name) => (
           <ToggleRow
