@@ -16,7 +16,7 @@ const MAX_WIDTH = 420;
 function DialogFrame({onDismiss, children}) {
   const windowSize = useLayout();
   const insets = useSafeAreaInsets();
-  const [uncoveredSize, onLayout] = useMeasuredSize();
+  const [uncoveredSize, measureProps] = useMeasuredSize();
   const {width, height} = uncoveredSize ?? windowSize;
   const sizeStyle = {
     width: Math.min(width - 2 * spacing.large, MAX_WIDTH),
@@ -29,7 +29,7 @@ function DialogFrame({onDismiss, children}) {
   return (
     <DialogPortal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View onLayout={onLayout} style={styles.fill}>
+        <View {...measureProps} style={styles.fill}>
           <Dialog visible onDismiss={onDismiss} testID="confirmDialog" style={[styles.dialog, sizeStyle]}>
             {children}
           </Dialog>

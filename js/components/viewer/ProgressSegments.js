@@ -9,7 +9,7 @@ const MAX_GAP = 3;
 /** A decorative row with one segment for each palette role of `colorRoles`. */
 export function ProgressSegments({colorRoles}) {
   const palette = usePalette();
-  const [size, onLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
   const pitch = (size?.width ?? 0) / colorRoles.length;
   const gap = Math.min(MAX_GAP, pitch / 4);
   // A segment stays longer than it is thick: a stroke of zero length is not drawn on every platform.
@@ -24,7 +24,7 @@ export function ProgressSegments({colorRoles}) {
     strokeLinecap: 'round',
   }));
   return (
-    <View onLayout={onLayout} style={styles.track}>
+    <View {...measureProps} style={styles.track}>
       {size && <ShapeCanvas shapes={shapes} width={size.width} height={HEIGHT} style={styles.canvas} />}
     </View>
   );

@@ -28,12 +28,12 @@ export function RadiographViewer({
   ...stageProps
 }) {
   const {t} = useTranslation();
-  const [viewport, onLayout] = useMeasuredSize();
+  const [viewport, measureProps] = useMeasuredSize();
   const [hasImageError, setHasImageError] = useState(false);
   const onImageError = useCallback(() => setHasImageError(true), []);
   const bounds = useMemo(() => ({image: {width: widthPx, height: heightPx}, viewport}), [widthPx, heightPx, viewport]);
   return (
-    <View testID={testID} onLayout={onLayout} style={[styles.frame, {backgroundColor}]}>
+    <View testID={testID} {...measureProps} style={[styles.frame, {backgroundColor}]}>
       {viewport?.height > 0 && (
         <ViewerStage bounds={bounds} onImageError={onImageError} {...stageProps}>
           {children}

@@ -18,7 +18,7 @@ export function LandmarkSummary({entry, systems}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const sketchHeight = SKETCH_HEIGHT[useLayout().isTablet ? 'tablet' : 'phone'];
-  const [size, onLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
   const sketchProps = size && {entry, width: (size.width - spacing.small) / 2, height: sketchHeight};
   const isOptionalIn = (system) => !entry.isConstructed && !system.requiredLandmarkCodes.includes(entry.code);
   const systemLinks = systems.map((system) => ({
@@ -29,7 +29,7 @@ export function LandmarkSummary({entry, systems}) {
 
   return (
     <>
-      <View onLayout={onLayout} style={[styles.sketches, {height: sketchHeight}]}>
+      <View {...measureProps} style={[styles.sketches, {height: sketchHeight}]}>
         {size && (
           <>
             <PointSketch {...sketchProps} label={t('library.landmark.closeUp', {name: entry.name})} />

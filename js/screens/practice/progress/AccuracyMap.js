@@ -37,7 +37,7 @@ function Count({count, isOnTarget, label}) {
 export function AccuracyMap({progress: {landmarks, nextLandmarks}}) {
   const {t} = useTranslation();
   const {isTablet, isLandscape, hasLargeText} = useLayout();
-  const [size, onLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
   const codes = landmarks.map(({code}) => code);
   const onTargetCount = landmarks.filter(({isOnTarget}) => isOnTarget).length;
   const weakCount = landmarks.length - onTargetCount;
@@ -59,7 +59,7 @@ export function AccuracyMap({progress: {landmarks, nextLandmarks}}) {
         <Count count={onTargetCount} isOnTarget label={t('practice.grades.onTarget')} />
         <Count count={weakCount} isOnTarget={false} label={t('practice.progress.needWork')} />
       </View>
-      <View onLayout={onLayout} style={[styles.map, {height: HEIGHTS[isTablet ? 'tablet' : phoneClass]}]}>
+      <View {...measureProps} style={[styles.map, {height: HEIGHTS[isTablet ? 'tablet' : phoneClass]}]}>
         {size && (
           <AtlasSketch
             {...size}

@@ -10,7 +10,6 @@ import {describeDuration} from '../../../components/practice/attemptTexts';
 import {FigureRow} from '../../../components/practice/FigureRow';
 import {SectionHeading} from '../../../components/SectionHeading';
 import {useFormat} from '../../../hooks/useFormat';
-import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {spacing} from '../../../theme/spacing';
 import {StatusMark} from './StatusMark';
 
@@ -45,9 +44,8 @@ export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPr
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [size, onLayout] = useMeasuredSize();
-  // The lower sections start below the fold on a phone, so they follow the charts, which wait for the first layout.
-  const hasLowerSections = useDeferredValue(Boolean(size));
+  // The lower sections start below the fold on a phone, so they follow the first frame.
+  const hasLowerSections = useDeferredValue(true, false);
   const otherLandmarks = landmarks.slice(nextLandmarks.length);
   const shownLandmarks = isExpanded ? otherLandmarks : otherLandmarks.slice(0, COLLAPSED_ROW_COUNT);
   const renderLandmark = (landmark) => <LandmarkRow key={landmark.code} landmark={landmark} onPractice={onPractice} />;
@@ -61,7 +59,7 @@ export function ProgressLists({progress: {landmarks, nextLandmarks, tests}, onPr
     />
   );
   return (
-    <View onLayout={onLayout}>
+    <View>
       <SectionHeading title={t('practice.progress.next')} />
       {nextLandmarks.length > 0 ? (
         <ListGroup>{nextLandmarks.map(renderLandmark)}</ListGroup>

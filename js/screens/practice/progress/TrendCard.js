@@ -24,14 +24,14 @@ function TrendChart({errorsMm}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormat();
   const height = HEIGHTS[useLayout().isTablet ? 'tablet' : 'phone'];
-  const [size, onLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
   const labels = {
     limit: formatQuantity(ACCEPTABLE_ERROR_MM, 'mm', {trimsZeros: true}),
     band: t('practice.progress.acceptable'),
   };
   const values = errorsMm.map((errorMm) => formatQuantity(errorMm, 'mm')).join('; ');
   return (
-    <View testID="trendChart" onLayout={onLayout} style={{height}}>
+    <View testID="trendChart" {...measureProps} style={{height}}>
       {size && (
         <ShapeCanvas
           {...size}

@@ -47,7 +47,7 @@ function ChartRows({rows, view, width, isLarge, bottomPadding}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const {margin, fontScale} = useLayout();
-  const [visibleSize, onLayout] = useMeasuredSize();
+  const [visibleSize, {onLayout}] = useMeasuredSize();
   const chartWidth = width - 2 * margin;
   const chart = useMemo(() => {
     const {rowHeight, fontSize} = chooseSizes(isLarge, rows.length);

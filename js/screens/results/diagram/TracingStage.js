@@ -30,7 +30,7 @@ function describeDrawing(system, tracingModel, row, t) {
 export function TracingStage({results, actions, view, extraButton}) {
   const {t} = useTranslation();
   const [areLayersOpen, setAreLayersOpen] = useState(false);
-  const [stageSize, onLayout] = useMeasuredSize();
+  const [stageSize, measureProps] = useMeasuredSize();
   const {patient, system} = results;
   const tracingModel = useTracingModel(results);
   const {layers, selectedDrawing, selectedRow} = view;
@@ -61,7 +61,7 @@ export function TracingStage({results, actions, view, extraButton}) {
   };
 
   return (
-    <View onLayout={onLayout} style={styles.stage}>
+    <View {...measureProps} style={styles.stage}>
       <ToneProvider tone={layers.isWhite ? 'light' : 'dark'}>
         <RadiographViewer
           testID="resultsDiagram"
