@@ -11,25 +11,11 @@ import {IconButton} from './IconButton';
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 const RISE_ANIMATION = FadeInDown.duration(240);
 
-/**
- * A scrolling sheet in the tone of its screen. Without `hasScrim` the screen behind it stays undimmed. `rightInset`
- * moves it from the centre to that distance from the right edge.
- */
-export function BottomSheet({
-  isVisible,
-  title,
-  subtitle,
-  hasScrim = true,
-  rightInset,
-  onClose,
-  style,
-  testID,
-  children,
-}) {
+/** A scrolling sheet in the tone of its screen. Without `hasScrim` the screen behind it stays undimmed. */
+export function BottomSheet({isVisible, title, subtitle, hasScrim = true, onClose, style, testID, children}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const sideStyle = rightInset !== undefined && {alignSelf: 'flex-end', marginRight: rightInset};
   if (!isVisible) {
     return null;
   }
@@ -46,7 +32,7 @@ export function BottomSheet({
           entering={RISE_ANIMATION}
           onAccessibilityEscape={onClose}
           testID={testID}
-          style={[styles.sheet, sideStyle, {backgroundColor: palette.surface}, style]}>
+          style={[styles.sheet, {backgroundColor: palette.surface}, style]}>
           <View style={styles.header}>
             <View style={styles.titles}>
               <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>

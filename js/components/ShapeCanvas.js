@@ -13,18 +13,19 @@ const ELEMENTS = {
   rect: Rect,
 };
 
-function renderShape({type, ...attributes}, index) {
+// A redrawn figure keeps most of its shapes, and parsing their attributes again is the main cost of a redraw.
+const Shape = memo(function Shape({type, ...attributes}) {
   if (type === 'text') {
     const {text, fontWeight = 400, ...textAttributes} = attributes;
     return (
-      <Text key={index} fontFamily={fontFamilies[fontWeight]} {...textAttributes}>
+      <Text fontFamily={fontFamilies[fontWeight]} {...textAttributes}>
         {text}
       </Text>
     );
   }
   const Element = ELEMENTS[type];
-  return <Element key={index} fill="none" {...attributes} />;
-}
+  return <Element fill="none" {...attributes} />;
+});
 
 /**
  * Draws `shapes`, each `{type, ...SVG attributes}`; a shape has no fill unless it names one. The canvas takes no
@@ -35,7 +36,9 @@ export const ShapeCanvas = memo(function ShapeCanvas({shapes, width, height, vie
   return (
     <View style={[{width, height, pointerEvents: 'none'}, style]} {...accessibilityProps}>
       <Svg width={width} height={height} viewBox={viewBox}>
-        {shapes.map(renderShape)}
+        {shapes.map((shape, index) => (
+          <Shape key={index} {...shape} />
+        ))}
       </Svg>
     </View>
   );

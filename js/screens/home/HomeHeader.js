@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo, startTransition, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -9,16 +10,21 @@ import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../theme/spacing';
 
 /** The brand, the library and settings buttons, and the search field, which shares their row on a wide window. */
-export function HomeHeader({query, onChangeQuery}) {
+export const HomeHeader = memo(function HomeHeader({onSearch}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isTablet, isLandscape, margin} = useLayout();
   const isSingleRow = isTablet || isLandscape;
+  const [typedText, setTypedText] = useState('');
+  const changeText = (text) => {
+    setTypedText(text);
+    startTransition(() => onSearch(text.trim()));
+  };
   const searchField = (
     <SearchField
       label={t('patients.home.search')}
-      value={query}
-      onChangeText={onChangeQuery}
+      value={typedText}
+      onChangeText={changeText}
       style={isSingleRow && styles.inlineSearch}
     />
   );
@@ -45,7 +51,7 @@ export function HomeHeader({query, onChangeQuery}) {
       {!isSingleRow && searchField}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {gap: spacing.tiny, paddingBottom: spacing.tiny},

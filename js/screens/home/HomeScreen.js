@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -38,8 +38,7 @@ export function HomeScreen({navigation}) {
   const isUnlocked = useSelector(selectIsUnlocked);
   const samplePatients = useSelector(selectSamplePatients);
   const userPatients = useSelector(selectUserPatients);
-  const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery.trim());
+  const [query, setQuery] = useState('');
   const matchingSamples = useMemo(() => searchPatients(samplePatients, query), [samplePatients, query]);
   const matchingPatients = useMemo(() => searchPatients(userPatients, query), [userPatients, query]);
   const openPatient = useCallback((patientId) => navigation.navigate('patientDetail', {patientId}), [navigation]);
@@ -63,7 +62,7 @@ export function HomeScreen({navigation}) {
 
   return (
     <Screen testID="homeScreen">
-      <HomeHeader query={typedQuery} onChangeQuery={setTypedQuery} />
+      <HomeHeader onSearch={setQuery} />
       {hasPanes ? (
         <View style={styles.panes}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[paneStyle, styles.overviewPane]}>

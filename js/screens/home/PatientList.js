@@ -16,6 +16,9 @@ import {PatientRow} from './PatientRow';
 
 const TWO_COLUMN_MIN_WIDTH = 700;
 
+// A row has no state, so a search reuses the mounted rows for its matches.
+const getRowKey = (patient, index) => String(index);
+
 function EmptyList({isSearching, hasMatchingSamples}) {
   const {t} = useTranslation();
   if (isSearching) {
@@ -58,6 +61,7 @@ export function PatientList({patients, isSearching, hasMatchingSamples, width, h
     <FlatList
       key={String(hasTwoColumns)}
       data={patients}
+      keyExtractor={getRowKey}
       renderItem={renderPatient}
       numColumns={hasTwoColumns ? 2 : 1}
       columnWrapperStyle={hasTwoColumns ? styles.columns : undefined}

@@ -39,9 +39,7 @@ function DiagramArea({results, actions, view, isBeside}) {
   const insets = useSafeAreaInsets();
   const stage = (
     <View style={styles.areas}>
-      <AfterFirstFrame>
-        <TracingStage results={results} actions={actions} view={view} />
-      </AfterFirstFrame>
+      <TracingStage results={results} actions={actions} view={view} />
     </View>
   );
   const insetStyle = {paddingTop: insets.top, paddingLeft: insets.left};
@@ -49,8 +47,10 @@ function DiagramArea({results, actions, view, isBeside}) {
     return (
       <View style={[styles.column, insetStyle]}>
         <Title results={results} />
-        {stage}
-        <SelectionPanel system={results.system} view={view} bottomPadding={insets.bottom} />
+        <AfterFirstFrame>
+          {stage}
+          <SelectionPanel system={results.system} view={view} bottomPadding={insets.bottom} />
+        </AfterFirstFrame>
       </View>
     );
   }
@@ -58,9 +58,11 @@ function DiagramArea({results, actions, view, isBeside}) {
     <View style={[styles.band, insetStyle]}>
       <View style={styles.bandTexts}>
         <Title results={results} />
-        <SelectionPanel system={results.system} view={view} isCard />
+        <AfterFirstFrame>
+          <SelectionPanel system={results.system} view={view} isCard />
+        </AfterFirstFrame>
       </View>
-      {stage}
+      <AfterFirstFrame>{stage}</AfterFirstFrame>
     </View>
   );
 }

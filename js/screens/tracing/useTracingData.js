@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {findSuspectLandmarks} from '../../catalog/anatomy';
 import {sortLandmarkCodes} from '../../catalog/landmarks';
@@ -33,13 +33,17 @@ export function useTracingData({patientId, systemId, landmarkCode, extraLandmark
   const tracedCase = useSelector((state) => selectCase(state, patientId));
   const canTrace = useSelector((state) => selectCanTrace(state, patientId));
 
+  // A placed point is drawn before its plausibility is checked.
+  const checkedPoints = useDeferredValue(points);
+  const allSuspectCodes = useMemo(() => findSuspectLandmarks(checkedPoints), [checkedPoints]);
+
   return useMemo(() => {
     const requiredCodes = system.requiredLandmarkCodes;
     const otherCodes = [...tracing.landmarkCodes, ...(extraLandmarkCodes ?? []), landmarkCode].filter(
       (code) => code && !requiredCodes.includes(code),
     );
     const codes = [...requiredCodes, ...sortLandmarkCodes(otherCodes)];
-    const suspectCodes = findSuspectLandmarks(points).filter((code) => codes.includes(code));
+    const suspectCodes = allSuspectCodes.filter((code) => codes.includes(code));
     const statuses = Object.fromEntries(
       codes.map((code) => [code, getStatus(landmarks[code], system.id, suspectCodes.includes(code))]),
     );
@@ -58,5 +62,16 @@ export function useTracingData({patientId, systemId, landmarkCode, extraLandmark
       statuses,
       isComplete,
     };
-  }, [patient, system, tracing, landmarks, points, tracedCase, canTrace, landmarkCode, extraLandmarkCodes]);
+  }, [
+    patient,
+    system,
+    tracing,
+    landmarks,
+    points,
+    tracedCase,
+    canTrace,
+    allSuspectCodes,
+    landmarkCode,
+    extraLandmarkCodes,
+  ]);
 }

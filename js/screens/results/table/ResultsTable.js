@@ -10,8 +10,8 @@ import {ResultRow} from './ResultRow';
 import {WIDE_TABLE_MIN_WIDTH} from './tableColumns';
 
 const ESTIMATED_ROW_HEIGHT = 50;
-// The least height that the bars, tabs and summary take from the window.
-const CHROME_HEIGHTS = {uprightPhone: 350, other: 100};
+// These fill a phone. On a tablet the remaining rows follow during the screen's transition.
+const FIRST_FRAME_ROW_COUNT = 8;
 const BATCH_ROW_COUNT = 6;
 
 // Rows read the selection themselves, so that a new one does not re-render the list.
@@ -24,18 +24,13 @@ function chooseRowLayout(width, {hasLargeText, fontScale}) {
   return width >= WIDE_TABLE_MIN_WIDTH && fontScale <= 1 ? 'wide' : 'compact';
 }
 
-function estimateVisibleRowCount({height, isTablet, isLandscape}) {
-  const chromeHeight = isTablet || isLandscape ? CHROME_HEIGHTS.other : CHROME_HEIGHTS.uprightPhone;
-  return Math.max(1, Math.ceil((height - chromeHeight) / ESTIMATED_ROW_HEIGHT));
-}
-
 function SelectableRow(props) {
   const selectedId = useContext(SelectedIdContext);
   return <ResultRow {...props} isSelected={props.row.measurementId === selectedId} />;
 }
 
 const TableList = memo(function TableList(props) {
-  const {ref, items, notes, actions, layout, header, bottomPadding, initialRowCount, onPressRow} = props;
+  const {ref, items, actions, layout, header, bottomPadding, initialRowCount, onPressRow} = props;
   const {t} = useTranslation();
 
   const scrollToEstimatedOffset = ({index, averageItemLength}) => {
@@ -51,6 +46,8 @@ const TableList = memo(function TableList(props) {
         return <GroupHeader name={t('results.table.optionalGroup')} columns="none" />;
       case 'invitation':
         return <GroupInvitation invitation={item} onAdd={actions.addOptionalGroup} />;
+      case 'notes':
+        return <NormNotes notes={item.notes} />;
       default:
         return <SelectableRow row={item.row} layout={layout} getRemedy={actions.getRemedy} onPress={onPressRow} />;
     }
@@ -67,7 +64,6 @@ const TableList = memo(function TableList(props) {
       maxToRenderPerBatch={BATCH_ROW_COUNT}
       onScrollToIndexFailed={scrollToEstimatedOffset}
       ListHeaderComponent={header}
-      ListFooterComponent={<NormNotes notes={notes} />}
       contentContainerStyle={{paddingBottom: bottomPadding}}
     />
   );
@@ -78,7 +74,7 @@ export function ResultsTable({results, actions, width, header, bottomPadding = 0
   const windowLayout = useLayout();
   const items = useMemo(() => buildTableItems(results), [results]);
   const selectedIndex = items.findIndex((item) => item.key === selectedId);
-  const [initialRowCount] = useState(estimateVisibleRowCount(windowLayout) + Math.max(0, selectedIndex));
+  const [initialRowCount] = useState(FIRST_FRAME_ROW_COUNT + Math.max(0, selectedIndex));
   const listRef = useRef(null);
   const pressedIdRef = useRef(null);
 
@@ -105,7 +101,6 @@ export function ResultsTable({results, actions, width, header, bottomPadding = 0
       <TableList
         ref={listRef}
         items={items}
-        notes={results.analysis.notes}
         layout={chooseRowLayout(width, windowLayout)}
         onPressRow={handlePress}
         {...{actions, header, bottomPadding, initialRowCount}}

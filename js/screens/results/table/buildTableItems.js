@@ -18,6 +18,7 @@ function createInvitationItem(group, {system, tracing, measurementCase}) {
 /**
  * Returns the table as a flat list of `header`, `row` and `invitation` items. The n/a rows of an optional group that
  * is not taken collapse to one invitation; the invitations follow the measured groups, under one `optionalHeader`.
+ * The last item holds the `notes`.
  */
 export function buildTableItems(results) {
   const items = [];
@@ -33,5 +34,8 @@ export function buildTableItems(results) {
       invitations.push(invitation);
     }
   }
-  return invitations.length > 0 ? [...items, {type: 'optionalHeader', key: 'optional'}, ...invitations] : items;
+  if (invitations.length > 0) {
+    items.push({type: 'optionalHeader', key: 'optional'}, ...invitations);
+  }
+  return [...items, {type: 'notes', key: 'notes', notes: results.analysis.notes}];
 }
