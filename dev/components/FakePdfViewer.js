@@ -12,7 +12,7 @@ const getViewerStyle = (width) =>
 /** Shows the HTML that the fake PDF generator stored at `uri`. */
 export function FakePdfViewer({uri, style, onError}) {
   const [html, setHtml] = useState('');
-  const [size, onLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
@@ -27,7 +27,7 @@ export function FakePdfViewer({uri, style, onError}) {
   }, [uri]);
 
   return (
-    <View style={style} onLayout={onLayout}>
+    <View {...measureProps} style={style}>
       {size && <iframe title="PDF" srcDoc={html + getViewerStyle(size.width)} style={frameStyle} />}
     </View>
   );
