@@ -11,8 +11,22 @@ import {IconButton} from './IconButton';
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 const RISE_ANIMATION = FadeInDown.duration(240);
 
-/** A scrolling sheet in the tone of its screen. Without `hasScrim` the screen behind it stays undimmed. */
-export function BottomSheet({isVisible, title, subtitle, hasScrim = true, onClose, style, testID, children}) {
+/**
+ * A scrolling sheet in the tone of its screen. `action` stays above the scrolling children, and `scrollRef` receives
+ * their ScrollView. Without `hasScrim` the screen behind it stays undimmed.
+ */
+export function BottomSheet({
+  isVisible,
+  title,
+  subtitle,
+  action,
+  scrollRef,
+  hasScrim = true,
+  onClose,
+  style,
+  testID,
+  children,
+}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -46,7 +60,9 @@ export function BottomSheet({isVisible, title, subtitle, hasScrim = true, onClos
             </View>
             <IconButton icon="close" label={t('common.close')} isFilled onPress={onClose} />
           </View>
+          {action && <View style={styles.action}>{action}</View>}
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + spacing.large}]}>
             {children}
@@ -75,5 +91,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.medium,
   },
   titles: {flex: 1},
+  action: {paddingHorizontal: spacing.large, paddingBottom: spacing.small},
   content: {gap: spacing.medium, paddingHorizontal: spacing.large},
 });

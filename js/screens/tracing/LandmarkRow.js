@@ -9,7 +9,7 @@ import {radii, spacing} from '../../theme/spacing';
 import {usePalette} from '../../theme/ToneProvider';
 import {STATUS_STYLES} from './landmarkStatuses';
 
-export const LandmarkRow = memo(function LandmarkRow({code, status, isCurrent, height, onSelect}) {
+export const LandmarkRow = memo(function LandmarkRow({code, status, isCurrent, height, onSelect, onLayout}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const {name} = getLandmark(code);
@@ -19,6 +19,7 @@ export const LandmarkRow = memo(function LandmarkRow({code, status, isCurrent, h
       aria-label={`${name}, ${t(`tracing.status.${status}`)}`}
       aria-selected={isCurrent}
       onPress={() => onSelect(code)}
+      onLayout={onLayout}
       style={[styles.row, {height}, isCurrent && {backgroundColor: palette.surfaceVariant}]}>
       <Icon name={icon} size={20} color={color} />
       <AppText

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -7,10 +8,13 @@ import {spacing} from '../../theme/spacing';
 import {LandmarkRow} from './LandmarkRow';
 import {OptionalGroups} from './OptionalGroups';
 
-/** Lists every prompt with its status, followed by the optional groups. */
+/** Lists every prompt with its status, followed by the optional groups. It opens one row above the current prompt. */
 export function LandmarkSheet({session, onClose}) {
   const {t} = useTranslation();
   const {codes, statuses, points, canTrace} = session;
+  const scrollRef = useRef(null);
+  const topIndex = codes.indexOf(session.code) - 1;
+  const scrollToRow = ({nativeEvent}) => scrollRef.current?.scrollTo({y: nativeEvent.layout.y, animated: false});
   const selectLandmark = (code) => {
     session.showPrompt(code);
     onClose();
@@ -28,16 +32,24 @@ export function LandmarkSheet({session, onClose}) {
     total: codes.length,
   });
   return (
-    <BottomSheet isVisible title={t('tracing.list.title')} subtitle={subtitle} onClose={onClose}>
-      <PillButton variant="tonal" icon="table-large" label={t(session.resultsLabelKey)} onPress={openResults} />
+    <BottomSheet
+      isVisible
+      title={t('tracing.list.title')}
+      subtitle={subtitle}
+      action={
+        <PillButton variant="tonal" icon="table-large" label={t(session.resultsLabelKey)} onPress={openResults} />
+      }
+      scrollRef={scrollRef}
+      onClose={onClose}>
       <View style={styles.rows}>
-        {codes.map((code) => (
+        {codes.map((code, index) => (
           <LandmarkRow
             key={code}
             code={code}
             status={statuses[code]}
             isCurrent={code === session.code}
             onSelect={selectLandmark}
+            onLayout={index === topIndex ? scrollToRow : undefined}
           />
         ))}
       </View>
