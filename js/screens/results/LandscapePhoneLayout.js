@@ -6,6 +6,7 @@ import {Screen} from '../../components/Screen';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 import {ToneProvider} from '../../theme/ToneProvider';
+import {MeaningLine} from './diagram/MeaningLine';
 import {SelectionHeader} from './diagram/SelectionHeader';
 import {TracingStage} from './diagram/TracingStage';
 import {ResultsAppBar} from './ResultsAppBar';
@@ -40,7 +41,12 @@ export function LandscapePhoneLayout({results, actions, view}) {
               onPress={actions.openExport}
             />
           </View>
-          {view.tab === 'diagram' && <SelectionHeader view={view} />}
+          {view.tab === 'diagram' && (
+            <>
+              <SelectionHeader view={view} />
+              <MeaningLine system={results.system} row={view.selectedRow} />
+            </>
+          )}
           <TabContent
             results={results}
             actions={actions}

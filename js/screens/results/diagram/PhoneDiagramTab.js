@@ -6,6 +6,7 @@ import {useLayout} from '../../../hooks/useLayout';
 import {colors} from '../../../theme/colors';
 import {radii, spacing} from '../../../theme/spacing';
 import {DeviationChart} from './DeviationChart';
+import {MeaningLine} from './MeaningLine';
 import {SelectionHeader} from './SelectionHeader';
 import {TracingStage} from './TracingStage';
 
@@ -28,6 +29,7 @@ export function PhoneDiagramTab({results, actions, view}) {
       <TracingStage results={results} actions={actions} view={view} extraButton={sizeButton} />
       <View style={[styles.panel, hasChart && styles.withChart]}>
         <SelectionHeader view={view} />
+        <MeaningLine system={results.system} row={view.selectedRow} />
         {hasChart && (
           <DeviationChart analysis={results.analysis} view={view} width={width} onPlacePoints={actions.openTracing} />
         )}
@@ -43,5 +45,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,
   },
-  withChart: {height: '41%', minHeight: 160},
+  withChart: {height: '43%', minHeight: 176},
 });
