@@ -2,7 +2,7 @@ import {toScreenPoint} from '../viewer/viewTransform';
 import {enlargeArc} from './enlargeArc';
 import {getFaceRectangle} from './focusRectangle';
 import {listOverviewRequests, listSelectionRequests} from './labelRequests';
-import {buildSignatureOverlay} from './signatures/signatureFigures';
+import {alignWithOverlays, buildSignatureOverlay} from './signatures/signatureFigures';
 import {buildLabelShapes, placeTracingLabels} from './tracingLabels';
 import {
   buildArcShapes,
@@ -88,7 +88,9 @@ export function buildTracingFigure(
   const toView = (point) => toScreenPoint(point, view);
   const selection =
     selectedDrawing && enlargeArc(transformDrawing(selectedDrawing, view), SELECTED_ARC_SHARE * shorterSide);
-  const drawings = shown.lines ? model.drawings.map((drawing) => transformDrawing(drawing, view)) : [];
+  const drawings = shown.lines
+    ? model.drawings.map((drawing) => transformDrawing(alignWithOverlays(drawing, model.signatures), view))
+    : [];
   const outline = shown.outline ? model.outline : [];
   const outlinePoints = outline.filter(isKeptClear).flatMap(({nodes}) => nodes.map(toView));
   const textScale = shorterSide >= LARGE_VIEW_MIN_SIDE ? LARGE_VIEW_TEXT_SCALE : 1;

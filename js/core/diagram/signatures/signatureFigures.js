@@ -11,7 +11,8 @@ import {rickettsAxes} from './rickettsAxes';
 import {sassouniArcs} from './sassouniArcs';
 import {tweedTriangle} from './tweedTriangle';
 
-// Each entry has `buildFigure`, `buildOverlay` or both, and optionally `listCorners`. The key is the signature's `type`.
+// Each entry has `buildFigure`, `buildOverlay` or both, and optionally `listCorners` and `alignDrawing`. The key is
+// the signature's `type`.
 const SIGNATURES = {
   axisOrbitalView,
   bjorkPolygon,
@@ -51,4 +52,10 @@ export function buildSignatureOverlay(signature, options) {
 /** Returns the corners of the overlay of `signature` that may lie outside the face, in image pixels. */
 export function listOverlayCorners(signature) {
   return SIGNATURES[signature.type]?.listCorners?.(signature) ?? [];
+}
+
+/** Returns the measurement `drawing`, in image pixels, as it is shown with the overlays of `signatures`. */
+export function alignWithOverlays(drawing, signatures) {
+  const signature = signatures.find(({type}) => SIGNATURES[type]?.alignDrawing);
+  return signature ? SIGNATURES[signature.type].alignDrawing(signature, drawing) : drawing;
 }

@@ -1,3 +1,4 @@
+import {findPointOnCircle, measureHeading, measureSignedAngle} from '../../geometry/angles';
 import {createLine, getDirection, intersectLines, measureProjection} from '../../geometry/lines';
 import {addScaledVector, measureLength, rotateQuarterTurn, subtractVectors} from '../../geometry/vectors';
 import {getTracingStyles} from '../tracingStyles';
@@ -8,6 +9,7 @@ import {buildPolygonTint} from './polygonParts';
 // shrink the face too far, and the triangle is then cut off at the second.
 const MAX_CORNER_DEPTH = 1.6;
 const CUT_DEPTH = 0.4;
+const LABEL_RADIUS_FACTOR = 1.3;
 
 /**
  * Returns the corners in image pixels from the back along Frankfort, then down the incisor and back along the mandible.
@@ -42,4 +44,25 @@ export function buildOverlay(signature, {toView, palette}) {
     {...buildPolygonTint(corners.map(toView), palette), stroke: 'none'},
     ...buildImageLines([corners], toView, getTracingStyles(palette).line),
   ];
+}
+
+/** Returns FMA's `drawing` with its arc and label in the triangle's back corner, unless that corner is cut off. */
+export function alignDrawing(signature, drawing) {
+  if (drawing.measurementId !== signature.fma.measurementId) {
+    return drawing;
+  }
+  const [back, front, lower, lowerBack] = listCorners(signature);
+  if (!back || back !== lowerBack) {
+    return drawing;
+  }
+  const [frankfortRay, mandibularRay] = [front, lower].map((corner) => subtractVectors(corner, back));
+  const startAngle = measureHeading(frankfortRay);
+  const sweepAngle = measureSignedAngle(frankfortRay, mandibularRay);
+  const [arc] = drawing.arcs;
+  return {
+    ...drawing,
+    lines: drawing.lines.filter(({kind}) => kind !== 'extension'),
+    arcs: [{...arc, center: back, startAngle, sweepAngle}],
+    labelAnchor: findPointOnCircle(back, LABEL_RADIUS_FACTOR * arc.radius, startAngle + sweepAngle / 2),
+  };
 }

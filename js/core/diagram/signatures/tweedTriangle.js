@@ -4,7 +4,7 @@ import {addScaledVector, interpolatePoints, rotateQuarterTurn} from '../../geome
 import {buildPolygonData, createText, formatPoint} from '../shapes';
 import {buildLegend, buildLines, buildValueTiles, centerColumn, DASHES, describeRows} from './figureParts';
 import {buildAngleSectors} from './polygonParts';
-import {buildOverlay, listCorners} from './tweedOverlay';
+import {alignDrawing, buildOverlay, listCorners} from './tweedOverlay';
 
 const MAX_WIDTH = 480;
 const MARGINS = {top: 20, side: 4, bottom: 26};
@@ -108,4 +108,4 @@ function buildFigure({fma, fmia, impa, uprighting, targetText}, {width, palette,
   };
 }
 
-export const tweedTriangle = {buildFigure, buildOverlay, listCorners};
+export const tweedTriangle = {buildFigure, buildOverlay, listCorners, alignDrawing};
