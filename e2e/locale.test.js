@@ -12,8 +12,8 @@ async function openInLocale(languageTag, scenario) {
 }
 
 it.each([
-  ['en-US', 'Mar 1, 2024'],
-  ['de-DE', '1. März 2024'],
+  ['en-US', 'Mar\u00a01,\u00a02024'],
+  ['de-DE', '1.\u00a0März\u00a02024'],
 ])('writes an image date in %s as "%s"', async (languageTag, expectedText) => {
   const routes = buildRoutes(['patientDetail', {patientId: PATIENT.id}]);
   const page = await openInLocale(languageTag, {patients: [PATIENT], routes});

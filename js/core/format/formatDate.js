@@ -1,3 +1,4 @@
+const NO_BREAK_SPACE = '\u00a0';
 const formatters = new Map();
 
 function getFormatter(languageTag, month) {
@@ -9,7 +10,12 @@ function getFormatter(languageTag, month) {
   return formatters.get(key);
 }
 
-/** Formats a YYYY-MM-DD `date` for `languageTag`; the time zone has no effect. `month` is "short" or "long". */
+/**
+ * Formats a YYYY-MM-DD `date` for `languageTag`, with no-break spaces so that it stays on one line. The time zone has no
+ * effect. `month` is "short" or "long".
+ */
 export function formatDate(date, languageTag, month = 'short') {
-  return getFormatter(languageTag, month).format(new Date(`${date}T12:00:00Z`));
+  return getFormatter(languageTag, month)
+    .format(new Date(`${date}T12:00:00Z`))
+    .replaceAll(' ', NO_BREAK_SPACE);
 }

@@ -2,8 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {usePatientText} from '../../hooks/usePatientText';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** Returns "Bianca · 15 years", after "Reference tracing" or "View only" where one applies. */
 export function useResultsSubtitle({patient, isReference, isViewOnly}, {hasDate = false} = {}) {
   const {t} = useTranslation();
@@ -14,7 +12,7 @@ export function useResultsSubtitle({patient, isReference, isViewOnly}, {hasDate 
     isViewOnly && t('patients.viewOnly'),
     patient.label,
     patient.ageYears !== null && describeAge(patient.ageYears),
-    hasDate && patient.takenAt && formatDate(patient.takenAt).replaceAll(' ', NO_BREAK_SPACE),
+    hasDate && patient.takenAt && formatDate(patient.takenAt),
   ]
     .filter(Boolean)
     .join(' · ');
