@@ -1,12 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayout} from '../hooks/useLayout';
 import {colors} from '../theme/colors';
 import {radii, spacing} from '../theme/spacing';
 import {ToneProvider} from '../theme/ToneProvider';
-import {IconButton} from './IconButton';
+import {HERO_BAR_HEIGHT, HeroBar} from './HeroBar';
 import {Screen} from './Screen';
 
 const LANDSCAPE_HERO_FRACTION = {phone: 0.42, tablet: 0.54};
@@ -24,9 +23,11 @@ function getHeroSize({width, height, isTablet, isLandscape, hasLargeText}, inset
 
 /**
  * A screen with a radiograph above a white scrolling sheet, or beside it in landscape. `renderHero({width, height})`
- * draws the radiograph in the dark tone. `footer` follows the sheet and does not scroll.
+ * draws the radiograph in the dark tone, and `title` replaces it once it has scrolled away. `footer` follows the sheet
+ * and does not scroll.
  */
 export function HeroLayout({
+  title,
   renderHero,
   isModal,
   bottomPadding = spacing.large,
@@ -35,33 +36,31 @@ export function HeroLayout({
   testID,
   children,
 }) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
   const layout = useLayout();
   const insets = useSafeAreaInsets();
   const {isLandscape, margin} = layout;
   const heroSize = getHeroSize(layout, insets);
+  const [isSheetUnderBar, setIsSheetUnderBar] = useState(false);
+  const sheetDistance = heroSize.height - radii.panel - HERO_BAR_HEIGHT;
+  const handleScroll = ({nativeEvent}) => setIsSheetUnderBar(nativeEvent.contentOffset.y > sheetDistance);
   const hero = (
     <ToneProvider tone="dark">
-      <View style={[styles.hero, heroSize]}>
-        {renderHero(heroSize)}
-        <IconButton
-          icon={isModal ? 'close' : 'arrow-left'}
-          label={t(isModal ? 'common.close' : 'common.back')}
-          onPress={() => navigation.goBack()}
-          style={[styles.backButton, {left: insets.left + spacing.medium}]}
-        />
-      </View>
+      <View style={[styles.hero, heroSize]}>{renderHero(heroSize)}</View>
     </ToneProvider>
   );
   const sheetPadding = {paddingTop: margin, paddingHorizontal: margin, paddingBottom: bottomPadding};
 
   return (
     <Screen statusBarTone="dark" isEdgeToEdge testID={testID}>
+      <HeroBar title={title} isModal={isModal} isOpaque={!isLandscape && isSheetUnderBar} />
       <View style={[styles.frame, isLandscape && styles.landscapeFrame, {paddingTop: insets.top}]}>
         {isLandscape && hero}
         <View style={[styles.page, isLandscape && [styles.landscapePage, {paddingRight: insets.right}]]}>
-          <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+          <ScrollView
+            bounces={false}
+            onScroll={handleScroll}
+            scrollEventThrottle={16}
+            contentContainerStyle={styles.scrollContent}>
             {!isLandscape && hero}
             <View style={[styles.sheet, !isLandscape && styles.portraitSheet, sheetPadding, contentStyle]}>
               {children}
@@ -83,5 +82,4 @@ const styles = StyleSheet.create({
   scrollContent: {flexGrow: 1},
   sheet: {flexGrow: 1, backgroundColor: colors.background},
   portraitSheet: {marginTop: -radii.panel, borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel},
-  backButton: {position: 'absolute', top: spacing.small, backgroundColor: colors.darkSurface},
 });

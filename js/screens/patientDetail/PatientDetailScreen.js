@@ -37,6 +37,7 @@ export function PatientDetailScreen({navigation, route}) {
   return (
     <HeroLayout
       testID="patientDetailScreen"
+      title={patient.label}
       renderHero={(size) => <PatientHero patient={patient} {...size} />}
       bottomPadding={bottom + ADD_BUTTON_CLEARANCE}
       footer={addButton}>

@@ -49,6 +49,7 @@ export function UnlockScreen({navigation}) {
     <HeroLayout
       isModal
       testID="unlockScreen"
+      title={t('patients.unlock.title')}
       renderHero={({width, height}) => (
         <UnlockHero
           width={isLandscape ? width - radii.panel : width}
