@@ -13,6 +13,7 @@ import {LoadingState} from '../../../components/LoadingState';
 import {PillButton} from '../../../components/PillButton';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
+import {UnreadableState} from '../../../components/UnreadableState';
 import {useLayout} from '../../../hooks/useLayout';
 import {openPractice, resetPractice, selectPracticeProgress, selectPracticeStatus} from '../../../state/practice';
 import {spacing} from '../../../theme/spacing';
@@ -83,15 +84,16 @@ export function PracticeProgressScreen() {
           />
         )}
       </AppBar>
-      <ScrollContent maxWidth={isLandscape ? LANDSCAPE_WIDTH : undefined} contentStyle={styles.content}>
+      <ScrollContent
+        maxWidth={isLandscape && status !== 'unreadable' ? LANDSCAPE_WIDTH : undefined}
+        contentStyle={styles.content}>
         {resetError && <Banner variant="error" message={t(`errors.${resetError.code}`)} />}
         {status === 'loading' && <LoadingState blockHeights={LOADING_BLOCK_HEIGHTS} />}
         {status === 'unreadable' && (
-          <Banner
-            variant="error"
-            message={t('errors.recordUnreadable')}
-            actionLabel={t('common.tryAgain')}
-            onAction={() => dispatch(openPractice())}
+          <UnreadableState
+            title={t('practice.progress.unreadableTitle')}
+            message={t('practice.progress.unreadableMessage')}
+            onRetry={() => dispatch(openPractice())}
           />
         )}
         {/* Each attempt of a drill changes the progress, and the drill's feedback comes first. */}
