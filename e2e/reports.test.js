@@ -54,6 +54,13 @@ it('exports a tracing without points, with the radiograph and no empty diagram',
   expect(html.match(/alt="[^"]*"/g)).toEqual(['alt="Image with tracing"']);
 });
 
+it('shows the pages of a report that has just been exported', async () => {
+  const page = await openApp({scenario: createExportScenario()});
+  await exportReport(page);
+  const firstSheet = page.frameLocator('iframe[title="PDF"]').locator('.page').first();
+  expect(await firstSheet.innerText()).toContain('Maria Keller');
+});
+
 it('saves one report after a double tap', async () => {
   const page = await openApp({scenario: createExportScenario()});
   await getControl(page, 'Save and share').dblclick();
