@@ -6,6 +6,23 @@ import {createViewerInput, offsetPoint} from '../support/viewerInput';
 const {referencePoints, calibPoints} = getSample('adam');
 const PATIENT = {id: 'p1', label: 'Case 014', sex: 'F', birthDate: '2010-03-02', takenAt: '2026-05-11'};
 
+const PATIENT_WITHOUT_IMAGE = {
+  id: 'lost',
+  label: 'Case 015',
+  sex: 'F',
+  birthDate: null,
+  createdAt: '2026-05-11T12:00:00.000Z',
+  cephalogram: {
+    imagePath: 'records/lost_1.png',
+    thumbnailPath: 'records/lost_2.png',
+    widthPx: 1600,
+    heightPx: 2000,
+    takenAt: null,
+    mmPerPx: null,
+    calibPoints: null,
+  },
+};
+
 function createCalibrationScenario(isCalibrated, scenario) {
   const routes = [{name: 'home'}, {name: 'calibration', params: {patientId: 'p1'}}];
   return {patients: [{...PATIENT, isCalibrated}], routes, ...scenario};
@@ -68,6 +85,11 @@ export const scenes = [
     name: 'tracing-not-visible',
     scenario: createTracingScenario({pointCount: 8, notVisibleCodes: ['A']}, {params: {landmarkCode: 'A'}}),
   },
+  {
+    name: 'tracing-image-edge',
+    scenario: createTracingScenario({}, {params: {landmarkCode: 'SoftPog'}}),
+    devices: ['tablet', 'tabletPortrait'],
+  },
   {name: 'tracing-long-prompt', scenario: createTracingScenario({}, {params: {landmarkCode: 'GoPost'}})},
   {
     name: 'tracing-calibration-query',
@@ -83,7 +105,7 @@ export const scenes = [
   },
   {
     name: 'tracing-landmark-list',
-    scenario: createTracingScenario({pointCount: 6, notVisibleCodes: ['A']}),
+    scenario: createTracingScenario({pointCount: 14, notVisibleCodes: ['Gn']}),
     prepare: (page) => pressControl(page, 'Landmarks'),
     devices: ['smallPhone', 'phone', 'phoneLandscape', 'tabletPortrait', 'phoneLargeText'],
   },
@@ -106,4 +128,13 @@ export const scenes = [
   {name: 'calibration-invalid-distance', scenario: createCalibrationScenario(true), prepare: saveInvalidDistance},
   {name: 'calibration-view-only', scenario: createCalibrationScenario(true, {isRevoked: true})},
   {name: 'image-viewer', scenario: {routes: [{name: 'home'}, {name: 'imageViewer', params: {patientId: 'bianca'}}]}},
+  {
+    name: 'image-viewer-load-failed',
+    scenario: {
+      records: {'patient/lost': JSON.stringify({formatVersion: 1, value: PATIENT_WITHOUT_IMAGE})},
+      routes: [{name: 'home'}, {name: 'imageViewer', params: {patientId: 'lost'}}],
+    },
+    prepare: (page) => page.getByRole('alert').waitFor(),
+    devices: ['smallPhone', 'tablet'],
+  },
 ];

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {colors} from '../../theme/colors';
-import {spacing} from '../../theme/spacing';
 import {Banner} from '../Banner';
 import {ViewerStage} from './ViewerStage';
 
@@ -12,6 +11,7 @@ import {ViewerStage} from './ViewerStage';
  *
  * Image: `source`, `imageSize` {widthPx, heightPx}, `label`, `mmPerPx`, `adjustments`, `imageOpacity`.
  * View: it opens on `focusRectangle` and eases to each new one. `ref` has showRectangle(rectangle?) and zoomBy(factor).
+ * With `fillsViewport` a rectangle near the image's edge is shown off centre, so that the image fills the viewer.
  * Drawing: `buildOverlay(view, viewport)` returns shapes in screen points; `markers` are {id, x, y, label?, variant?}.
  * Input: `onTap(point, view)`; `canPlace` with `onPlace(point, {isCoarse})`, where coarse is a tap on the whole image;
  * `onMoveMarker(id, point)`; `onSelectMarker(id)`; `inputMode`, `onStylusDetected` and `isLeftHanded`. The loupe briefly
@@ -46,5 +46,5 @@ export function RadiographViewer({
 
 const styles = StyleSheet.create({
   frame: {flex: 1, justifyContent: 'center', overflow: 'hidden'},
-  error: {margin: spacing.large},
+  error: {alignSelf: 'center', width: '90%', maxWidth: 480},
 });

@@ -38,6 +38,7 @@ export function ViewerStage({
   imageOpacity,
   adjustments = DEFAULT_ADJUSTMENTS,
   focusRectangle,
+  fillsViewport,
   buildOverlay,
   markers = NO_ITEMS,
   handles = NO_ITEMS,
@@ -53,7 +54,7 @@ export function ViewerStage({
   ...listeners
 }) {
   const {viewport} = bounds;
-  const camera = useViewerCamera({ref, bounds, focusRectangle});
+  const camera = useViewerCamera({ref, bounds, focusRectangle, fillsViewport});
   const {liveView, settledView} = camera;
   const {cursor, placeAtCenter, viewerGesture} = useViewerEditing({
     camera,

@@ -2,7 +2,7 @@ import {useCallback, useEffect, useEffectEvent, useImperativeHandle, useRef, use
 import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import {IDLE_GESTURE} from '../../core/viewer/gestureMachine';
-import {fitRectangle, zoomAboutCenter} from '../../core/viewer/viewTransform';
+import {fitRectangle, frameRectangle, zoomAboutCenter} from '../../core/viewer/viewTransform';
 
 const EASE_DURATION_MS = 320;
 
@@ -32,8 +32,9 @@ function easeView(liveView, gesture, targetView, onSettle) {
  * Holds the view twice: `liveView` changes on the UI thread every frame, and `settledView` is React state that follows
  * when a movement ends. `gesture` is the state of the gesture machine. `ref` receives showRectangle and zoomBy.
  */
-export function useViewerCamera({ref, bounds, focusRectangle}) {
-  const [settledView, setSettledView] = useState(() => fitRectangle(focusRectangle, bounds));
+export function useViewerCamera({ref, bounds, focusRectangle, fillsViewport}) {
+  const findView = fillsViewport ? frameRectangle : fitRectangle;
+  const [settledView, setSettledView] = useState(() => findView(focusRectangle, bounds));
   const liveView = useSharedValue(settledView);
   const gesture = useSharedValue(IDLE_GESTURE);
   // The last requested framing. A resize repeats it, unless the user has moved the image since.
@@ -49,7 +50,7 @@ export function useViewerCamera({ref, bounds, focusRectangle}) {
 
   const showRectangle = (rectangle) => {
     framing.current = {rectangle};
-    scheduleOnUI(easeView, liveView, gesture, fitRectangle(rectangle, bounds), settleView);
+    scheduleOnUI(easeView, liveView, gesture, findView(rectangle, bounds), settleView);
   };
   const zoomBy = (factor) => {
     clearFraming();
@@ -63,12 +64,12 @@ export function useViewerCamera({ref, bounds, focusRectangle}) {
     if (previousBounds.current !== bounds) {
       previousBounds.current = bounds;
       const view = framing.current
-        ? fitRectangle(framing.current.rectangle, bounds)
+        ? findView(framing.current.rectangle, bounds)
         : zoomAboutCenter(liveView.get(), 1, bounds, previousViewport);
       liveView.set(view);
       settleView(view);
     }
-  }, [bounds, liveView, settleView]);
+  }, [bounds, findView, liveView, settleView]);
 
   const focusKey = JSON.stringify(focusRectangle ?? null);
   const previousFocusKey = useRef(focusKey);

@@ -1,3 +1,5 @@
+import {clampNumber} from '../geometry/scalars';
+
 // A view is `{scale, x, y}`: screen point = image pixel × scale + (x, y). `bounds` is `{image, viewport}`, two sizes.
 
 const MAX_SCALE = 8;
@@ -72,6 +74,31 @@ export function fitRectangle(rectangle, bounds) {
   const {x = 0, y = 0, ...size} = rectangle ?? bounds.image;
   const center = {x: x + size.width / 2, y: y + size.height / 2};
   return alignView(center, getCenter(bounds.viewport), Math.min(getFitScale(size, bounds.viewport), MAX_SCALE));
+}
+
+/** Like fitRectangle, then shifted so that the image fills the viewport, as far as `rectangle` stays in view. */
+export function frameRectangle(rectangle, bounds) {
+  const view = fitRectangle(rectangle, bounds);
+  if (!rectangle) {
+    return view;
+  }
+  const shiftOffset = (axis, dimension) => {
+    const overflow = bounds.image[dimension] * view.scale - bounds.viewport[dimension];
+    const maxShift = (bounds.viewport[dimension] - rectangle[dimension] * view.scale) / 2;
+    const fillingOffset = overflow < 0 ? view[axis] : clampNumber(view[axis], -overflow, 0);
+    return clampNumber(fillingOffset, view[axis] - maxShift, view[axis] + maxShift);
+  };
+  return {scale: view.scale, x: shiftOffset('x', 'width'), y: shiftOffset('y', 'height')};
+}
+
+/** Returns the part of `rectangle` that lies on an image of `size`, or null when no part does. */
+export function clipRectangle({x, y, width, height}, size) {
+  const corners = [
+    {x, y},
+    {x: x + width, y: y + height},
+  ];
+  const clipped = getBoundingRectangle(corners.map((corner) => clampPoint(corner, size, 0)));
+  return clipped.width > 0 && clipped.height > 0 ? clipped : null;
 }
 
 /** Scales `view` by `factor` and moves what was at the centre of `previousViewport` to the viewport's centre. */

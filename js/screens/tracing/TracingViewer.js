@@ -87,6 +87,7 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       label={t('tracing.viewer.label', {name: patient.label})}
       mmPerPx={showsScaleBar ? patient.mmPerPx : null}
       adjustments={adjustments}
+      fillsViewport
       focusRectangle={useGuidedView(viewerRef, session)}
       buildOverlay={useMeasurementLines(system, useDeferredValue(points))}
       markers={markers}

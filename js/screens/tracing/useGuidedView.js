@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {predictLandmarkRegion} from '../../catalog/anatomy';
 import {createBox} from '../../core/viewer/labelLayout';
-import {getBoundingRectangle} from '../../core/viewer/viewTransform';
+import {clipRectangle, getBoundingRectangle} from '../../core/viewer/viewTransform';
 import {useLayout} from '../../hooks/useLayout';
 import {selectSettings} from '../../state/settings';
 
@@ -30,14 +30,15 @@ function findRegion({points, patient}, code, regionScale) {
  * tracing. Returns the rectangle on which the viewer opens.
  */
 export function useGuidedView(viewerRef, session) {
-  const {prompt} = session;
+  const {prompt, patient} = session;
   const {isGuidedViewEnabled} = useSelector(selectSettings);
   const regionScale = useLayout().isTablet ? TABLET_REGION_SCALE : 1;
   const findRectangle = () => {
     if (!isGuidedViewEnabled) {
       return null;
     }
-    return prompt.code === null ? findOverview(session) : findRegion(session, prompt.code, regionScale);
+    const rectangle = prompt.code === null ? findOverview(session) : findRegion(session, prompt.code, regionScale);
+    return rectangle && clipRectangle(rectangle, {width: patient.widthPx, height: patient.heightPx});
   };
   const [initialRectangle] = useState(findRectangle);
 

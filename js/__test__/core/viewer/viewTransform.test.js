@@ -2,7 +2,9 @@ import {nudgePoint} from '../../../core/viewer/nudgePoint';
 import {chooseScaleBar} from '../../../core/viewer/scaleBar';
 import {
   alignViewInBounds,
+  clipRectangle,
   fitRectangle,
+  frameRectangle,
   getLayerTransform,
   invertView,
   toImagePoint,
@@ -47,6 +49,38 @@ describe('the view', () => {
   test('puts the corner of a layer that scales about its centre at its own offset', () => {
     const [{translateX}, , {scale}] = getLayerTransform(VIEW, BOUNDS.image);
     expect(translateX + 800 - 800 * scale).toBe(VIEW.x);
+  });
+});
+
+describe('a framed rectangle', () => {
+  test('moves off centre so that the image fills the viewport', () => {
+    const view = frameRectangle({x: 700, y: 1800, width: 200, height: 200}, BOUNDS);
+    expect(toScreenPoint({x: 800, y: 2000}, view)).toEqual({x: 200, y: 600});
+  });
+
+  test('stays in view where it extends past the image', () => {
+    const view = frameRectangle({x: 700, y: 1850, width: 200, height: 200}, BOUNDS);
+    expect(toScreenPoint({x: 800, y: 2050}, view)).toEqual({x: 200, y: 600});
+  });
+
+  test('is centred away from the edges of the image', () => {
+    const rectangle = {x: 700, y: 900, width: 200, height: 200};
+    expect(frameRectangle(rectangle, BOUNDS)).toEqual(fitRectangle(rectangle, BOUNDS));
+  });
+});
+
+describe('a clipped rectangle', () => {
+  test('ends at the edge of the image', () => {
+    expect(clipRectangle({x: -50, y: 1900, width: 200, height: 200}, BOUNDS.image)).toEqual({
+      x: 0,
+      y: 1900,
+      width: 150,
+      height: 100,
+    });
+  });
+
+  test('is null outside the image', () => {
+    expect(clipRectangle({x: 0, y: 2100, width: 200, height: 200}, BOUNDS.image)).toBeNull();
   });
 });
 
