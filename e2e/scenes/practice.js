@@ -83,6 +83,11 @@ export const scenes = [
 
   {name: 'practice-round-prompt', scenario: createRoundScenario('adam', ROUND_CODES)},
   {
+    name: 'practice-round-long-name',
+    scenario: createRoundScenario('adam', ['GoPost']),
+    devices: ['smallPhone', 'phoneLargeText'],
+  },
+  {
     name: 'practice-round-recall',
     scenario: createRoundScenario('cyrus', ['Go', 'S'], {practice: PRACTICE}),
     prepare: (page) => placePromptedLandmark(page, 'cyrus'),

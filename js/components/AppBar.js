@@ -8,8 +8,11 @@ import {IconButton} from './IconButton';
 
 const TITLE_MAX_FONT_SCALE = 1.4;
 
-/** A screen's title row. Its children are the trailing actions; `isModal` turns the back arrow into a close cross. */
-export function AppBar({title, subtitle, isModal, onBack, children}) {
+/**
+ * A screen's title row. Its children are the trailing actions; `isModal` turns the back arrow into a close cross. The
+ * title and the subtitle each wrap to at most `maxLineCount` lines.
+ */
+export function AppBar({title, subtitle, maxLineCount = 2, isModal, onBack, children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {margin} = useLayout();
@@ -21,14 +24,18 @@ export function AppBar({title, subtitle, isModal, onBack, children}) {
         onPress={onBack ?? (() => navigation.goBack())}
       />
       <View style={styles.titles}>
-        <AppText variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
+        <AppText
+          variant="heading"
+          role="heading"
+          numberOfLines={maxLineCount}
+          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
           <AppText
             variant="caption"
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={maxLineCount}
             maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
             {subtitle}
           </AppText>

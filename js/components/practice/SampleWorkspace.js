@@ -44,7 +44,7 @@ export function SampleWorkspace({
   }, [stepKey]);
 
   const appBar = (
-    <AppBar title={title} subtitle={subtitle} isModal={isModal}>
+    <AppBar title={title} subtitle={subtitle} maxLineCount={3} isModal={isModal}>
       {status}
       <IconButton icon="contrast-circle" label={t('tracing.viewer.adjust')} onPress={() => setIsAdjusting(true)} />
     </AppBar>
@@ -61,6 +61,7 @@ export function SampleWorkspace({
           mmPerPx={sample.mmPerPx}
           adjustments={adjustments}
           bottomInset={bottomInset}
+          fillsViewport
           {...viewerProps}>
           <ViewerControls viewerRef={viewerRef} hasFitButton={!isNarrow} footer={footer}>
             {notice}

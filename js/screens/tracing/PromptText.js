@@ -20,7 +20,7 @@ export function PromptTitle({session, maxLargeTitleLength}) {
   return (
     <View aria-live="polite" style={styles.texts}>
       <View style={styles.statusRow}>
-        <AppText variant="caption" color="textSecondary" style={styles.position} {...TEXT_PROPS}>
+        <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
           {t('tracing.position', {number: codes.indexOf(code) + 1, total: codes.length})}
         </AppText>
         {status !== 'missing' && (
@@ -28,7 +28,6 @@ export function PromptTitle({session, maxLargeTitleLength}) {
             variant="caption"
             weight={600}
             color={status === 'suspect' ? 'flagAbove' : 'primary'}
-            numberOfLines={1}
             style={styles.shrinking}
             {...TEXT_PROPS}>
             {t(`tracing.promptStatus.${status}`, {system: sourceSystem?.name})}
@@ -50,8 +49,7 @@ export function PromptDescription({code, isLarge}) {
 
 const styles = StyleSheet.create({
   texts: {flexShrink: 1, gap: 2},
-  statusRow: {flexDirection: 'row', gap: spacing.small},
-  position: {flexShrink: 0},
+  statusRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small},
   shrinking: {flexShrink: 1},
   description: {marginTop: spacing.tiny, marginRight: spacing.tiny},
 });

@@ -25,8 +25,9 @@ export function VtoAppBar({editor, isViewOnly, actions}) {
   const hasWords = !usePanelLayout().isNarrow && !hasLargeText;
   const reset = {label: t('common.reset'), disabled: editor.moves.length === 0, onPress: editor.resetMoves};
   const save = {label: t('common.save'), disabled: !editor.hasUnsavedMoves, onPress: actions.saveScenario};
+  // An edit lengthens the title, and a second line would resize the viewer.
   return (
-    <AppBar title={getTitle(editor, t)} subtitle={t('vto.subtitle')}>
+    <AppBar title={getTitle(editor, t)} subtitle={t('vto.subtitle')} maxLineCount={1}>
       {hasWords ? <PillButton variant="text" isCompact {...reset} /> : <IconButton icon="restore" {...reset} />}
       {!isViewOnly && hasWords && <PillButton isCompact style={styles.save} {...save} />}
       {!isViewOnly && !hasWords && <IconButton icon="content-save-outline" color="primary" {...save} />}

@@ -9,7 +9,6 @@ import {ToneProvider} from '../../theme/ToneProvider';
 import {MoveControls} from './panel/MoveControls';
 import {ValueEntry} from './panel/ValueEntry';
 import {DiscardDialog, ScenarioModals} from './scenarios/ScenarioModals';
-import {usePanelLayout} from './usePanelLayout';
 import {useVtoEditor} from './useVtoEditor';
 import {Legend} from './viewer/Legend';
 import {ViewerOverlay} from './viewer/ViewerOverlay';
@@ -22,7 +21,6 @@ export function VtoWorkspace({data, initialScenarioId}) {
   const {patient, system, analysis, outline, isViewOnly, remedies} = data;
   const navigation = useNavigation();
   const {isTablet} = useLayout();
-  const hasLegend = !usePanelLayout().isNarrow;
   const {decimalSeparator} = useFormat();
   const viewerRef = useRef(null);
   const [modal, setModal] = useState(null);
@@ -61,7 +59,7 @@ export function VtoWorkspace({data, initialScenarioId}) {
         rail={isTablet && <VtoRail {...toolbarProps} />}
         controls={
           <MoveControls onType={setTypedField} {...{editor, comparison, isViewOnly, remedies}}>
-            {!hasLegend && <Legend />}
+            {!isTablet && <Legend />}
           </MoveControls>
         }
         rows={comparison.rows}>
@@ -71,7 +69,7 @@ export function VtoWorkspace({data, initialScenarioId}) {
           onEdit={editor.applyEdit}
           onSelect={editor.selectSegment}
         />
-        <ViewerOverlay isMirrored={setup.axis?.rotationSign === 1} {...{editor, hasLegend, actions}} />
+        <ViewerOverlay isMirrored={setup.axis?.rotationSign === 1} {...{editor, actions}} />
       </VtoLayout>
       {typedField && (
         <ValueEntry

@@ -13,11 +13,11 @@ const ENTRIES = ['before', 'after', 'profile'].map((id) => ({
   shapes: [{type: 'path', d: 'M1 4H17', ...getVtoStyles(darkPalette)[id]}],
 }));
 
-/** Names the three kinds of line. */
-export const Legend = memo(function Legend() {
+/** Names the three kinds of line. With `isFloating` it has a backdrop, to be read above the radiograph. */
+export const Legend = memo(function Legend({isFloating}) {
   const {t} = useTranslation();
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, isFloating && styles.floating]}>
       {ENTRIES.map(({id, shapes}) => (
         <View key={id} style={styles.entry}>
           <ShapeCanvas shapes={shapes} {...SAMPLE_SIZE} />
@@ -31,11 +31,9 @@ export const Legend = memo(function Legend() {
 });
 
 const styles = StyleSheet.create({
-  legend: {
-    flexDirection: 'row',
-    gap: spacing.medium,
+  legend: {flexDirection: 'row', gap: spacing.medium, paddingVertical: spacing.tiny},
+  floating: {
     paddingHorizontal: spacing.small,
-    paddingVertical: spacing.tiny,
     borderRadius: radii.thumbnail,
     backgroundColor: `${colors.darkBackground}e6`,
     pointerEvents: 'none',

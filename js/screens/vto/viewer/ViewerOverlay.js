@@ -19,8 +19,11 @@ const PhoneControls = memo(function PhoneControls({onListScenarios, onFit}) {
   );
 });
 
-/** What floats above the radiograph: a notice, the legend, and on a phone the controls that a tablet has on its rail. */
-export function ViewerOverlay({editor, hasLegend, isMirrored, actions}) {
+/**
+ * What floats above the radiograph: a notice, and a tablet's legend or the controls that a tablet has on its rail. A
+ * phone's legend is in the panel, because a disc can reach every part of its viewer.
+ */
+export function ViewerOverlay({editor, isMirrored, actions}) {
   const insets = useSafeAreaInsets();
   const {isTablet, isLandscape} = useLayout();
   const insetStyle = isLandscape && {top: insets.top, right: isTablet ? 0 : insets.right, bottom: insets.bottom};
@@ -38,8 +41,11 @@ export function ViewerOverlay({editor, hasLegend, isMirrored, actions}) {
         )}
       </View>
       <View style={[styles.bottom, isMirrored && styles.mirrored]}>
-        {!isTablet && <PhoneControls onListScenarios={actions.listScenarios} onFit={actions.fitFace} />}
-        {hasLegend && <Legend />}
+        {isTablet ? (
+          <Legend isFloating />
+        ) : (
+          <PhoneControls onListScenarios={actions.listScenarios} onFit={actions.fitFace} />
+        )}
       </View>
     </View>
   );
@@ -49,7 +55,7 @@ const styles = StyleSheet.create({
   overlay: {justifyContent: 'space-between', padding: spacing.small, pointerEvents: 'box-none'},
   top: {alignItems: 'center', pointerEvents: 'box-none'},
   // Behind the mandible, where they hide the least.
-  bottom: {alignItems: 'flex-start', gap: spacing.tiny, pointerEvents: 'box-none'},
+  bottom: {alignItems: 'flex-start', pointerEvents: 'box-none'},
   mirrored: {alignItems: 'flex-end'},
   controls: {flexDirection: 'column'},
 });
