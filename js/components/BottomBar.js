@@ -9,13 +9,20 @@ function renderCell(pill) {
   return <View style={styles.cell}>{cloneElement(pill, {style: styles.pill})}</View>;
 }
 
-/** One or two pills of equal size above the bottom safe area. */
+/** One or two pills of equal size above the bottom safe area. The bar extends into the side safe areas of its Screen. */
 export function BottomBar({children}) {
   const palette = usePalette();
   const {margin} = useLayout();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.medium);
+  const {left, right, bottom} = useSafeAreaInsets();
+  const insetStyle = {
+    marginLeft: -left,
+    marginRight: -right,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: Math.max(bottom, spacing.medium),
+  };
   return (
-    <View style={[styles.bar, {backgroundColor: palette.surface, borderColor: palette.divider, paddingBottom}]}>
+    <View style={[styles.bar, {backgroundColor: palette.surface, borderColor: palette.divider}, insetStyle]}>
       <View style={[styles.row, {paddingHorizontal: margin}]}>
         {Children.map(children, (child) => child && renderCell(child))}
       </View>

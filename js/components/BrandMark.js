@@ -1,6 +1,6 @@
+import {useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
-import {useId} from 'react';
 import {BRAND_MARK_SIZE, buildBrandMarkShapes} from '../core/brand/brandMark';
 import {colors} from '../theme/colors';
 import {ShapeCanvas} from './ShapeCanvas';

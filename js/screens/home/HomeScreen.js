@@ -10,6 +10,7 @@ import {searchPatients} from '../../core/patients/searchPatients';
 import {useLayout} from '../../hooks/useLayout';
 import {selectIsUnlocked} from '../../state/entitlementSlice';
 import {selectSamplePatients, selectUserPatients} from '../../state/patientSelectors';
+import {spacing} from '../../theme/spacing';
 import {HomeHeader} from './HomeHeader';
 import {HomeOverview} from './HomeOverview';
 import {HomeSectionHeading} from './HomeSectionHeading';
@@ -65,7 +66,9 @@ export function HomeScreen({navigation}) {
       <HomeHeader onSearch={setQuery} />
       {hasPanes ? (
         <View style={styles.panes}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[paneStyle, styles.overviewPane]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[paneStyle, isSearching ? styles.searchedPane : styles.overviewPane]}>
             {overview}
             {matchingSamples.length === 0 && <NoMatchingSamples />}
           </ScrollView>
@@ -86,6 +89,8 @@ export function HomeScreen({navigation}) {
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
-  overviewPane: {paddingTop: 0},
+  // The top of the first card, or during a search the samples' heading, is level with the list's heading.
+  overviewPane: {paddingTop: spacing.large},
+  searchedPane: {paddingTop: 0},
   listPane: {width: LIST_PANE_WIDTH},
 });
