@@ -6,6 +6,7 @@ const DEFAULT_SWITCHES = {
   hasMailAccount: true,
   isOffline: false,
   isPdfStalled: false,
+  isLoadingStalled: false,
   languageTag: 'en-GB',
 };
 

@@ -11,6 +11,7 @@ const CHECKBOXES = [
   {name: 'isStorageFull', label: 'Storage full'},
   {name: 'isPermissionDenied', label: 'Photo permission denied'},
   {name: 'isPdfStalled', label: 'PDF creation stalls'},
+  {name: 'isLoadingStalled', label: 'Loading tracings and progress stalls'},
   {name: 'hasMailAccount', label: 'Mail account'},
 ];
 
