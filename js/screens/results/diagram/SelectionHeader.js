@@ -8,20 +8,28 @@ import {describeComparison, describeRow} from '../../../components/results/rowTe
 import {Touchable} from '../../../components/Touchable';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {radii, spacing} from '../../../theme/spacing';
+import {typography} from '../../../theme/typography';
 
 // The header shares a fixed height with the drawing and the chart; the details sheet has the same text at full size.
 const TEXT_PROPS = {maxFontSizeMultiplier: 1.3};
+// A longer title uses a smaller type, since a second line would change the header's height.
+const MAX_LARGE_TITLE_LENGTH = 19;
 
 function SelectedMeasurement({row, onOpen}) {
   const {t} = useTranslation();
+  const title = `${row.shortName} ${row.valueText}`;
   return (
     <Touchable
       testID={`selection-${row.measurementId}`}
       accessibilityHint={t('results.details.open', {name: row.shortName})}
       onPress={() => onOpen(row.measurementId)}
       style={styles.texts}>
-      <AppText variant="heading" isTabular {...TEXT_PROPS}>
-        {`${row.shortName} ${row.valueText}`}
+      <AppText
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'label' : 'heading'}
+        isTabular
+        style={styles.title}
+        {...TEXT_PROPS}>
+        {title}
       </AppText>
       <View style={styles.line}>
         <FlagLabel flag={row.flag} variant="small" {...TEXT_PROPS} />
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
   },
   texts: {flex: 1, justifyContent: 'center', borderRadius: radii.label},
+  title: {lineHeight: typography.heading.lineHeight},
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},
   norm: {flexShrink: 1},
 });
