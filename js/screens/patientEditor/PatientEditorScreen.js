@@ -58,11 +58,11 @@ export function PatientEditorScreen({navigation, route}) {
     Keyboard.dismiss();
     const [invalidFieldName] = form.validate();
     if (LOWEST_FIELD_NAMES[isLandscape ? 'landscape' : 'portrait'].includes(invalidFieldName)) {
-      scrollRef.current.scrollToEnd();
+      scrollRef.current.scrollToEnd({animated: false});
       return;
     }
     if (invalidFieldName) {
-      scrollRef.current.scrollTo({y: 0});
+      scrollRef.current.scrollTo({y: 0, animated: false});
       return;
     }
     const values = {...form.fields, image: form.image};

@@ -34,7 +34,8 @@ function useRowInView(rowTop, rowHeight, visibleHeight) {
     if (rowTop !== null && visibleHeight !== undefined) {
       const context = visibleHeight > 3 * rowHeight ? rowHeight : 0;
       const minOffset = rowTop + rowHeight + context - visibleHeight;
-      scrollRef.current.scrollTo({y: Math.max(0, Math.min(rowTop - context, Math.max(offsetRef.current, minOffset)))});
+      const y = Math.max(0, Math.min(rowTop - context, Math.max(offsetRef.current, minOffset)));
+      scrollRef.current.scrollTo({y, animated: false});
     }
   }, [rowTop, rowHeight, visibleHeight]);
   const onScroll = (event) => {
