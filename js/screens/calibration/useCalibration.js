@@ -18,16 +18,17 @@ export function useCalibration(patient) {
   const {formatNumber} = useFormat();
   const [points, setPoints] = useState(patient.calibPoints ?? []);
   const [selectedIndex, setSelectedIndex] = useState(null);
-  const [distanceText, setDistanceText] = useState(() =>
+  const [initialText] = useState(() =>
     formatNumber(patient.calibrationDistanceMm ?? DEFAULT_DISTANCE_MM, {fractionDigits: 3, trimsZeros: true}),
   );
+  const [distanceText, setDistanceText] = useState(initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [errorCode, setErrorCode] = useState(null);
 
   const distanceMm = parseDecimal(distanceText);
   const isDistanceValid = distanceMm > 0;
-  const isChanged = points !== patient.calibPoints || distanceMm !== patient.calibrationDistanceMm;
+  const isChanged = points !== patient.calibPoints || distanceMm !== parseDecimal(initialText);
   const leaveGuard = useLeaveGuard(points.length === 2 && isChanged);
 
   const saveAndLeave = async (thunk) => {
