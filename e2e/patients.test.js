@@ -30,7 +30,7 @@ it('saves a new patient, leads to Calibration, and lists the patient after a res
   await pressControl(page, 'Save and calibrate');
   await waitForScreen(page, 'calibration');
   await restartApp(page);
-  expect(await page.getByTestId('patientRow').innerText()).toMatch(/^Zoë Müller\s+Female, 15\syears · 18 Sept? 2026/);
+  expect(await page.getByTestId('patientRow').innerText()).toMatch(/^Zoë Müller\s+Female, 15\syears · 18\sSept?\s2026/);
 });
 
 it('names the cause of a rejected file and keeps what was typed', async () => {
@@ -65,7 +65,7 @@ it('shows a saved edit on the patient page and keeps the tracing', async () => {
   await pressControl(page, 'Clear birth date');
   await pressControl(page, 'Save');
   await page.getByTestId('patientEditorScreen').waitFor({state: 'detached'});
-  expect(await page.getByTestId('patientDetailScreen').innerText()).toMatch(/Female · 18 Sept? 2026[^]*Complete/);
+  expect(await page.getByTestId('patientDetailScreen').innerText()).toMatch(/Female · 18\sSept?\s2026[^]*Complete/);
 });
 
 it('warns before an image is replaced, and then clears its points', async () => {
