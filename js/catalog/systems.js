@@ -2,7 +2,6 @@ import blumConclusions from '../../json/conclusions/blum.json';
 import blumReference from '../../json/references/blum.json';
 import blumDefinition from '../../json/systems/blum.json';
 import {compileSystem} from '../core/analysis/compileSystem';
-import {resolveAdultNorm} from '../core/norms/resolveNorm';
 import {buildSelectionModule} from '../core/systems/blum';
 import {sortLandmarkCodes} from './landmarks';
 import {getMeasurement, hasMeasurement} from './measurements';
@@ -47,10 +46,4 @@ export const SYSTEMS = [...authorSystems, buildBlumSystem(DEFAULT_BLUM_SELECTION
 
 export function getSystem(systemId) {
   return SYSTEMS.find((system) => system.id === systemId);
-}
-
-/** Returns the norm that `system` gives an adult for `measurementId`, or null. `options` is `{sex, decimalSeparator}`. */
-export function getAdultNorm(system, measurementId, options) {
-  const row = system.rows.find((candidate) => candidate.measurementId === measurementId);
-  return row ? resolveAdultNorm(row.norms, {...options, t: translateText}) : null;
 }

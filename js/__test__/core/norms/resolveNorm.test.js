@@ -1,4 +1,5 @@
-import {getAdultNorm} from '../../../catalog/systems';
+import {translateText} from '../../../catalog/translateText';
+import {resolveAdultNorm} from '../../../core/norms/resolveNorm';
 import {analyzeValues, buildTestSystem} from '../../support/analyzeValues';
 
 const GROWTH = {baseAge: 9, stopAge: {F: 15, M: 18, U: 15}};
@@ -127,7 +128,8 @@ describe('norms that depend on another value', () => {
   });
 
   it('uses the next norm for an adult lookup without a tracing', () => {
-    expect(getAdultNorm(buildTestSystem([tableRow]), 'mandibularLength').mean).toBe(100);
+    const [{norms}] = buildTestSystem([tableRow]).rows;
+    expect(resolveAdultNorm(norms, {t: translateText}).mean).toBe(100);
   });
 
   it('centres a floating norm on a derived value', () => {
