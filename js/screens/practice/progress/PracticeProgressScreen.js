@@ -88,7 +88,7 @@ export function PracticeProgressScreen() {
         maxWidth={isLandscape && status !== 'unreadable' ? LANDSCAPE_WIDTH : undefined}
         contentStyle={styles.content}>
         {resetError && <Banner variant="error" message={t(`errors.${resetError.code}`)} />}
-        {status === 'loading' && <LoadingState blockHeights={LOADING_BLOCK_HEIGHTS} />}
+        {status === 'loading' && <LoadingState blockHeights={LOADING_BLOCK_HEIGHTS} style={styles.loading} />}
         {status === 'unreadable' && (
           <UnreadableState
             title={t('practice.progress.unreadableTitle')}
@@ -122,5 +122,6 @@ const styles = StyleSheet.create({
   columns: {flexDirection: 'row', gap: spacing.huge},
   column: {flex: 1},
   listColumn: {marginTop: -spacing.large},
+  loading: {padding: 0},
   empty: {marginTop: spacing.large},
 });
