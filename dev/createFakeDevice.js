@@ -7,6 +7,7 @@ const DEFAULT_SWITCHES = {
   isOffline: false,
   isPdfStalled: false,
   isLoadingStalled: false,
+  launchOutcome: 'opened',
   languageTag: 'en-GB',
 };
 

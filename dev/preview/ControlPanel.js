@@ -3,6 +3,7 @@ import {useReducer} from 'react';
 const CHOICES = [
   {name: 'purchaseOutcome', label: 'Purchase', values: ['purchased', 'cancelled', 'pending', 'failed']},
   {name: 'billingDelayMs', label: 'Store delay (ms)', values: [0, 1500, 10000]},
+  {name: 'launchOutcome', label: 'Next launch', values: ['opened', 'stalled', 'failed']},
   {name: 'languageTag', label: 'Locale', values: ['en-GB', 'en-US', 'de-DE']},
 ];
 
