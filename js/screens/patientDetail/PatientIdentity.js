@@ -94,7 +94,7 @@ export function PatientIdentity({patient}) {
         {(isCalibrated || !canEdit) && <CalibrationStatus isCalibrated={isCalibrated} />}
       </View>
       <AppText variant={isTablet ? 'body' : 'small'} color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
+        {details.filter(Boolean).join('\u00a0· ')}
       </AppText>
       {canEdit && <EditActions patientId={patient.id} isCalibrated={isCalibrated} />}
       {!canEdit && !patient.isSample && (
