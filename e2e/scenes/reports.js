@@ -5,7 +5,7 @@ const REPORTS = ['steiner', 'posture-growth-class'].map((systemId, index) => ({
   id: `report${index}`,
   patientId: 'own',
   systemId,
-  fileName: 'Maria Keller – Steiner report 2027-01-08',
+  fileName: 'Maria Keller – Steiner report',
 }));
 
 const REPORT_WITHOUT_FILE = {
