@@ -107,6 +107,13 @@ it('opens the conclusions of the posture, growth and class set with its three fi
   );
 });
 
+it('labels an indicative norm as indicative in the votes of a conclusion', async () => {
+  const page = await openApp({scenario: createResultsScenario({systemId: 'posture-growth-class'})});
+  await openTab(page, 'Conclusions');
+  await pressControl(page, 'Votes: Skeletal class');
+  expect(await page.getByRole('button', {name: /^Adjusted ANB/}).innerText()).toMatch(/Indicative\s−2\sto\s2°/);
+});
+
 describe('selection', () => {
   const openSteiner = () => openApp({device: 'tablet', scenario: createResultsScenario({systemId: 'steiner'})});
   const getDrawingLabel = (page, text) => page.getByTestId('resultsDiagram').locator('text', {hasText: text});

@@ -32,7 +32,7 @@ function EvidenceToggle({conclusion, isExpanded, onToggle}) {
 }
 
 /** One verbal criterion: its finding and the values and votes behind it, or what it lacks. */
-export const ConclusionCard = memo(function ConclusionCard({conclusion, getRemedy, onOpenMeasurement}) {
+export const ConclusionCard = memo(function ConclusionCard({conclusion, rowsById, getRemedy, onOpenMeasurement}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -62,7 +62,7 @@ export const ConclusionCard = memo(function ConclusionCard({conclusion, getRemed
       {hasEvidence && (
         <View style={[styles.evidence, {borderColor: palette.divider}]}>
           {isExpanded ? (
-            <EvidenceRows evidence={evidence} onOpen={onOpenMeasurement} />
+            <EvidenceRows evidence={evidence} rowsById={rowsById} onOpen={onOpenMeasurement} />
           ) : (
             <EvidenceSummary evidence={evidence} />
           )}

@@ -36,7 +36,12 @@ export function ConclusionList({results, actions, width, header, bottomPadding =
     }
     if (conclusion) {
       return (
-        <ConclusionCard conclusion={conclusion} getRemedy={actions.getRemedy} onOpenMeasurement={onOpenMeasurement} />
+        <ConclusionCard
+          conclusion={conclusion}
+          rowsById={results.analysis.rowsById}
+          getRemedy={actions.getRemedy}
+          onOpenMeasurement={onOpenMeasurement}
+        />
       );
     }
     return signature ? (

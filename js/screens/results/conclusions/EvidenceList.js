@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {FlagLabel, FlagMark} from '../../../components/results/FlagLabel';
+import {describeNorm} from '../../../components/results/rowTexts';
 import {Touchable} from '../../../components/Touchable';
 import {hasMark} from '../../../core/diagram/marks';
 import {radii, spacing} from '../../../theme/spacing';
@@ -40,11 +41,11 @@ export function EvidenceSummary({evidence}) {
   return <View style={styles.summary}>{evidence.map(renderItem)}</View>;
 }
 
-function EvidenceRow({item, onOpen}) {
+function EvidenceRow({item, norm, onOpen}) {
   const {t} = useTranslation();
   const Container = item.measurementId ? Touchable : View;
   const facts = [
-    item.normText && t('results.table.normText', {norm: item.normText}),
+    norm && describeNorm(norm, t),
     item.weightText && t('results.conclusions.weight', {weight: item.weightText}),
   ];
   return (
@@ -71,11 +72,11 @@ function EvidenceRow({item, onOpen}) {
 }
 
 /** The same values as rows, with each norm, vote and weight. `onOpen` receives a measurement id. */
-export function EvidenceRows({evidence, onOpen}) {
+export function EvidenceRows({evidence, rowsById, onOpen}) {
   return (
     <View>
       {evidence.map((item) => (
-        <EvidenceRow key={item.id} item={item} onOpen={onOpen} />
+        <EvidenceRow key={item.id} item={item} norm={rowsById[item.measurementId]?.norm} onOpen={onOpen} />
       ))}
     </View>
   );
