@@ -48,8 +48,10 @@ function NameWithValue({row, variant}) {
 }
 
 /** A norm without a spread gives no flag, only the difference from its mean. */
-function DifferenceFromMean({row, t}) {
-  return row.deviationText ? <Caption>{t('results.table.fromMean', {difference: row.deviationText})}</Caption> : null;
+function DifferenceFromMean({row, t, style}) {
+  return row.deviationText ? (
+    <Caption style={style}>{t('results.table.fromMean', {difference: row.deviationText})}</Caption>
+  ) : null;
 }
 
 /** Two lines: name and norm, value, then the gauge above the flag. `hasRemedy` leaves the last column to a button. */
@@ -128,7 +130,7 @@ export function WideCells({row, hasRemedy, t}) {
         <View style={hasRemedy ? columnStyles.reason : columnStyles.wideDeviation}>
           {row.unavailable && <Caption>{describeUnavailable(row.unavailable, t)}</Caption>}
           {!row.unavailable && !row.norm && Boolean(row.meaning) && <Caption>{describeComparison(row, t)}</Caption>}
-          <DifferenceFromMean row={row} t={t} />
+          <DifferenceFromMean row={row} t={t} style={columnStyles.wideDifference} />
         </View>
       )}
     </View>

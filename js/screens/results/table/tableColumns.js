@@ -28,6 +28,7 @@ export const columnStyles = StyleSheet.create({
   flag: {width: FLAG_WIDTH, marginLeft: FLAG_MARGIN},
   deviation: {width: GAUGE_WIDTH, marginLeft: spacing.small},
   wideDeviation: {width: WIDE_DEVIATION_WIDTH, paddingLeft: spacing.tiny},
+  wideDifference: {marginRight: spacing.small + FLAG_MARGIN + FLAG_WIDTH, textAlign: 'right'},
   reason: {width: WIDE_DEVIATION_WIDTH - REMEDY_WIDTH - spacing.small, paddingLeft: spacing.tiny},
   compactRemedy: {width: GAUGE_WIDTH + spacing.small, paddingLeft: spacing.tiny},
   remedy: {width: REMEDY_WIDTH},
