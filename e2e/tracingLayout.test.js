@@ -22,3 +22,11 @@ it.each(['smallPhone', 'phone'])('opens a new tracing with no button over anothe
   await buttons.filter({hasText: 'Not visible'}).waitFor();
   expect(await buttons.evaluateAll(findOverlaps)).toEqual([]);
 });
+
+it('opens a complete tracing with columella clear of the zoom buttons on smallPhone', async () => {
+  const page = await openApp({device: 'smallPhone'});
+  await openTracing(page, {});
+  const markerBox = await page.getByTestId('marker-Cm').evaluate((marker) => marker.getBoundingClientRect().toJSON());
+  const buttonBox = await page.getByRole('button', {name: 'Zoom in'}).boundingBox();
+  expect(markerBox.x).toBeLessThan(buttonBox.x);
+});

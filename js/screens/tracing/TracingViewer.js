@@ -87,7 +87,8 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       label={t('tracing.viewer.label', {name: patient.label})}
       mmPerPx={showsScaleBar ? patient.mmPerPx : null}
       adjustments={adjustments}
-      fillsViewport
+      // The overview of a finished tracing stays centred: a shift would move the profile under the zoom buttons.
+      fillsViewport={code !== null}
       focusRectangle={useGuidedView(viewerRef, session)}
       buildOverlay={useMeasurementLines(system, useDeferredValue(points))}
       markers={markers}
