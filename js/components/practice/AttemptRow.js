@@ -25,6 +25,7 @@ export function AttemptRow({attempt, ...rowProps}) {
       subtitle={direction}
       hasChevron={false}
       figure={distance}
+      inlineFigure={t('practice.offset.away', {distance})}
       figureColor={color}
       {...rowProps}
     />

@@ -2,8 +2,8 @@ import {useLayout} from '../../hooks/useLayout';
 import {AppText} from '../AppText';
 import {ListRow} from '../ListRow';
 
-/** A ListRow that ends with the text `figure`, which moves into the subtitle when text is large. */
-export function FigureRow({figure, figureColor, subtitle, ...rowProps}) {
+/** A ListRow that ends with the text `figure`. When text is large, `inlineFigure` starts the subtitle instead. */
+export function FigureRow({figure, inlineFigure = figure, figureColor, subtitle, ...rowProps}) {
   const {hasLargeText} = useLayout();
   const figureText = (
     <AppText variant="label" color={figureColor} isTabular>
@@ -12,7 +12,7 @@ export function FigureRow({figure, figureColor, subtitle, ...rowProps}) {
   );
   return (
     <ListRow
-      subtitle={hasLargeText && figure ? `${figure} · ${subtitle}` : subtitle}
+      subtitle={hasLargeText && figure ? `${inlineFigure} · ${subtitle}` : subtitle}
       trailing={!hasLargeText && figureText}
       {...rowProps}
     />
