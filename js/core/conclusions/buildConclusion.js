@@ -17,8 +17,8 @@ export function compileCriterion(definition) {
   };
 }
 
-function describeRow({measurementId, shortName, valueText, flag, norm}) {
-  return {id: measurementId, measurementId, label: shortName, valueText, flag, normText: norm?.text ?? null};
+function describeRow({measurementId, shortName, valueText, flag}) {
+  return {id: measurementId, measurementId, label: shortName, valueText, flag};
 }
 
 function describeFact(factId, facts) {
@@ -26,7 +26,7 @@ function describeFact(factId, facts) {
     return describeRow(facts.getRow(factId));
   }
   const valueText = facts.formatFact(factId);
-  return {id: factId, measurementId: null, label: facts.getName(factId), valueText, flag: 'none', normText: null};
+  return {id: factId, measurementId: null, label: facts.getName(factId), valueText, flag: 'none'};
 }
 
 function describeBallot({row, side, familyWeight, familySize}, labels) {

@@ -83,7 +83,7 @@ function ChartRows({rows, view, width, isLarge, bottomPadding}) {
 
   return (
     <View style={[styles.chart, {paddingBottom: bottomPadding}]}>
-      <ScrollView {...scrollProps} onLayout={onLayout} style={styles.rows}>
+      <ScrollView {...scrollProps} persistentScrollbar onLayout={onLayout} style={styles.rows}>
         <Pressable
           role="button"
           aria-label={label}
