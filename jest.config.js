@@ -4,6 +4,8 @@ const UNTRANSPILED_PACKAGES =
   '@?react-native|@react-navigation|expo|@expo|standard-navigation|immer|@reduxjs|react-redux|image-dimensions|p-timeout';
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     {

@@ -1,4 +1,5 @@
 import {spawn} from 'node:child_process';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
@@ -19,4 +20,10 @@ export function runExpo(commandArguments) {
       exitCode === 0 ? resolve() : reject(new Error(`expo ${commandArguments.join(' ')} exited with code ${exitCode}`)),
     );
   });
+}
+
+/** Builds production bundles into `outputDirectory` on every core. Metro's default would use one of two. */
+export function exportBundles(outputDirectory, exportArguments) {
+  const workerCount = String(availableParallelism());
+  return runExpo(['export', '--output-dir', outputDirectory, '--max-workers', workerCount, ...exportArguments]);
 }

@@ -4,7 +4,7 @@ import {createServer} from 'node:http';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import serveFiles from 'serve-handler';
-import {runExpo} from '../../scripts/expoCommand';
+import {exportBundles} from '../../scripts/expoCommand';
 
 /**
  * Builds the preview for production, serves it on the loopback address and sets PREVIEW_URL.
@@ -15,7 +15,7 @@ export async function startPreviewServer() {
     return async () => {};
   }
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'turcica-preview-'));
-  await runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory]);
+  await exportBundles(outputDirectory, ['--platform', 'web']);
   const server = createServer((request, response) => serveFiles(request, response, {public: outputDirectory}));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   process.env.PREVIEW_URL = `http://127.0.0.1:${server.address().port}`;

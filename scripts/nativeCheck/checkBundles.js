@@ -1,7 +1,7 @@
 import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {runExpo} from '../expoCommand';
+import {exportBundles} from '../expoCommand';
 
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e|scripts|js\/__test__|node_modules\/(react-dom|react-native-web))\//;
@@ -29,16 +29,7 @@ function inspectBundle(outputDirectory, platform, {bundle, assets}) {
 export async function checkBundles() {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'turcica-bundles-'));
   try {
-    await runExpo([
-      'export',
-      '--platform',
-      'ios',
-      '--platform',
-      'android',
-      '--source-maps',
-      '--output-dir',
-      outputDirectory,
-    ]);
+    await exportBundles(outputDirectory, ['--platform', 'ios', '--platform', 'android', '--source-maps']);
     const {fileMetadata} = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
     return ['ios', 'android'].flatMap((platform) => inspectBundle(outputDirectory, platform, fileMetadata[platform]));
   } finally {

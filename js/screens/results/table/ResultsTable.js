@@ -10,7 +10,7 @@ import {ResultRow} from './ResultRow';
 import {WIDE_TABLE_MIN_WIDTH} from './tableColumns';
 
 const ESTIMATED_ROW_HEIGHT = 50;
-// These fill a phone. On a tablet the remaining rows follow during the screen's transition.
+// These nearly fill a phone. The remaining rows follow during the screen's transition.
 const FIRST_FRAME_ROW_COUNT = 8;
 const BATCH_ROW_COUNT = 6;
 
