@@ -2,6 +2,7 @@ import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAnimatedReaction} from 'react-native-reanimated';
 import {DEFAULT_ADJUSTMENTS} from '../../core/viewer/imageAdjustments';
+import {AfterFirstFrame} from '../AfterFirstFrame';
 import {Deferred} from '../Deferred';
 import {ShapeCanvas} from '../ShapeCanvas';
 import {CursorMarker} from './CursorMarker';
@@ -92,7 +93,11 @@ export function ViewerStage({
             <ShapeCanvas shapes={shapes} {...viewport} />
           </FollowingLayer>
         )}
-        {hasMarkers && <MarkerLayer {...{markers, liveView, settledView, viewport, cursor, canPlace}} />}
+        {hasMarkers && (
+          <AfterFirstFrame>
+            <MarkerLayer {...{markers, liveView, settledView, viewport, cursor, canPlace}} />
+          </AfterFirstFrame>
+        )}
         {Boolean(mmPerPx) && <ScaleBar scale={settledView.scale} {...{mmPerPx, liveView, bottomInset}} />}
         {isEditable && <CursorMarker cursor={cursor} liveView={liveView} />}
       </View>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {AfterFirstFrame} from '../../components/AfterFirstFrame';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
 import {useLayout} from '../../hooks/useLayout';
@@ -68,7 +69,9 @@ export function CompactPanel({session, onOpenList}) {
         <View style={[styles.valueRow, isTablet && styles.tabletValueRow]}>
           {listButton}
           <View style={styles.fill}>
-            <LiveValues session={session} count={size.valueCount + (code === null ? 1 : 0)} isLarge={isTablet} />
+            <AfterFirstFrame>
+              <LiveValues session={session} count={size.valueCount + (code === null ? 1 : 0)} isLarge={isTablet} />
+            </AfterFirstFrame>
           </View>
           {isTablet && code !== null && canTrace && <NotVisibleButton session={session} />}
           {!isTablet && code !== null && <ResultsLink session={session} />}
@@ -84,7 +87,7 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   card: {marginTop: spacing.tiny},
   valueRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.medium},
-  tabletValueRow: {marginTop: spacing.small},
+  tabletValueRow: {minHeight: 54, marginTop: spacing.small},
   link: {
     justifyContent: 'center',
     marginHorizontal: -spacing.small,
