@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconDisc} from '../../components/IconDisc';
 import {ListRow} from '../../components/ListRow';
+import {RowIcon} from '../../components/RowIcon';
 import {SectionPanel} from '../../components/SectionPanel';
 import {ToggleRow} from '../../components/ToggleRow';
 import {useLayout} from '../../hooks/useLayout';
@@ -32,7 +32,7 @@ export function SectionChoices({sections, onSectionsChange, scenarios, scenario,
 
   const renderSection = ([id, icon]) => {
     const rowProps = {
-      leading: !hasLargeText && <IconDisc name={icon} />,
+      leading: <RowIcon name={icon} />,
       title: t(`reports.sections.${id}.title`),
       style: styles.row,
     };

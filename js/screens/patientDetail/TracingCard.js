@@ -6,11 +6,10 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
-import {IconDisc} from '../../components/IconDisc';
 import {PillButton} from '../../components/PillButton';
 import {ProgressBar} from '../../components/ProgressBar';
+import {RowIcon} from '../../components/RowIcon';
 import {Touchable} from '../../components/Touchable';
-import {useLayout} from '../../hooks/useLayout';
 import {selectSystem} from '../../state/tracingSelectors';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
@@ -24,7 +23,6 @@ const STATUS_APPEARANCES = {
 export function TracingCard({patient, tracing, canTrace, onReset}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {hasLargeText} = useLayout();
   const {systemId, status, placedCount, notVisibleCount, requiredCount} = tracing;
   const system = useSelector((state) => selectSystem(state, systemId));
   const appearance = STATUS_APPEARANCES[status];
@@ -40,13 +38,7 @@ export function TracingCard({patient, tracing, canTrace, onReset}) {
     <Card borderColor={appearance.border} testID={`tracingCard-${systemId}`}>
       <View style={styles.row}>
         <Touchable onPress={() => openRoute(canTrace && !isComplete ? 'tracing' : 'results')} style={styles.summary}>
-          {!hasLargeText && (
-            <IconDisc
-              name={appearance.icon}
-              color={appearance.color}
-              backgroundColor={`${appearance.color}Container`}
-            />
-          )}
+          <RowIcon name={appearance.icon} color={appearance.color} backgroundColor={`${appearance.color}Container`} />
           <View style={styles.texts}>
             <AppText variant="label">{system.name}</AppText>
             <AppText variant="small" color="textSecondary">

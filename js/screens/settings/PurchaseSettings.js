@@ -5,12 +5,12 @@ import {useSelector} from 'react-redux';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {PurchaseNotice} from '../../components/PurchaseNotice';
+import {RowIcon} from '../../components/RowIcon';
 import {SectionHeading} from '../../components/SectionHeading';
 import {selectIsUnlocked} from '../../state/entitlementSlice';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/spacing';
 import {usePurchaseStatus} from '../hooks/usePurchaseStatus';
-import {SettingIcon} from './SettingIcon';
 
 export function PurchaseSettings() {
   const {t} = useTranslation();
@@ -25,22 +25,20 @@ export function PurchaseSettings() {
       <ListGroup>
         {isUnlocked ? (
           <ListRow
-            leading={
-              <SettingIcon name="lock-open-variant-outline" color="success" backgroundColor="successContainer" />
-            }
+            leading={<RowIcon name="lock-open-variant-outline" color="success" backgroundColor="successContainer" />}
             title={t('settings.unlocked')}
             subtitle={t('settings.unlockedHint')}
           />
         ) : (
           <ListRow
-            leading={<SettingIcon name="lock-outline" />}
+            leading={<RowIcon name="lock-outline" />}
             title={t('settings.locked')}
             subtitle={t('settings.lockedHint')}
             onPress={() => navigation.navigate('unlock')}
           />
         )}
         <ListRow
-          leading={<SettingIcon name="restore" />}
+          leading={<RowIcon name="restore" />}
           title={t('patients.purchase.restore')}
           subtitle={t(isRestoring ? 'patients.purchase.restoring' : 'settings.restoreHint')}
           trailing={isRestoring && <ActivityIndicator color={colors.primary} />}

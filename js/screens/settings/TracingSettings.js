@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
+import {RowIcon} from '../../components/RowIcon';
 import {SectionHeading} from '../../components/SectionHeading';
 import {ToggleRow} from '../../components/ToggleRow';
 import {selectSettings, updateSettings} from '../../state/settings';
-import {SettingIcon} from './SettingIcon';
 
 const INPUT_MODE_ICONS = {auto: 'auto-fix', stylus: 'draw-pen', finger: 'gesture-tap'};
 
@@ -19,7 +19,7 @@ export function TracingSettings() {
     <ToggleRow
       key={inputMode}
       role="radio"
-      leading={<SettingIcon name={icon} />}
+      leading={<RowIcon name={icon} />}
       title={t(`settings.inputModes.${inputMode}.title`)}
       subtitle={t(`settings.inputModes.${inputMode}.hint`)}
       isOn={settings.inputMode === inputMode}
@@ -32,21 +32,21 @@ export function TracingSettings() {
       <SectionHeading title={t('settings.tracing')} />
       <ListGroup>
         <ToggleRow
-          leading={<SettingIcon name="hand-back-left-outline" />}
+          leading={<RowIcon name="hand-back-left-outline" />}
           title={t('settings.leftHanded')}
           subtitle={t('settings.leftHandedHint')}
           isOn={settings.isLeftHanded}
           onChange={(isLeftHanded) => dispatch(updateSettings({isLeftHanded}))}
         />
         <ToggleRow
-          leading={<SettingIcon name="image-filter-center-focus" />}
+          leading={<RowIcon name="image-filter-center-focus" />}
           title={t('settings.guidedView')}
           subtitle={t('settings.guidedViewHint')}
           isOn={settings.isGuidedViewEnabled}
           onChange={(isGuidedViewEnabled) => dispatch(updateSettings({isGuidedViewEnabled}))}
         />
         <ListRow
-          leading={<SettingIcon name="lightbulb-outline" />}
+          leading={<RowIcon name="lightbulb-outline" />}
           title={t(hasDismissedHints ? 'settings.showHints' : 'settings.hintsOn')}
           subtitle={t(hasDismissedHints ? 'settings.showHintsHint' : 'settings.hintsOnHint')}
           hasChevron={false}

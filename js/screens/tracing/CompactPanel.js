@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
 import {useLayout} from '../../hooks/useLayout';
 import {radii, spacing} from '../../theme/spacing';
-import {LiveValues} from './LiveValues';
+import {LARGE_VALUES_HEIGHT, LiveValues} from './LiveValues';
 import {TracingProgress} from './TracingProgress';
 import {LandmarkListButton, NotVisibleButton, PromptButtons} from './PromptButtons';
 import {PromptCard} from './PromptCard';
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   card: {marginTop: spacing.tiny},
   valueRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.medium},
-  tabletValueRow: {minHeight: 54, marginTop: spacing.small},
+  tabletValueRow: {minHeight: LARGE_VALUES_HEIGHT, marginTop: spacing.small},
   link: {
     justifyContent: 'center',
     marginHorizontal: -spacing.small,

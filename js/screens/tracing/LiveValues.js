@@ -9,6 +9,7 @@ import {hasMark} from '../../core/diagram/marks';
 import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme/spacing';
 
+export const LARGE_VALUES_HEIGHT = 54;
 const TEXT_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: 1.2};
 
 /** Returns the rows that have a value. While points are being placed, those of the latest point come first. */
@@ -71,7 +72,7 @@ export function LiveValues({session, count, isLarge}) {
 
 const styles = StyleSheet.create({
   values: {flexDirection: 'row'},
-  largeValues: {minHeight: 54},
+  largeValues: {minHeight: LARGE_VALUES_HEIGHT},
   value: {flexDirection: 'row', alignItems: 'center', gap: 5},
   empty: {flex: 1, alignSelf: 'center'},
 });

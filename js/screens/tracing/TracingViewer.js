@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getLandmark} from '../../catalog/landmarks';
 import {getMeasurementGeometry} from '../../catalog/measurements';
@@ -90,7 +90,7 @@ export function TracingViewer({session, viewerRef, adjustments}) {
       // The overview of a finished tracing stays centred: a shift would move the profile under the zoom buttons.
       fillsViewport={code !== null}
       focusRectangle={useGuidedView(viewerRef, session)}
-      buildOverlay={useMeasurementLines(system, useDeferredValue(points))}
+      buildOverlay={useMeasurementLines(system, session.deferredPoints)}
       markers={markers}
       inspectedPoint={session.nudgedPoint}
       bottomInset={useViewerInsets().bottom}

@@ -33,9 +33,9 @@ export function useTracingData({patientId, systemId, landmarkCode, extraLandmark
   const tracedCase = useSelector((state) => selectCase(state, patientId));
   const canTrace = useSelector((state) => selectCanTrace(state, patientId));
 
-  // A placed point is drawn before its plausibility is checked.
-  const checkedPoints = useDeferredValue(points);
-  const allSuspectCodes = useMemo(() => findSuspectLandmarks(checkedPoints), [checkedPoints]);
+  // A placed point is drawn before its plausibility check and its measurement lines.
+  const deferredPoints = useDeferredValue(points);
+  const allSuspectCodes = useMemo(() => findSuspectLandmarks(deferredPoints), [deferredPoints]);
 
   return useMemo(() => {
     const requiredCodes = system.requiredLandmarkCodes;
@@ -54,6 +54,7 @@ export function useTracingData({patientId, systemId, landmarkCode, extraLandmark
       tracing,
       landmarks,
       points,
+      deferredPoints,
       tracedCase,
       canTrace,
       codes,
@@ -68,6 +69,7 @@ export function useTracingData({patientId, systemId, landmarkCode, extraLandmark
     tracing,
     landmarks,
     points,
+    deferredPoints,
     tracedCase,
     canTrace,
     allSuspectCodes,

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {HeroLayout} from '../../components/HeroLayout';
-import {IconDisc} from '../../components/IconDisc';
 import {ListRow} from '../../components/ListRow';
+import {RowIcon} from '../../components/RowIcon';
 import {TileGrid} from '../../components/TileGrid';
 import {useLayout} from '../../hooks/useLayout';
 import {selectIsUnlocked} from '../../state/entitlementSlice';
@@ -39,7 +39,7 @@ export function UnlockScreen({navigation}) {
   const benefits = Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
     <ListRow
       key={benefit}
-      leading={!hasLargeText && <IconDisc name={icon} size={isTablet ? 52 : 40} />}
+      leading={<RowIcon name={icon} size={isTablet ? 52 : 40} />}
       title={t(`patients.unlock.${benefit}.title`)}
       subtitle={t(`patients.unlock.${benefit}.message`)}
       style={styles.benefit}
